@@ -1,0 +1,1 @@
+export const MANIFEST_ERROR_STATUSES = {} as const;

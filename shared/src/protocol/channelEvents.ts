@@ -1,0 +1,2 @@
+export type ChannelClientEvents = Record<never, never>;
+export type ChannelServerEvents = Record<never, never>;

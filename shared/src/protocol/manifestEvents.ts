@@ -1,0 +1,3 @@
+export interface ManifestServerEvents {
+  'check-in': (payload: { competitionId: string; revision: number; updatedAt: string }) => void;
+}

@@ -1,0 +1,1 @@
+export type ResultsServerEvents = Record<never, never>;
