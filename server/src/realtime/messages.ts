@@ -1,0 +1,3 @@
+import type { SocketRequestHandler } from './socketRequests';
+
+export const messageHandlers: SocketRequestHandler[] = [];

@@ -1,0 +1,3 @@
+export interface ForecastSource {
+  fetchForecast: (location: { lat: number; lon: number }) => Promise<unknown>;
+}
