@@ -1,0 +1,38 @@
+import type { Competition } from '@loadcall/shared/models/competition';
+import type { MultiSportEvent } from '@loadcall/shared/models/event';
+import { buildTopic, type Topic } from '@loadcall/shared/protocol/topics';
+import { getStatus, type TimeRange } from '@loadcall/shared/time/status';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { refreshQueries } from '@/services/queryClient';
+import { buildCompetitionQuery, buildEventQuery } from '@/services/records';
+import { useClockValue } from './useClock';
+import { useTopic } from './useRealtime';
+
+function useLiveRecord<Data extends TimeRange>(
+  options: UseQueryOptions<Data>,
+  topic: Topic,
+): UseQueryResult<Data> {
+  const query = useQuery(options);
+  const record = query.data;
+  const isOpen = useClockValue((nowMs) => record !== undefined && getStatus(record, nowMs) !== 'ended');
+  useTopic(isOpen ? topic : null, () => void refreshQueries({ queryKey: options.queryKey, exact: true }));
+  return query;
+}
+
+export function useCompetitionQuery(competitionId: string): UseQueryResult<Competition> {
+  return useLiveRecord(buildCompetitionQuery(competitionId), buildTopic('competition', competitionId));
+}
+
+export function useEventQuery(eventId: string): UseQueryResult<MultiSportEvent> {
+  return useLiveRecord(buildEventQuery(eventId), buildTopic('event', eventId));
+}
+
+export const CompetitionContext = createContext<Competition | null>(null);
+
+/** The competition of the current route, which the layout of `/competitions/[competitionId]` provides. */
+export function useCompetition(): Competition {
+  const competition = use(CompetitionContext);
+  if (!competition) throw new Error('useCompetition requires a CompetitionContext provider');
+  return competition;
+}

@@ -1,0 +1,128 @@
+import { getAudience, type Participation, type Viewer } from '@loadcall/shared/access/viewer';
+import type { SignInResult } from '@loadcall/shared/models/account';
+import type { Competition } from '@loadcall/shared/models/competition';
+import type { Query } from '@tanstack/react-query';
+import { getCredentials, useCredentialsStore } from '@/store/credentialsStore';
+import { useViewerStore } from '@/store/viewerStore';
+import { api } from './api';
+import { queryClient, refreshQueries } from './queryClient';
+import { hasErrorCode } from './requestError';
+
+const reductionListeners = new Set<() => void>();
+
+/** Calls `listener` after the device has lost a right, so that it can delete files that it keeps. */
+export function addRightsReductionListener(listener: () => void): () => void {
+  reductionListeners.add(listener);
+  return () => void reductionListeners.delete(listener);
+}
+
+/** Matches `/competitions/{id}` and `/events/{id}`, which anyone may read. */
+function isRecordQuery({ queryKey }: Query): boolean {
+  return queryKey.length === 3 && (queryKey[0] === 'competitions' || queryKey[0] === 'events');
+}
+
+function dropCachedData(isAffected: (query: Query) => boolean): void {
+  void queryClient.resetQueries({ predicate: (query) => !isRecordQuery(query) && isAffected(query) });
+  for (const listener of reductionListeners) listener();
+}
+
+function listRights({ account, participations }: Viewer): string[] {
+  return [
+    ...(account ? [`${account.id} ${account.isAdministrator}`] : []),
+    ...(account?.roles ?? []).map(({ role, competitionId }) => `${role} ${competitionId}`),
+    ...participations.flatMap(({ participantId, competitionIds }) =>
+      competitionIds.map((id) => `${participantId} ${id}`),
+    ),
+  ];
+}
+
+function handleViewerChange(viewer: Viewer, previousViewer: Viewer): void {
+  const rights = listRights(viewer);
+  const previousRights = listRights(previousViewer);
+  if (previousRights.some((right) => !rights.includes(right))) {
+    dropCachedData(() => true);
+    void refreshQueries({ predicate: isRecordQuery });
+  } else if (rights.length > previousRights.length) {
+    void refreshQueries({});
+  }
+}
+
+/** Drops a follower's cached data of a competition in which another section has become reserved. */
+export function handleCompetitionChange(competition: Competition, previous: Competition): void {
+  const hasNewReservation = competition.reservedSections.some(
+    (section) => !previous.reservedSections.includes(section),
+  );
+  if (!hasNewReservation || getAudience(useViewerStore.getState(), competition.id) !== 'follower') return;
+  dropCachedData(({ queryKey }) => queryKey[1] === competition.id || queryKey[1] === competition.eventId);
+}
+
+export function storeSession({ token, ...account }: SignInResult): void {
+  useCredentialsStore.setState({ sessionToken: token });
+  useViewerStore.setState({ account });
+}
+
+export function clearSession(): void {
+  useCredentialsStore.setState({ sessionToken: null });
+}
+
+export function storeParticipation(participation: Participation, accessToken: string): void {
+  useCredentialsStore.setState(({ accessTokensByParticipantId }) => ({
+    accessTokensByParticipantId: {
+      ...accessTokensByParticipantId,
+      [participation.participantId]: accessToken,
+    },
+  }));
+  useViewerStore.setState(({ participations }) => ({ participations: [...participations, participation] }));
+}
+
+/** Asks the server what the credentials still open, and forgets those that open nothing. */
+export async function refreshViewer(): Promise<void> {
+  const { token, accessTokens } = getCredentials();
+  const credentials = useCredentialsStore.getState();
+  const viewer =
+    token || accessTokens?.length
+      ? await api.get<Viewer>('/viewer').catch(() => null)
+      : { account: null, participations: [] };
+  // Without an answer, or with one about earlier credentials, nothing is known to be revoked.
+  if (!viewer || useCredentialsStore.getState() !== credentials) return;
+
+  const validTokenEntries = Object.entries(credentials.accessTokensByParticipantId).filter(
+    ([participantId]) =>
+      viewer.participations.some((participation) => participation.participantId === participantId),
+  );
+  const sessionToken = viewer.account ? credentials.sessionToken : null;
+  if (sessionToken !== credentials.sessionToken || validTokenEntries.length !== accessTokens?.length) {
+    useCredentialsStore.setState({
+      sessionToken,
+      accessTokensByParticipantId: Object.fromEntries(validTokenEntries),
+    });
+  }
+  useViewerStore.setState(viewer);
+}
+
+/** A refusal means that the credentials or a competition's reservations or dates have changed. */
+export async function refreshRights(): Promise<void> {
+  await Promise.all([refreshViewer(), refreshQueries({ predicate: isRecordQuery })]);
+}
+
+function handleQueryError(query: Query, error: unknown): void {
+  if (hasErrorCode(error, 'reserved', 'forbidden', 'closed', 'not_found'))
+    query.setState({ data: undefined });
+  if (hasErrorCode(error, 'reserved', 'forbidden', 'closed')) void refreshRights();
+}
+
+/** Keeps the cache to what the device may see. */
+export function startRightsMonitor(): () => void {
+  const stopFunctions = [
+    useViewerStore.subscribe(handleViewerChange),
+    useCredentialsStore.subscribe(({ sessionToken }) => {
+      if (!sessionToken) useViewerStore.setState({ account: null });
+    }),
+    queryClient.getQueryCache().subscribe((event) => {
+      if (event.type === 'updated' && event.action.type === 'error')
+        handleQueryError(event.query, event.action.error);
+    }),
+  ];
+  void refreshViewer();
+  return () => stopFunctions.forEach((stop) => stop());
+}
