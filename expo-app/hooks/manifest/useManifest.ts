@@ -1,0 +1,71 @@
+import { STALE_POLL_INTERVAL_MS } from '@loadcall/shared/constants/manifest';
+import { isManifestStale } from '@loadcall/shared/manifest/freshness';
+import type { ManifestEvent } from '@loadcall/shared/manifest/revisions';
+import type { Competition } from '@loadcall/shared/models/competition';
+import type { Manifest } from '@loadcall/shared/models/manifest';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  buildManifestKey,
+  fetchManifest,
+  receiveManifestEvent,
+  refreshManifest,
+} from '@/services/manifestCache';
+import { useConnectionStore } from '@/store/connectionStore';
+import { useClockValue } from '../useClock';
+import { useServerEvent, useTopic } from '../useRealtime';
+import { useSectionAccess } from '../useSectionQuery';
+import { useSustainedCondition } from './useSustainedCondition';
+
+// Longer than the socket's first reconnection attempt takes.
+const CONNECTION_GRACE_MS = 4000;
+
+export interface LiveManifest {
+  query: UseQueryResult<Manifest>;
+  /** Undefined until it is loaded, and while the section is locked or closed. */
+  manifest: Manifest | undefined;
+  isClosed: boolean;
+  isLinkDown: boolean;
+  isStale: boolean;
+  /** False while stale, and while an outdated cached copy awaits the first response. */
+  isFresh: boolean;
+}
+
+/** Keeps a competition's manifest current. A locked or closed manifest makes no request. */
+export function useManifest(competition: Competition): LiveManifest {
+  const { id } = competition;
+  const { isClosed, topic } = useSectionAccess(competition, 'manifest');
+  const isOpen = topic !== null;
+  const queryOptions = { queryKey: buildManifestKey(id), queryFn: () => fetchManifest(id), enabled: isOpen };
+  const query = useQuery(queryOptions);
+  const manifest = isOpen ? query.data : undefined;
+
+  function handleEvent(event: ManifestEvent): void {
+    if (isOpen) receiveManifestEvent(id, event);
+  }
+  useServerEvent('load', handleEvent);
+  useServerEvent('hold', handleEvent);
+  useServerEvent('check-in', handleEvent);
+  const isSubscribed = useTopic(topic, () => void refreshManifest(id));
+  const isOnline = useConnectionStore((state) => state.isOnline);
+  const isLinkDown = useSustainedCondition(isOpen && !(isSubscribed && isOnline), CONNECTION_GRACE_MS);
+
+  const isOutdated = useClockValue(
+    (nowMs) =>
+      !!manifest && isManifestStale({ competition, updatedAt: manifest.updatedAt, isLinkDown }, nowMs),
+  );
+  const isFirstResponseLate = useSustainedCondition(
+    isOpen && !query.isFetchedAfterMount,
+    CONNECTION_GRACE_MS,
+  );
+  const isStale = isOutdated && (query.isFetchedAfterMount || isFirstResponseLate);
+
+  // A second observer polls, because the interval depends on the result of the first.
+  useQuery({
+    ...queryOptions,
+    refetchInterval: (isStale || isLinkDown) && STALE_POLL_INTERVAL_MS,
+    refetchIntervalInBackground: true,
+    notifyOnChangeProps: [],
+  });
+
+  return { query, manifest, isClosed, isLinkDown, isStale, isFresh: !!manifest && !isOutdated };
+}
