@@ -1,3 +1,5 @@
 import type { Route } from '../http/route';
+import { athleteRoutes } from './athletes';
+import { teamRoutes } from './teams';
 
-export const rosterRoutes: Route[] = [];
+export const rosterRoutes: Route[] = [...athleteRoutes, ...teamRoutes];

@@ -1,1 +1,19 @@
-export const SETUP_ERROR_STATUSES = {} as const;
+export const SETUP_ERROR_STATUSES = {
+  sheet_not_utf8: 400,
+  sheet_empty: 400,
+  sheet_header_missing: 400,
+  sheet_quote_unclosed: 400,
+  invalid_sheet_rows: 400,
+  invalid_substitution_round: 400,
+  name_mismatch: 400,
+  athlete_in_other_sport: 403,
+  athlete_anonymised: 409,
+  bib_taken: 409,
+  team_name_taken: 409,
+  already_team_member: 409,
+  team_has_substitutions: 409,
+  roster_in_use: 409,
+  roster_official: 409,
+  roster_full: 409,
+  sheet_too_large: 413,
+} as const;

@@ -1,0 +1,4 @@
+export const MAX_SHEET_MEGABYTES = 5;
+export const MAX_SHEET_BYTE_COUNT = MAX_SHEET_MEGABYTES * 1024 * 1024;
+export const MAX_SHEET_ROW_COUNT = 20_000;
+export const MAX_SHEET_COLUMN_COUNT = 200;
