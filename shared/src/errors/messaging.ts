@@ -1,1 +1,7 @@
-export const MESSAGING_ERROR_STATUSES = {} as const;
+export const MESSAGING_ERROR_STATUSES = {
+  notice_not_priority: 400,
+  notice_amended: 409,
+  channel_name_taken: 409,
+  too_many_notices: 413,
+  too_many_channels: 413,
+} as const;
