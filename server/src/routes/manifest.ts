@@ -1,3 +1,47 @@
-import type { Route } from '../http/route';
+import { areNamesMasked } from '@loadcall/shared/access/viewer';
+import { holdInputSchema, resumeInputSchema } from '@loadcall/shared/models/manifest';
+import { defineRoute, type Route } from '../http/route';
+import { getCachedJson } from '../http/serializedJson';
+import { recordCheckIn } from '../managers/manifest/changes';
+import { resumeJumping, setHold } from '../managers/manifest/holds';
+import { getManifest, listManifestTags } from '../managers/manifest/snapshot';
+import { requireOrganiserWhileOpen, requireSection } from '../managers/policies';
+import { aircraftRoutes } from './aircraft';
+import { loadRoutes } from './loads';
 
-export const manifestRoutes: Route[] = [];
+export const manifestRoutes: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: '/competitions/:competitionId/manifest',
+    policy: requireSection('manifest'),
+    handle({ context, competition, audience }) {
+      const { id } = competition;
+      const isMasked = areNamesMasked(competition, audience);
+      return getCachedJson(context, `manifest:${id}:${isMasked}`, listManifestTags(id), () =>
+        getManifest(context, id, isMasked),
+      );
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/competitions/:competitionId/manifest/check-in',
+    policy: requireOrganiserWhileOpen('manifest'),
+    handle: ({ context, competition }) => recordCheckIn(context, competition.id),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/competitions/:competitionId/manifest/hold',
+    policy: requireOrganiserWhileOpen('manifest'),
+    handle: ({ context, competition, request }) =>
+      setHold(context, competition, holdInputSchema.parse(request.body)),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/competitions/:competitionId/manifest/resume',
+    policy: requireOrganiserWhileOpen('manifest'),
+    handle: ({ context, competition, request }) =>
+      resumeJumping(context, competition, resumeInputSchema.parse(request.body)),
+  }),
+  ...loadRoutes,
+  ...aircraftRoutes,
+];
