@@ -1,3 +1,59 @@
-import type { Route } from '../http/route';
+import { codeInputSchema, redemptionSchema } from '@loadcall/shared/models/access';
+import { readCredentials } from '../http/credentials';
+import { defineRoute, type Route } from '../http/route';
+import {
+  issueMissingPersonalCodes,
+  issuePersonalCode,
+  issueSharedCode,
+  revokeCode,
+} from '../managers/invitationCodes';
+import { getInvitations } from '../managers/invitations';
+import { allowCompetitionViewer, parseIdParam, requireOrganiser } from '../managers/policies';
+import { redeemCode } from '../managers/redemptions';
 
-export const accessRoutes: Route[] = [];
+export const accessRoutes: Route[] = [
+  defineRoute({
+    method: 'post',
+    path: '/competitions/:competitionId/access',
+    policy: allowCompetitionViewer,
+    handle: ({ context, competition, request }) =>
+      redeemCode(context, {
+        ...redemptionSchema.parse(request.body),
+        competition,
+        ipAddress: request.ip ?? '',
+        accessTokens: readCredentials(request).accessTokens ?? [],
+      }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/competitions/:competitionId/invitations',
+    policy: requireOrganiser,
+    handle: ({ context, response, ...grant }) => {
+      // Codes are credentials, so they must not outlive the session in a browser's HTTP cache.
+      response.setHeader('Cache-Control', 'private, no-store');
+      return getInvitations(context.database, grant);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/competitions/:competitionId/codes',
+    policy: requireOrganiser,
+    status: 201,
+    handle({ context, request, ...grant }) {
+      const { athleteId } = codeInputSchema.parse(request.body);
+      return athleteId ? issuePersonalCode(context, grant, athleteId) : issueSharedCode(context, grant);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/competitions/:competitionId/codes/personal',
+    policy: requireOrganiser,
+    handle: ({ context, ...grant }) => issueMissingPersonalCodes(context, grant),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/competitions/:competitionId/codes/:codeId',
+    policy: requireOrganiser,
+    handle: ({ context, params, ...grant }) => revokeCode(context, grant, parseIdParam(params, 'codeId')),
+  }),
+];
