@@ -1,0 +1,36 @@
+import type { PassSync } from '@loadcall/shared/models/pass';
+import { useConnectionStore } from '@/store/connectionStore';
+import { listRecentPassPayloads, removePasses, savePass } from '@/store/passStore';
+import { useViewerStore } from '@/store/viewerStore';
+import { api } from './api';
+import { addRightsReductionListener } from './rights';
+
+function listPersonalParticipantIds(): string[] {
+  const { participations } = useViewerStore.getState();
+  return participations.filter(({ athleteId }) => athleteId).map(({ participantId }) => participantId);
+}
+
+/** Updates the stored passes. A pass is removed only when the server names it as revoked. */
+export async function syncPasses(): Promise<void> {
+  const qrPayloads = listRecentPassPayloads();
+  if (qrPayloads.length === 0 && listPersonalParticipantIds().length === 0) return;
+  const sync = await api.post<PassSync>('/passes/sync', { qrPayloads }).catch(() => null);
+  if (!sync) return;
+
+  removePasses(sync.revokedPayloads);
+  // The device's data can have been erased while the request was in flight.
+  const participantIds = listPersonalParticipantIds();
+  sync.passes.filter(({ participantId }) => participantIds.includes(participantId)).forEach(savePass);
+}
+
+/** Syncs now, after an outage, and after the device loses a right. Returns a function that stops it. */
+export function startPassSync(): () => void {
+  const stopFunctions = [
+    addRightsReductionListener(() => void syncPasses()),
+    useConnectionStore.subscribe(({ isOnline }, previousState) => {
+      if (isOnline && !previousState.isOnline) void syncPasses();
+    }),
+  ];
+  void syncPasses();
+  return () => stopFunctions.forEach((stop) => stop());
+}
