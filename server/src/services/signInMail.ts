@@ -1,6 +1,8 @@
 import type { Language } from '@loadcall/shared/constants/languages';
 import type { MailMessage } from './mail';
+import textsByLanguage from './signInMailTexts.json' with { type: 'json' };
 
-export function buildSignInMail(to: string, code: string, _language: Language): MailMessage {
-  return { to, subject: 'Your Loadcall sign-in code', text: `Enter this code in Loadcall:\n\n${code}\n` };
+export function buildSignInMail(to: string, code: string, language: Language): MailMessage {
+  const { subject, instruction, validity } = textsByLanguage[language];
+  return { to, subject, text: `${instruction}\n\n${code}\n\n${validity}\n` };
 }
