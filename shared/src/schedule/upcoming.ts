@@ -1,10 +1,15 @@
 import type { Activity } from '../models/activity';
 import { getStatus } from '../time/status';
 
-/** The activities that are running or still to come, cancelled ones included. */
-export function listUnfinished(activities: Activity[], nowMs: number): Activity[] {
+/**
+ * Every running activity and the next `upcomingCount`, cancelled ones included.
+ * `activities` must be in order of start.
+ */
+export function listUpNext(activities: Activity[], nowMs: number, upcomingCount: number): Activity[] {
   const now = new Date(nowMs).toISOString();
-  return activities.filter(({ endsAt }) => endsAt > now);
+  const running = activities.filter(({ startsAt, endsAt }) => startsAt <= now && now < endsAt);
+  const upcoming = activities.filter(({ startsAt }) => startsAt > now);
+  return [...running, ...upcoming.slice(0, upcomingCount)];
 }
 
 export interface NowAndNext {

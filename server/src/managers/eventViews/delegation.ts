@@ -1,0 +1,58 @@
+import { isSameDelegation, listMedals } from '@loadcall/shared/event/medals';
+import type { DelegationDetails, DelegationEntrant } from '@loadcall/shared/models/eventViews';
+import type { ScoreSheet } from '@loadcall/shared/models/results';
+import { collectRanks } from '@loadcall/shared/scoring/summary';
+import { requireFound } from '../../errors';
+import { maskSheet } from '../results/identities';
+import { listResultTags } from '../results/resultReads';
+import { loadScoreSheets } from '../results/scoreSheets';
+import { buildResultKey, getResultVisibility, listEventSummaries } from './eventResults';
+import { getMedalTable } from './medalTable';
+import type { EventViewRequest } from './programme';
+
+/** One item for each team or athlete in each sport, with their present rank in each of its disciplines. */
+function collectEntrants(sheets: ScoreSheet[]): DelegationEntrant[] {
+  const entrantsByKey = new Map<string, DelegationEntrant>();
+  for (const sheet of sheets) {
+    const sportId = sheet.discipline.competitionId;
+    const { disciplineId, disciplineName, ranksByEntrantId } = collectRanks(sheet);
+    for (const { id, name, bib, delegation } of sheet.entrants) {
+      const key = `${sportId}:${id}`;
+      const entrant = entrantsByKey.get(key) ?? { id, name, bib, delegation, sportId, disciplines: [] };
+      entrant.disciplines.push({
+        id: disciplineId,
+        name: disciplineName,
+        rank: ranksByEntrantId[id] ?? null,
+      });
+      entrantsByKey.set(key, entrant);
+    }
+  }
+  return [...entrantsByKey.values()];
+}
+
+function listEventEntrants(request: EventViewRequest): Promise<DelegationEntrant[]> {
+  const { cache, database } = request.context;
+  const { sportIds, maskedSportIds } = getResultVisibility(request);
+  return cache.getOrLoad(buildResultKey('entrants', request), sportIds.flatMap(listResultTags), async () => {
+    const sheets = await database.readSnapshot((snapshot) => loadScoreSheets(snapshot, sportIds));
+    return collectEntrants(
+      sheets.map((sheet) =>
+        maskedSportIds.includes(sheet.discipline.competitionId) ? maskSheet(sheet) : sheet,
+      ),
+    );
+  });
+}
+
+export async function loadDelegation(request: EventViewRequest, name: string): Promise<DelegationDetails> {
+  const { rows } = await getMedalTable(request);
+  const row = requireFound(
+    rows.find(({ delegation }) => isSameDelegation(delegation, name)),
+    'Delegation',
+  );
+  const [summaries, entrants] = await Promise.all([listEventSummaries(request), listEventEntrants(request)]);
+  return {
+    ...row,
+    medals: listMedals(summaries).filter(({ entrant }) => isSameDelegation(entrant.delegation, name)),
+    entrants: entrants.filter(({ delegation }) => isSameDelegation(delegation, name)),
+  };
+}
