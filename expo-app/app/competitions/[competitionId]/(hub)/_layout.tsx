@@ -1,0 +1,1 @@
+export { HubLayout as default } from '@/components/competition/HubLayout';

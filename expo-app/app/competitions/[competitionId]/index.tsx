@@ -1,0 +1,1 @@
+export { CompetitionRedirect as default } from '@/components/competition/CompetitionRedirect';

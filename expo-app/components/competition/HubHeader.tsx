@@ -1,0 +1,63 @@
+import { canOpenSection, findRole } from '@loadcall/shared/access/viewer';
+import type { Section } from '@loadcall/shared/constants/competition';
+import { MINUTE_MS } from '@loadcall/shared/constants/durations';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { FollowButton } from '@/components/ui/FollowButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { MAX_HEADER_TEXT_SCALE, ScreenHeader } from '@/components/ui/ScreenHeader';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { Tabs } from '@/components/ui/Tabs';
+import { useNow } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
+import { useCompetition } from '@/hooks/useRecords';
+import { useViewerStore } from '@/store/viewerStore';
+import { joinDetails } from '@/utils/bidi';
+import { listSections } from '@/utils/competitionLinks';
+
+export function HubHeader({ section }: { section: Section | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { formatZonedTime } = useFormat();
+  const { isWide, isLargeText } = useLayout();
+  const competition = useCompetition();
+  const viewer = useViewerStore();
+  const nowMs = useNow(MINUTE_MS);
+  const { id, name, eventId, eventName, venueName, zone } = competition;
+  const path = `/competitions/${id}`;
+  const isCompact = !isWide || isLargeText;
+  const tabs = listSections(competition).map((value) => ({
+    value,
+    label: t(`sections.${value}`),
+    isLocked: !canOpenSection(viewer, competition, value),
+  }));
+
+  function openSection(selectedSection: Section): void {
+    if (!canOpenSection(viewer, competition, selectedSection))
+      router.push(`${path}/unlock?section=${selectedSection}`);
+    else if (selectedSection !== section) router.replace(`${path}/${selectedSection}`);
+  }
+
+  const organiseButton = isCompact ? (
+    <IconButton variant="primary" icon="options" label={t('common.organise')} href={`${path}/organise`} />
+  ) : (
+    <Button label={t('common.organise')} href={`${path}/organise`} />
+  );
+  return (
+    <ScreenHeader
+      title={name}
+      subtitle={joinDetails(eventName, (!eventName || !isCompact) && venueName, formatZonedTime(nowMs, zone))}
+      backHref={eventId ? `/events/${eventId}` : '/'}
+      status={<StatusChip range={competition} maxScale={MAX_HEADER_TEXT_SCALE} />}
+      actions={
+        <>
+          <FollowButton kind="competition" id={id} name={name} isCompact={isCompact} />
+          {findRole(viewer, id) === 'organiser' && organiseButton}
+        </>
+      }
+      tabs={<Tabs label={t('hub.sections')} options={tabs} value={section} onChange={openSection} />}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useLocales } from 'expo-localization';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useApplyTheme } from '@/hooks/useApplyTheme';
+import { ServicesContext, type AppServices } from '@/hooks/useServices';
+import { startDataLayer } from '@/services/dataLayer';
+import { applyLanguageSetting } from '@/services/i18n/language';
+import { useSettingsStore } from '@/store/settingsStore';
+
+/** Renders `children` once the device's stored data and the language have loaded. */
+export function AppProvider({
+  services,
+  children,
+}: {
+  services: AppServices;
+  children: ReactNode;
+}): ReactElement | null {
+  const [isDataReady, setIsDataReady] = useState(false);
+  const [isLanguageReady, setIsLanguageReady] = useState(false);
+  const languageSetting = useSettingsStore((settings) => settings.language);
+  const deviceLanguageTag = useLocales()[0].languageTag;
+  useApplyTheme();
+
+  useEffect(() => {
+    const startup = startDataLayer(services);
+    void startup.then(() => setIsDataReady(true));
+    return () => void startup.then((stopDataLayer) => stopDataLayer());
+  }, [services]);
+
+  useEffect(() => {
+    if (isDataReady) void applyLanguageSetting().finally(() => setIsLanguageReady(true));
+  }, [isDataReady, languageSetting, deviceLanguageTag]);
+
+  return isLanguageReady ? <ServicesContext value={services}>{children}</ServicesContext> : null;
+}

@@ -1,0 +1,34 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import { useLayout } from '@/hooks/useLayout';
+import { useColors, type ColorName } from '@/hooks/useTheme';
+
+const MAX_ICON_SCALE = 1.6;
+const DIRECTIONAL_ICON_PATTERN =
+  /^(chevron|arrow|play-skip)-(back|forward|undo|redo)|^(send|log-in|log-out|backspace)/;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: ColorName;
+  /** Omit it when adjacent text says the same. */
+  label?: string;
+}
+
+export function Icon({ name, size = 20, tone = 'foreground', label }: IconProps): ReactElement {
+  const colors = useColors();
+  const { textScale, isRtl } = useLayout();
+  const scaledSize = Math.round(size * Math.min(textScale, MAX_ICON_SCALE));
+  const isMirrored = isRtl && DIRECTIONAL_ICON_PATTERN.test(name);
+  return (
+    <View
+      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      className="items-center justify-center"
+      style={[{ width: scaledSize, height: scaledSize }, isMirrored && { transform: [{ scaleX: -1 }] }]}
+    >
+      <Ionicons name={name} size={scaledSize} color={colors[tone]} />
+    </View>
+  );
+}

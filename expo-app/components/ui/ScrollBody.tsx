@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { IsInsideBodyContext, useBodyPadding, type BodyWidth } from './bodyLayout';
+import { useRefreshControl } from './useRefreshControl';
+
+/** Lets a keyboard scroll a region that has no control in it. */
+export const SCROLL_REGION_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
+
+export interface ScrollBodyProps {
+  width?: BodyWidth;
+  onRefresh?: () => unknown;
+  children?: ReactNode;
+  ref?: Ref<ScrollView>;
+}
+
+export function ScrollBody({ width = 'regular', onRefresh, children, ref }: ScrollBodyProps): ReactElement {
+  const padding = useBodyPadding(width);
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScrollView
+      ref={ref}
+      className="flex-1"
+      contentContainerClassName="grow"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      tabIndex={SCROLL_REGION_TAB_INDEX}
+    >
+      <View className="grow gap-3" style={padding}>
+        <IsInsideBodyContext value>{children}</IsInsideBodyContext>
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,19 @@
+import './global.css';
+import { ExpoRoot } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+import { AppProvider } from '@/components/navigation/AppProvider';
+import type { AppServices } from '@/hooks/useServices';
+import { registerFonts } from '@/services/fonts';
+import { routeContext } from './routeContext';
+
+/** Builds the root component around `services`, which each entry point chooses. */
+export function createApp(services: AppServices): ComponentType {
+  registerFonts();
+  return function App(): ReactElement {
+    return (
+      <AppProvider services={services}>
+        <ExpoRoot context={routeContext} />
+      </AppProvider>
+    );
+  };
+}
