@@ -55,6 +55,7 @@ export class QueryPersistence {
   }
 
   private scheduleWrite(query: Query): void {
+    if (query.meta?.isMemoryOnly) return;
     if (this.pendingQueryHashes.size === 0) {
       setTimeout(() => {
         this.lastFlush = this.lastFlush.then(() => this.flushWrites()).catch(() => this.removeAll());

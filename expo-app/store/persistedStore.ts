@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
@@ -28,9 +29,10 @@ export function createPersistedStore<State extends object>(
   initialState: State,
   storage: StateStorage = AsyncStorage,
 ): UseBoundStore<StoreApi<State>> {
+  const storageKey = `loadcall.${name}`;
   const store = create<State>()(
     persist(() => initialState, {
-      name: `loadcall.${name}`,
+      name: storageKey,
       version: 1,
       storage: createJSONStorage(() => storage),
       merge: mergeStoredState,
@@ -38,6 +40,12 @@ export function createPersistedStore<State extends object>(
     }),
   );
   hydrations.push(store.persist.rehydrate());
+  if (Platform.OS === 'web') {
+    // Browser tabs share one storage, and would otherwise overwrite each other's changes.
+    window.addEventListener('storage', ({ key }) => {
+      if (key === storageKey) void store.persist.rehydrate();
+    });
+  }
   resetFunctions.push(() => store.setState(initialState, true));
   return store;
 }

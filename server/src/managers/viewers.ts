@@ -13,13 +13,14 @@ function findTokenParticipation(
   return context.cache.getOrLoad(`participation:${tokenHash}`, [RIGHTS_TAG], () =>
     context.database.queryFirst<Participation>(
       `SELECT participants.id AS "participantId", codes.athlete_id AS "athleteId",
-              competitions.event_id AS "eventId",
+              coalesce(athletes.event_id, competitions.event_id) AS "eventId",
               CASE WHEN codes.athlete_id IS NULL THEN ARRAY[codes.competition_id]
                    ELSE ARRAY(SELECT competition_id FROM entries WHERE athlete_id = codes.athlete_id ORDER BY 1)
               END AS "competitionIds"
        FROM participants
        JOIN invitation_codes codes ON codes.id = participants.invitation_code_id
-       JOIN competitions ON competitions.id = codes.competition_id
+       LEFT JOIN competitions ON competitions.id = codes.competition_id
+       LEFT JOIN athletes ON athletes.id = codes.athlete_id
        WHERE participants.token_hash = $1 AND codes.revoked_at IS NULL`,
       [tokenHash],
     ),
