@@ -1,1 +1,16 @@
-export const RESULTS_ERROR_STATUSES = {} as const;
+export const RESULTS_ERROR_STATUSES = {
+  not_a_score: 400,
+  too_many_decimals: 400,
+  out_of_range: 400,
+  reason_required: 400,
+  invalid_cuts: 400,
+  invalid_sources: 400,
+  score_conflict: 409,
+  scores_do_not_fit: 409,
+  entrant_has_scores: 409,
+  entrants_not_tied: 409,
+  discipline_official: 409,
+  discipline_under_protest: 409,
+  discipline_in_use: 409,
+  no_complete_round: 409,
+} as const;

@@ -1,0 +1,51 @@
+import type { ScoringRules } from '../models/discipline';
+import type { Entrant, Standings, StandingsRow } from '../models/results';
+import { applyWithdrawal, getCellScore, isOpenCell } from './cells';
+import { findCutRows } from './cuts';
+import { getRoundCount } from './rounds';
+
+function createRow(entrant: Entrant, rules: ScoringRules): StandingsRow {
+  const cells = Array.from({ length: getRoundCount(rules) }, (_, index) =>
+    applyWithdrawal(entrant, entrant.cells[index] ?? null),
+  );
+  const scores = cells.map((cell) => getCellScore(cell, rules));
+  return {
+    entrant,
+    cells,
+    scores,
+    rank: null,
+    total: 0,
+    rankHistory: [],
+    cutAfterRound: null,
+    tieOutcome: null,
+  };
+}
+
+function markAsCut(row: StandingsRow, afterRound: number): void {
+  row.cutAfterRound = afterRound;
+  row.cells.fill('CUT', afterRound);
+  row.scores.fill(null, afterRound);
+}
+
+/** Walks the rounds of one class up to the first incomplete one, and applies the cuts. Rows are unranked. */
+export function resolveRounds(entrants: Entrant[], rules: ScoringRules): Standings {
+  const rows = entrants.map((entrant) => createRow(entrant, rules));
+  const eligibleRows = rows.filter(({ entrant }) => !entrant.disqualified);
+  const roundCount = getRoundCount(rules);
+
+  for (let index = 0; index < roundCount; index += 1) {
+    for (const row of findCutRows(eligibleRows, index, rules)) markAsCut(row, index);
+    const remainingRows = eligibleRows.filter((row) => row.cutAfterRound === null);
+    // A withdrawn entrant's implied DNS neither starts a round nor keeps it open.
+    const expectedCells = remainingRows.flatMap(({ entrant }) => {
+      const cell = entrant.cells[index] ?? null;
+      return entrant.withdrawn && isOpenCell(cell) ? [] : [cell];
+    });
+    const scoredCount = expectedCells.filter((cell) => !isOpenCell(cell)).length;
+    if (scoredCount === 0 || scoredCount < expectedCells.length) {
+      const openRound = { round: index + 1, scoredCount, entrantCount: expectedCells.length };
+      return { countedRounds: index, openRound, rows };
+    }
+  }
+  return { countedRounds: roundCount, openRound: null, rows };
+}

@@ -1,0 +1,86 @@
+import type { Entrant, ScoreSheet, Standings, StandingsRow } from '../models/results';
+import { toSortValue } from './cells';
+import { filterByClass } from './classes';
+import { resolveRounds } from './completeness';
+import { deriveOverallEntrants } from './overall';
+import { countJumpOffs } from './rounds';
+import { groupBySortKey } from './sortKeys';
+import { deriveTeamEntrants } from './teamAccuracy';
+import { listTieBreakSteps, rankGroups, type Placement } from './tieBreaks';
+import { createTotalFunction, getStage, hasTotal } from './totals';
+
+function listScoredEntrants(sheet: ScoreSheet, className: string | null): Entrant[] {
+  const entrants = filterByClass(sheet.entrants, className);
+  switch (sheet.discipline.preset) {
+    case 'team-accuracy':
+      return deriveTeamEntrants(sheet, entrants);
+    case 'overall':
+      return deriveOverallEntrants(
+        entrants,
+        sheet.sources.map((source) => computeStandings(source, className)),
+      );
+    default:
+      return entrants;
+  }
+}
+
+/** Orders by stage reached, then total. Jump-offs and the jury settle only the latest standings. */
+function rankAfterRound(
+  sheet: ScoreSheet,
+  rows: StandingsRow[],
+  round: number,
+  isLatest: boolean,
+): Placement[] {
+  const rules = sheet.discipline;
+  const computeTotal = createTotalFunction(rows, round, rules);
+  const groups = groupBySortKey(
+    rows.filter((row) => hasTotal(row, round)),
+    (row) => [-getStage(row, round), toSortValue(computeTotal(row.scores), rules)],
+  );
+  return rankGroups(groups, {
+    steps: listTieBreakSteps(rules, round, isLatest ? countJumpOffs(sheet.entrants) : 0),
+    breaksAllTies: rules.breaksAllTies,
+    juryDecisions: sheet.juryDecisions.filter(({ afterRound }) => isLatest && afterRound === round),
+  });
+}
+
+/** Rows of equal rank are ordered by name and id, so that the input order never shows. */
+function compareRows(first: StandingsRow, second: StandingsRow): number {
+  const compareText = (left: string, right: string): number => Number(left > right) - Number(left < right);
+  return (
+    (first.rank ?? Number.MAX_VALUE) - (second.rank ?? Number.MAX_VALUE) ||
+    Number(first.entrant.disqualified) - Number(second.entrant.disqualified) ||
+    compareText(first.entrant.name, second.entrant.name) ||
+    compareText(first.entrant.id, second.entrant.id)
+  );
+}
+
+function discardUnfinishedRounds(row: StandingsRow, countedRounds: number): void {
+  row.cells.fill(null, countedRounds);
+  row.scores.fill(null, countedRounds);
+  if (row.cutAfterRound === countedRounds) row.cutAfterRound = null;
+}
+
+/** The standings of one class, or of all entrants. Every rank in the app and the API comes from here. */
+export function computeStandings(sheet: ScoreSheet, className: string | null = null): Standings {
+  const { discipline } = sheet;
+  const { rows, countedRounds, openRound } = resolveRounds(listScoredEntrants(sheet, className), discipline);
+  const eligibleRows = rows.filter(({ entrant }) => !entrant.disqualified);
+
+  for (let round = 1; round <= countedRounds; round += 1) {
+    const isLatest = round === countedRounds;
+    for (const row of rows) row.rankHistory.push(null);
+    for (const { row, rank, tieOutcome } of rankAfterRound(sheet, eligibleRows, round, isLatest)) {
+      row.rankHistory[round - 1] = rank;
+      if (isLatest) Object.assign(row, { rank, tieOutcome });
+    }
+  }
+
+  const isOfficial = discipline.state === 'official';
+  const computeTotal = createTotalFunction(eligibleRows, countedRounds, discipline);
+  for (const row of rows) {
+    row.total = computeTotal(row.scores);
+    if (isOfficial) discardUnfinishedRounds(row, countedRounds);
+  }
+  return { countedRounds, openRound: isOfficial ? null : openRound, rows: rows.sort(compareRows) };
+}
