@@ -4,6 +4,7 @@ import { runEntryPoint, stopOnSignal } from './entryPoint';
 import { createWebAppRouter } from './http/webApp';
 import { createLogger } from './logger';
 import { startServer } from './server';
+import { createOpenMeteoSource } from './services/openMeteo';
 import { createSmtpMailer } from './services/smtpMailer';
 import { parseSettings } from './settings';
 
@@ -17,7 +18,7 @@ await runEntryPoint(async () => {
     logger,
     clock: { now: () => new Date() },
     mailer: settings.smtpUrl ? createSmtpMailer(settings.smtpUrl, settings.mailFrom) : null,
-    forecastSource: null,
+    forecastSource: settings.forecastUrl ? createOpenMeteoSource(settings.forecastUrl) : null,
   };
   const server = await startServer(settings, services, webApp);
   stopOnSignal(server.stop);
