@@ -6,6 +6,7 @@ import type { Transaction } from '../database/database';
 import { RIGHTS_TAG } from '../database/readCache';
 import { ApiError, requireFound } from '../errors';
 import { assignRole } from './accounts';
+import { createDefaultChannel } from './channels';
 import { getCompetition, queryCompetitions } from './competitions';
 import { getEvent } from './events';
 import { SEARCH_TAG } from './search';
@@ -45,6 +46,7 @@ export async function createCompetition(
       [event?.id, ...listEditableValues(input)],
     );
     await assignRole(transaction, id, creator.email, 'organiser');
+    await createDefaultChannel(transaction, id);
     announceCompetitionChange(transaction, { id, eventId: input.eventId });
     return id;
   });
@@ -71,6 +73,13 @@ export async function updateCompetition(
        WHERE id = $1`,
       [competitionId, ...listEditableValues(updated)],
     );
+    if (updated.endsAt > stored.endsAt) {
+      // An ended event has no live updates, so it is extended together with its sport.
+      await transaction.query('UPDATE events SET ends_at = greatest(ends_at, $2) WHERE id = $1', [
+        stored.eventId,
+        updated.endsAt,
+      ]);
+    }
     announceCompetitionChange(transaction, stored);
   });
   return getCompetition(context, competitionId);

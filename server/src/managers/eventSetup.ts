@@ -1,6 +1,7 @@
 import type { EventChanges, EventInput, MultiSportEvent } from '@loadcall/shared/models/event';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import type { ServerContext } from '../context';
+import { announceCompetitionChange } from './competitionSetup';
 import { getEvent } from './events';
 import { SEARCH_TAG } from './search';
 import { assertValidTimeRange } from './timeRanges';
@@ -36,4 +37,20 @@ export async function updateEvent(
     for (const sportId of event.sportIds) transaction.announceChange(buildTopic('competition', sportId));
   });
   return getEvent(context, event.id);
+}
+
+/** Ends the event and all of its sports now. */
+export async function closeEvent(context: ServerContext, eventId: string): Promise<MultiSportEvent> {
+  await context.database.runTransaction(async (transaction) => {
+    const assignments = 'starts_at = least(starts_at, $2), ends_at = least(ends_at, $2)';
+    const sports = await transaction.query<{ id: string }>(
+      `WITH closed_event AS (UPDATE events SET ${assignments} WHERE id = $1)
+       UPDATE competitions SET ${assignments} WHERE event_id = $1 RETURNING id`,
+      [eventId, context.clock.now()],
+    );
+    for (const { id } of sports) announceCompetitionChange(transaction, { id, eventId });
+    transaction.announceChange(buildTopic('event', eventId));
+    transaction.invalidateTag(SEARCH_TAG);
+  });
+  return getEvent(context, eventId);
 }

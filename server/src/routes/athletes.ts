@@ -1,11 +1,16 @@
-import { athleteEntrySchema, athleteInputSchema } from '@loadcall/shared/models/roster';
+import { entryImportOptionsSchema } from '@loadcall/shared/models/entryImport';
+import { athleteChangesSchema, athleteEntrySchema, athleteInputSchema } from '@loadcall/shared/models/roster';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import { defineRoute, type Route } from '../http/route';
 import { getCachedJson } from '../http/serializedJson';
-import { requireOrganiser, requireSection } from '../managers/policies';
-import { createAthlete, enterAthlete } from '../managers/roster/athletes';
+import { importEntries } from '../managers/entryImport/importEntries';
+import { parseIdParam, requireOrganiser, requireSection } from '../managers/policies';
+import { anonymiseAthlete } from '../managers/roster/anonymisation';
+import { getEventAthletes } from '../managers/roster/athleteControl';
+import { createAthlete, enterAthlete, removeAthlete, updateAthlete } from '../managers/roster/athletes';
 import { runRosterTransaction } from '../managers/roster/rosterChanges';
 import { listAthletes } from '../managers/roster/rosterQueries';
+import { parseSheetBody } from '../services/sheetReader';
 
 export const athleteRoutes: Route[] = [
   defineRoute({
@@ -30,5 +35,58 @@ export const athleteRoutes: Route[] = [
           : createAthlete(transaction, competition, athleteInputSchema.parse(request.body)),
       );
     },
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/competitions/:competitionId/athletes/:athleteId',
+    policy: requireOrganiser,
+    handle: ({ context, competition, viewer, params, request }) =>
+      runRosterTransaction(context.database, competition, (transaction) =>
+        updateAthlete(
+          transaction,
+          competition,
+          viewer,
+          parseIdParam(params, 'athleteId'),
+          athleteChangesSchema.parse(request.body),
+        ),
+      ),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/competitions/:competitionId/athletes/:athleteId',
+    policy: requireOrganiser,
+    handle: ({ context, competition, params }) =>
+      runRosterTransaction(context.database, competition, (transaction) =>
+        removeAthlete(transaction, competition, parseIdParam(params, 'athleteId')),
+      ),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/competitions/:competitionId/athletes/:athleteId/anonymise',
+    policy: requireOrganiser,
+    handle: ({ context, competition, viewer, params }) =>
+      runRosterTransaction(context.database, competition, (transaction) =>
+        anonymiseAthlete(transaction, competition, viewer, parseIdParam(params, 'athleteId')),
+      ),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/competitions/:competitionId/event-athletes',
+    policy: requireOrganiser,
+    handle: ({ context, competition, viewer }) => getEventAthletes(context.database, competition, viewer),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/competitions/:competitionId/entries/import',
+    policy: requireOrganiser,
+    bodyParser: parseSheetBody,
+    handle: ({ context, competition, viewer, request }) =>
+      importEntries(
+        context,
+        viewer,
+        competition,
+        request.body,
+        entryImportOptionsSchema.parse(request.query),
+      ),
   }),
 ];

@@ -1,6 +1,8 @@
 import { competitionChangesSchema, competitionInputSchema } from '@loadcall/shared/models/competition';
+import { deletionSchema } from '@loadcall/shared/models/organise';
 import { defineRoute, type Route } from '../http/route';
 import { closeCompetition, createCompetition, updateCompetition } from '../managers/competitionSetup';
+import { deleteCompetition } from '../managers/deletion';
 import { allowCompetitionViewer, requireAdministrator, requireOrganiser } from '../managers/policies';
 
 export const competitionRoutes: Route[] = [
@@ -30,5 +32,12 @@ export const competitionRoutes: Route[] = [
     path: '/competitions/:competitionId/close',
     policy: requireOrganiser,
     handle: ({ context, competition }) => closeCompetition(context, competition),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/competitions/:competitionId',
+    policy: requireOrganiser,
+    handle: ({ context, competition, request }) =>
+      deleteCompetition(context, competition, deletionSchema.parse(request.body).name),
   }),
 ];

@@ -1,6 +1,8 @@
 import { eventChangesSchema, eventInputSchema } from '@loadcall/shared/models/event';
+import { deletionSchema } from '@loadcall/shared/models/organise';
 import { defineRoute, type Route } from '../http/route';
-import { createEvent, updateEvent } from '../managers/eventSetup';
+import { deleteEvent } from '../managers/deletion';
+import { closeEvent, createEvent, updateEvent } from '../managers/eventSetup';
 import {
   allowEventViewer,
   requireAdministrator,
@@ -27,5 +29,18 @@ export const eventRoutes: Route[] = [
     policy: requireEventOrganiserOrAdministrator,
     handle: ({ context, event, request }) =>
       updateEvent(context, event, eventChangesSchema.parse(request.body)),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/events/:eventId/close',
+    policy: requireEventOrganiserOrAdministrator,
+    handle: ({ context, event }) => closeEvent(context, event.id),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/events/:eventId',
+    policy: requireEventOrganiserOrAdministrator,
+    handle: ({ context, event, request }) =>
+      deleteEvent(context, event, deletionSchema.parse(request.body).name),
   }),
 ];

@@ -1,3 +1,14 @@
-import type { Route } from '../http/route';
+import { defineRoute, type Route } from '../http/route';
+import { getOrganiseSummary } from '../managers/organiseSummary';
+import { requireOrganiser } from '../managers/policies';
+import { timeZoneRoutes } from './timeZones';
 
-export const organiseRoutes: Route[] = [];
+export const organiseRoutes: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: '/competitions/:competitionId/organise',
+    policy: requireOrganiser,
+    handle: ({ context, viewer, competition }) => getOrganiseSummary(context, viewer, competition),
+  }),
+  ...timeZoneRoutes,
+];

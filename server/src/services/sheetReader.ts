@@ -19,6 +19,8 @@ export interface Sheet {
   header: SheetRow;
   /** The non-empty rows below the header, each with at least as many cells as the header. */
   rows: SheetRow[];
+  /** The non-empty rows above the header. */
+  leadingRows: SheetRow[];
   delimiter: string;
 }
 
@@ -127,18 +129,22 @@ export function readSheet(
   const { header, delimiter } = match;
   const records = parseRecords(text, delimiter);
   assertWithinLimits(records);
-  const rows = records
+  const filledRows = records
     .map((record, index) => ({
       rowNumber: index + 1,
       cells: Array.from({ length: Math.max(record.length, header.cells.length) }, (_, columnIndex) =>
         normalizeCell(record[columnIndex] ?? ''),
       ),
     }))
-    .slice(header.rowNumber)
     .filter(({ cells }) => cells.some(Boolean))
     // Lists that were joined, or laid out for printing, repeat the header.
     .filter(({ cells }) => header.cells.some((heading, columnIndex) => heading !== cells[columnIndex]));
-  return { header, rows, delimiter };
+  return {
+    header,
+    rows: filledRows.filter(({ rowNumber }) => rowNumber > header.rowNumber),
+    leadingRows: filledRows.filter(({ rowNumber }) => rowNumber < header.rowNumber),
+    delimiter,
+  };
 }
 
 export function summarizeRowErrors<Code extends string>(errors: SheetRowError<Code>[]): SheetRowErrors<Code> {

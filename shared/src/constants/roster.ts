@@ -13,3 +13,18 @@ export type StandardClass = (typeof STANDARD_CLASSES)[number];
 
 /** The stored name of an anonymised athlete. */
 export const ANONYMISED_NAME = 'Anonymous';
+
+/** What a column of an entry sheet can hold. */
+export const ENTRY_FIELDS = [
+  'name',
+  'firstName',
+  'lastName',
+  'bib',
+  'delegation',
+  'gender',
+  'class',
+  'team',
+  'category',
+  'sport',
+] as const;
+export type EntryField = (typeof ENTRY_FIELDS)[number];

@@ -13,7 +13,6 @@ export const SETUP_ERROR_STATUSES = {
   already_team_member: 409,
   team_has_substitutions: 409,
   roster_in_use: 409,
-  roster_official: 409,
   roster_full: 409,
   sheet_too_large: 413,
 } as const;

@@ -109,3 +109,11 @@ export interface Team {
   members: string[];
   athletes: TeamMember[];
 }
+
+/** How the event's other sports bear on what one organiser may do in a competition. */
+export interface EventAthletes {
+  /** Athletes of other sports that the organiser may enter in this one. */
+  candidates: Omit<Athlete, 'withdrawn'>[];
+  /** Athletes of this sport who are also in one that the organiser does not organise. */
+  readOnlyAthleteIds: string[];
+}

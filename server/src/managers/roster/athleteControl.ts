@@ -1,6 +1,9 @@
 import { findRole, type Viewer } from '@loadcall/shared/access/viewer';
+import type { EventAthletes } from '@loadcall/shared/models/roster';
+import type { Queryable } from '../../database/database';
 import { ApiError } from '../../errors';
-import type { AthleteRecord } from './rosterQueries';
+import type { RosterScope } from './rosterChanges';
+import { compareAthletes, listAthleteRecords, type AthleteRecord } from './rosterQueries';
 
 /**
  * An athlete's record is shared by its sports, and its personal code opens all of them. So only an
@@ -17,4 +20,20 @@ export function assertAthleteControl(viewer: Viewer, athlete: AthleteRecord): vo
       'The organiser role in every sport of the athlete is required',
     );
   }
+}
+
+export async function getEventAthletes(
+  database: Queryable,
+  competition: RosterScope,
+  viewer: Viewer,
+): Promise<EventAthletes> {
+  const records = await listAthleteRecords(database, competition);
+  return {
+    candidates: records
+      .filter((record) => !record.sportIds.includes(competition.id) && canControlAthlete(viewer, record))
+      .sort(compareAthletes),
+    readOnlyAthleteIds: records
+      .filter((record) => record.sportIds.includes(competition.id) && !canControlAthlete(viewer, record))
+      .map(({ id }) => id),
+  };
 }

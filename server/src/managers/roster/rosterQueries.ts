@@ -61,6 +61,18 @@ export function listAthleteRecords(
   );
 }
 
+export async function getAthleteRecord(
+  database: Queryable,
+  competition: RosterScope,
+  athleteId: string,
+): Promise<AthleteRecord> {
+  const records = await listAthleteRecords(database, competition, athleteId);
+  return requireFound(
+    records.find(({ sportIds }) => sportIds.includes(competition.id)),
+    'Athlete',
+  );
+}
+
 /** Ordered by name and category. */
 export async function listTeams(
   database: Queryable,

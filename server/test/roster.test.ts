@@ -1,0 +1,276 @@
+import { describe, expect, test } from 'vitest';
+import { createCompetition, createEvent, createStaff, redeemCode } from '../../test/factories';
+import { findTablesContaining } from './findTablesContaining';
+import { startSharedServer } from './sharedServer';
+
+const server = await startSharedServer();
+
+/** Creates three athletes, of whom the first two form a team. */
+async function createTeam() {
+  const sport = await createCompetition(server);
+  const { organiser, path } = sport;
+  const [ana, eva, iva] = await Promise.all(
+    ['Ana', 'Eva', 'Iva'].map((name, index) => organiser.post(`${path}/athletes`, { name, bib: index + 1 })),
+  );
+  const team = await organiser.post(`${path}/teams`, {
+    name: 'Spain',
+    category: 'Accuracy',
+    athleteIds: [ana.id, eva.id],
+  });
+  return { ...sport, ana, eva, iva, teamPath: `${path}/teams/${team.id}` };
+}
+
+async function createScoredAthlete(name: string) {
+  const { organiser, path } = await createCompetition(server);
+  const athlete = await organiser.post(`${path}/athletes`, { name, bib: '1' });
+  const discipline = await organiser.post(`${path}/disciplines`, { name: 'Individual', preset: 'accuracy' });
+  const sheet = new Blob([`name,bib,r1\n${name},1,2\nEva Robles,2,5`], { type: 'text/csv' });
+  await organiser.post(`${path}/disciplines/${discipline.id}/scores/import`, sheet);
+  return {
+    organiser,
+    path,
+    athletePath: `${path}/athletes/${athlete.id}`,
+    resultsPath: `${path}/results?discipline=${discipline.id}`,
+  };
+}
+
+async function createShooter() {
+  const { organiser, sports } = await createEvent(server, [{}, { reservedSections: ['teams'] }]);
+  const [parachuting, shooting] = sports;
+  const athlete = await organiser.post(`${shooting.path}/athletes`, { name: 'Ana Peña' });
+  const parachutingOrganiser = await createStaff(server, parachuting.competition.id, 'organiser');
+  return { organiser, parachutingOrganiser, parachuting, shooting, athleteId: athlete.id };
+}
+
+describe('athletes', () => {
+  test('a bib is unique in a competition', async () => {
+    const { organiser, path } = await createTeam();
+    const { body } = await organiser.send('POST', `${path}/athletes`, { name: 'Ola', bib: '01' });
+    expect(body.error.code).toBe('bib_taken');
+  });
+
+  test('a new name shows in the cached team list', async () => {
+    const { organiser, path, ana } = await createTeam();
+    await server.follower.get(`${path}/teams`);
+    await organiser.patch(`${path}/athletes/${ana.id}`, { name: 'Anna' });
+    expect(await server.follower.get(`${path}/teams`)).toMatchObject([{ members: ['Anna', 'Eva'] }]);
+  });
+
+  test('withdrawing keeps the other fields', async () => {
+    const { organiser, path, ana } = await createTeam();
+    expect(await organiser.patch(`${path}/athletes/${ana.id}`, { withdrawn: true })).toEqual({
+      ...ana,
+      withdrawn: true,
+    });
+  });
+
+  test('an athlete of another competition is not found', async () => {
+    const { ana } = await createTeam();
+    const { organiser, path } = await createCompetition(server);
+    const { status } = await organiser.send('PATCH', `${path}/athletes/${ana.id}`, { name: 'Anna' });
+    expect(status).toBe(404);
+  });
+
+  test('removing an athlete removes the team membership', async () => {
+    const { organiser, path, ana } = await createTeam();
+    await organiser.delete(`${path}/athletes/${ana.id}`);
+    expect(await organiser.get(`${path}/teams`)).toMatchObject([{ members: ['Eva'] }]);
+  });
+
+  test('an athlete with a score cannot be removed', async () => {
+    const { organiser, athletePath } = await createScoredAthlete('Ana Peña');
+    const { body } = await organiser.send('DELETE', athletePath);
+    expect(body.error.code).toBe('roster_in_use');
+  });
+});
+
+describe('athletes in several sports', () => {
+  test('entering a further sport extends a redeemed personal code', async () => {
+    const { organiser, parachuting, shooting } = await createShooter();
+    const { id: athleteId } = await organiser.post(`${parachuting.path}/athletes`, { name: 'Eva' });
+    const { code } = await organiser.post(`${parachuting.path}/codes`, { athleteId });
+    const { participant } = await redeemCode(server, parachuting.competition.id, code);
+    expect((await participant.send('GET', `${shooting.path}/athletes`)).status).toBe(403);
+    await organiser.post(`${shooting.path}/athletes`, { athleteId });
+    expect((await participant.send('GET', `${shooting.path}/athletes`)).status).toBe(200);
+  });
+
+  test('an organiser of one sport cannot enter another sport’s athlete', async () => {
+    const { parachutingOrganiser, parachuting, athleteId } = await createShooter();
+    const { status } = await parachutingOrganiser.send('POST', `${parachuting.path}/athletes`, { athleteId });
+    expect(status).toBe(403);
+  });
+
+  test('candidates are limited to the sports that the caller organises', async () => {
+    const { organiser, parachutingOrganiser, parachuting } = await createShooter();
+    const path = `${parachuting.path}/event-athletes`;
+    expect((await organiser.get(path)).candidates).toHaveLength(1);
+    expect((await parachutingOrganiser.get(path)).candidates).toEqual([]);
+  });
+
+  test.each([
+    ['PATCH', '', { name: 'Anna' }],
+    ['POST', '/anonymise', {}],
+  ])('%s athlete%s requires the organiser role in every sport', async (method, suffix, input) => {
+    const { organiser, parachutingOrganiser, parachuting, athleteId } = await createShooter();
+    await organiser.post(`${parachuting.path}/athletes`, { athleteId });
+    const { body } = await parachutingOrganiser.send(
+      method,
+      `${parachuting.path}/athletes/${athleteId}${suffix}`,
+      input,
+    );
+    expect(body.error.code).toBe('athlete_in_other_sport');
+  });
+
+  test.each([
+    ['PATCH', { withdrawn: true }],
+    ['DELETE', undefined],
+  ])('%s of the entry in one sport leaves the other sport unchanged', async (method, input) => {
+    const { organiser, parachutingOrganiser, parachuting, shooting, athleteId } = await createShooter();
+    await organiser.post(`${parachuting.path}/athletes`, { athleteId });
+    const { status } = await parachutingOrganiser.send(
+      method,
+      `${parachuting.path}/athletes/${athleteId}`,
+      input,
+    );
+    expect(status).toBeLessThan(300);
+    expect(await organiser.get(`${shooting.path}/athletes`)).toMatchObject([
+      { id: athleteId, withdrawn: false },
+    ]);
+  });
+});
+
+describe('anonymising', () => {
+  test('leaves the name in no table', async () => {
+    const { organiser, path, athletePath } = await createScoredAthlete('Žofie Wexlerová');
+    const notice = {
+      title: 'Zofie Wexlerova',
+      body: 'Rejump for WEXLEROVÁ, Žofie.',
+      priority: false,
+      audience: 'all',
+    };
+    const slots = [{ jumperName: 'Žofie Wexlerová', position: 1 }];
+    await organiser.post(`${path}/notices`, notice);
+    await organiser.post(`${path}/loads`, { aircraft: 'PC-6', callTime: new Date().toISOString(), slots });
+    expect(await findTablesContaining(server, 'wexlerov')).toEqual(
+      expect.arrayContaining(['athletes', 'notices']),
+    );
+    await organiser.post(`${athletePath}/anonymise`);
+    expect(await findTablesContaining(server, 'wexlerov')).toEqual([]);
+  });
+
+  test('keeps a longer name that starts with the same letters', async () => {
+    const { organiser, path, athletePath } = await createScoredAthlete('J. (Jan) Novak');
+    const notice = {
+      title: 'J. (Jan) Novak and J. (Jan) Novakovic',
+      body: 'Rejump',
+      priority: false,
+      audience: 'all',
+    };
+    await organiser.post(`${path}/notices`, notice);
+    await organiser.post(`${athletePath}/anonymise`);
+    expect(await organiser.get(`${path}/notices`)).toMatchObject([
+      { title: 'Anonymous and J. (Jan) Novakovic' },
+    ]);
+  });
+
+  test('changes no standing', async () => {
+    const { organiser, athletePath, resultsPath } = await createScoredAthlete('Ana Peña');
+    await organiser.get(resultsPath);
+    await organiser.post(`${athletePath}/anonymise`);
+    expect((await organiser.get(resultsPath)).results).toMatchObject([
+      { entrantName: 'Anonymous', rank: 1, total: 2 },
+      { entrantName: 'Eva Robles', rank: 2, total: 5 },
+    ]);
+  });
+
+  test('is not undone by importing the old entry sheet', async () => {
+    const { organiser, path, athletePath } = await createScoredAthlete('Olga Quintana');
+    await organiser.post(`${athletePath}/anonymise`);
+    await organiser.post(`${path}/entries/import`, new Blob(['Name,Bib\nOlga Quintana,1']));
+    expect(await findTablesContaining(server, 'Quintana')).toEqual([]);
+  });
+});
+
+describe('teams', () => {
+  test('a name is unique within a category', async () => {
+    const { organiser, path } = await createTeam();
+    const { body } = await organiser.send('POST', `${path}/teams`, { name: 'SPAIN', category: 'accuracy' });
+    expect(body.error.code).toBe('team_name_taken');
+  });
+
+  test('members must be entered in the competition', async () => {
+    const { ana } = await createTeam();
+    const { organiser, path } = await createCompetition(server);
+    const { status } = await organiser.send('POST', `${path}/teams`, { name: 'Italy', athleteIds: [ana.id] });
+    expect(status).toBe(400);
+  });
+
+  test('athleteIds sets the members and their order', async () => {
+    const { organiser, teamPath, ana, iva } = await createTeam();
+    const team = await organiser.patch(teamPath, { athleteIds: [iva.id, ana.id] });
+    expect(team.members).toEqual(['Iva', 'Ana']);
+  });
+
+  test('deleting a team keeps its athletes', async () => {
+    const { organiser, path, teamPath } = await createTeam();
+    await organiser.delete(teamPath);
+    expect(await organiser.get(`${path}/teams`)).toEqual([]);
+    expect(await organiser.get(`${path}/athletes`)).toHaveLength(3);
+  });
+});
+
+describe('substitutions', () => {
+  async function createSubstitution() {
+    const sport = await createTeam();
+    const substitution = { athleteId: sport.ana.id, substituteId: sport.iva.id, fromRound: 2 };
+    return { ...sport, team: await sport.organiser.post(`${sport.teamPath}/substitutions`, substitution) };
+  }
+
+  test('the substitute takes the position from the given round', async () => {
+    const { team } = await createSubstitution();
+    expect(team.athletes).toMatchObject([
+      { name: 'Ana', position: 1, firstRound: 1, lastRound: 1 },
+      { name: 'Iva', position: 1, firstRound: 2, lastRound: null },
+      { name: 'Eva', position: 2 },
+    ]);
+  });
+
+  test('undoing restores the replaced member', async () => {
+    const { organiser, teamPath, iva } = await createSubstitution();
+    const team = await organiser.delete(`${teamPath}/substitutions/${iva.id}`);
+    expect(team.members).toEqual(['Ana', 'Eva']);
+  });
+
+  test('a current member cannot be the substitute', async () => {
+    const { organiser, teamPath, ana, eva } = await createTeam();
+    const { body } = await organiser.send('POST', `${teamPath}/substitutions`, {
+      athleteId: ana.id,
+      substituteId: eva.id,
+      fromRound: 2,
+    });
+    expect(body.error.code).toBe('already_team_member');
+  });
+
+  test('a substitute cannot be replaced before jumping a round', async () => {
+    const { organiser, teamPath, ana, iva } = await createSubstitution();
+    const { body } = await organiser.send('POST', `${teamPath}/substitutions`, {
+      athleteId: iva.id,
+      substituteId: ana.id,
+      fromRound: 2,
+    });
+    expect(body.error.code).toBe('invalid_substitution_round');
+  });
+
+  test('athleteIds cannot overwrite a substitution', async () => {
+    const { organiser, teamPath, eva } = await createSubstitution();
+    const { body } = await organiser.send('PATCH', teamPath, { athleteIds: [eva.id] });
+    expect(body.error.code).toBe('team_has_substitutions');
+  });
+
+  test('a substitute cannot be removed from the competition', async () => {
+    const { organiser, path, iva } = await createSubstitution();
+    const { body } = await organiser.send('DELETE', `${path}/athletes/${iva.id}`);
+    expect(body.error.code).toBe('team_has_substitutions');
+  });
+});
