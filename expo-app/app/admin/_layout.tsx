@@ -1,0 +1,1 @@
+export { AdministrationLayout as default } from '@/components/administration/AdministrationLayout';

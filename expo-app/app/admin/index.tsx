@@ -1,0 +1,1 @@
+export { AdministrationScreen as default } from '@/components/administration/AdministrationScreen';

@@ -1,0 +1,1 @@
+export { AdministratorStaffScreen as default } from '@/components/staff/StaffScreen';

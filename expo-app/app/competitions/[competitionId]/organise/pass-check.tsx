@@ -1,0 +1,1 @@
+export { PassCheckScreen as default } from '@/components/access/PassCheckScreen';

@@ -1,0 +1,70 @@
+import type { PassCheck } from '@loadcall/shared/models/pass';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCompetition } from '@/hooks/useRecords';
+import { api } from '@/services/api';
+import { joinDetails } from '@/utils/bidi';
+import { getErrorMessage } from '@/utils/errorMessage';
+import { PassHolderDetails } from './PassHolderDetails';
+import { QrScanner } from './QrScanner';
+
+function PassCheckResult({ result, sportName }: { result: PassCheck; sportName: string }): ReactElement {
+  const { t } = useTranslation();
+  const tone = result.valid ? 'success' : 'danger';
+  const title = result.valid ? t('passCheck.valid') : t('passCheck.invalid');
+  useAnnouncement(joinDetails(title, result.valid && result.holderName));
+  return (
+    <Card role="alert" variant="highlight" tone={tone} className="gap-3">
+      <View className="flex-row items-center gap-2">
+        <Icon name={result.valid ? 'checkmark-circle' : 'close-circle'} size={32} tone={tone} />
+        <Text variant="title" tone={tone} className="min-w-0 flex-1">
+          {title}
+        </Text>
+      </View>
+      {result.valid ? <PassHolderDetails holder={result} /> : <Text>{t('passCheck.invalidReason')}</Text>}
+      {result.valid && !result.isEntered && (
+        <Chip
+          tone="warning"
+          icon="warning"
+          label={t('passCheck.notEntered', { sport: sportName })}
+          className="self-start"
+        />
+      )}
+    </Card>
+  );
+}
+
+export function PassCheckScreen(): ReactElement {
+  const { t } = useTranslation();
+  const competition = useCompetition();
+  const path = `/competitions/${competition.id}`;
+  const check = useMutation({
+    mutationFn: (qrPayload: string) => api.post<PassCheck>(`${path}/passes/check`, { qrPayload }),
+  });
+  return (
+    <Screen
+      title={t('passCheck.title')}
+      subtitle={competition.name}
+      backHref={`${path}/organise`}
+      width="narrow"
+    >
+      <QrScanner hint={check.isPending ? t('common.loading') : t('passCheck.hint')} onScan={check.mutate} />
+      {check.isSuccess && <PassCheckResult result={check.data} sportName={competition.name} />}
+      {check.isError && (
+        <Banner
+          message={getErrorMessage(t, check.error)}
+          action={{ label: t('common.retry'), onPress: () => check.mutate(check.variables) }}
+        />
+      )}
+    </Screen>
+  );
+}

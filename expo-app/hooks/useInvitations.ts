@@ -1,0 +1,79 @@
+import type { Invitations } from '@loadcall/shared/models/access';
+import { buildTopic } from '@loadcall/shared/protocol/topics';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { api } from '@/services/api';
+import { printSheet } from '@/services/printing';
+import { confirmAction } from '@/store/confirmStore';
+import type { InvitationSheetContext } from '@/utils/invitationSheets';
+import type { PrintSheet } from '@/utils/printDocument';
+import { useStatus } from './useClock';
+import { useCompetition } from './useRecords';
+import { useServerMutation } from './useServerMutation';
+import { useServerQuery } from './useServerQuery';
+import { usePublicOrigin } from './useSite';
+
+export function useInvitationsQuery(): UseQueryResult<Invitations> {
+  const competition = useCompetition();
+  const topic = useStatus(competition) === 'ended' ? null : buildTopic('organise', competition.id);
+  return useServerQuery<Invitations>(`/competitions/${competition.id}/invitations`, { topic });
+}
+
+interface CodeActions {
+  issueSharedCode: () => void;
+  issuePersonalCode: (athleteId: string) => void;
+  issueMissingCodes: () => void;
+  /** These two ask for confirmation first. */
+  reissueCode: (athleteId: string) => void;
+  revokeCode: (codeId: string) => void;
+  isPending: boolean;
+}
+
+export function useCodeActions(): CodeActions {
+  const { t } = useTranslation();
+  const path = `/competitions/${useCompetition().id}`;
+  const { mutate, isPending } = useServerMutation({
+    mutationFn: (sendRequest: () => Promise<unknown>) => sendRequest(),
+    changedPaths: [`${path}/invitations`],
+  });
+
+  function issuePersonalCode(athleteId: string): void {
+    mutate(() => api.post(`${path}/codes`, { athleteId }));
+  }
+
+  function confirmRevocation(title: string, confirmLabel: string): Promise<boolean> {
+    return confirmAction({
+      title,
+      confirmLabel,
+      message: t('invitations.revokeMessage'),
+      isDestructive: true,
+    });
+  }
+
+  return {
+    issueSharedCode: () => mutate(() => api.post(`${path}/codes`)),
+    issuePersonalCode,
+    issueMissingCodes: () => mutate(() => api.post(`${path}/codes/personal`)),
+    async reissueCode(athleteId) {
+      const isConfirmed = await confirmRevocation(t('invitations.reissueTitle'), t('invitations.reissue'));
+      if (isConfirmed) issuePersonalCode(athleteId);
+    },
+    async revokeCode(codeId) {
+      const isConfirmed = await confirmRevocation(t('invitations.revokeTitle'), t('invitations.revoke'));
+      if (isConfirmed) mutate(() => api.delete(`${path}/codes/${codeId}`));
+    },
+    isPending,
+  };
+}
+
+type SheetBuilder<Input> = (context: InvitationSheetContext, input: Input) => Promise<PrintSheet>;
+
+export function useInvitationPrinter<Input>(
+  buildSheet: SheetBuilder<Input>,
+): UseMutationResult<void, Error, Input> {
+  const { t } = useTranslation();
+  const context = { t, competition: useCompetition(), origin: usePublicOrigin() };
+  return useServerMutation({
+    mutationFn: async (input: Input) => printSheet(await buildSheet(context, input)),
+  });
+}

@@ -1,0 +1,15 @@
+import type { EventPass } from '@loadcall/shared/models/pass';
+import { usePassStore } from '@/store/passStore';
+
+export interface PassScope {
+  eventId?: string;
+  competitionId?: string;
+}
+
+/** The device's passes for an event or a competition, newest first. A coach can hold several. */
+export function usePasses({ eventId, competitionId }: PassScope): EventPass[] {
+  const passes = usePassStore((state) => state.passes);
+  return passes.filter(
+    (pass) => pass.eventId === eventId || pass.sports.some(({ id }) => id === competitionId),
+  );
+}
