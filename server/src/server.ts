@@ -3,6 +3,7 @@ import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import type { ServerContext, ServerServices } from './context';
+import { createAdapterPool } from './database/adapterPool';
 import { ChangeFeed } from './database/changeFeed';
 import { createDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
@@ -17,8 +18,6 @@ import { createRateLimiter } from './services/rateLimiter';
 import type { Settings } from './settings';
 
 const QUERY_CONNECTION_COUNT = 10;
-// One listens and one publishes, which keeps a server's events in order.
-const ADAPTER_CONNECTION_COUNT = 2;
 const CONNECTION_BACKLOG = 4096;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
@@ -40,7 +39,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   await migrateDatabase(settings.databaseUrl);
   const pool = createPool(settings.databaseUrl, QUERY_CONNECTION_COUNT, services.logger);
-  const adapterPool = createPool(settings.databaseUrl, ADAPTER_CONNECTION_COUNT, services.logger);
+  const adapterPool = createAdapterPool(settings.databaseUrl, services.logger);
   const changeFeed = new ChangeFeed(settings.databaseUrl);
   const io = createSocketServer(adapterPool, services.logger);
   const context: ServerContext = {
