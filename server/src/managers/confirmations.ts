@@ -1,12 +1,17 @@
 import { findRole, type Viewer } from '@loadcall/shared/access/viewer';
 import type { Competition } from '@loadcall/shared/models/competition';
-import type { AthleteIdentity, ConfirmationSummary, NoticeRead } from '@loadcall/shared/models/notice';
+import type {
+  AthleteIdentity,
+  ConfirmationSummary,
+  Notice,
+  NoticeRead,
+} from '@loadcall/shared/models/notice';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/database';
-import { ApiError, requireFound } from '../errors';
+import { ApiError } from '../errors';
 import { getEvent } from './events';
-import { listNoticeOwnerIds, NEWEST_NOTICE_FIRST, NOTICE_HEADER_COLUMNS } from './notices';
+import { NEWEST_NOTICE_FIRST, NOTICE_HEADER_COLUMNS } from './notices';
 
 type NoticeHeader = ConfirmationSummary['notice'];
 
@@ -14,22 +19,10 @@ const READS_WITH_CODES = `notice_reads reads
   JOIN participants ON participants.id = reads.participant_id
   JOIN invitation_codes codes ON codes.id = participants.invitation_code_id`;
 
-export async function getNoticeHeader(
-  database: Queryable,
-  competition: Competition,
-  noticeId: string,
-): Promise<NoticeHeader> {
-  const notice = await database.queryFirst<NoticeHeader>(
-    `SELECT ${NOTICE_HEADER_COLUMNS} FROM notices WHERE id = $1 AND owner_id = ANY($2) AND withdrawn_at IS NULL`,
-    [noticeId, listNoticeOwnerIds(competition)],
-  );
-  return requireFound(notice, 'Notice');
-}
-
 /** `version` is the one that the participant read, which is older when the confirmation was queued offline. */
 export async function confirmNotice(
   context: ServerContext,
-  notice: NoticeHeader,
+  notice: Notice,
   participantId: string,
   version: number = notice.version,
 ): Promise<NoticeRead> {
@@ -111,7 +104,7 @@ export async function listUnconfirmedAthletes(
   context: ServerContext,
   viewer: Viewer,
   competition: Competition,
-  notice: NoticeHeader,
+  notice: Notice,
 ): Promise<AthleteIdentity[]> {
   const sportIds = notice.eventId
     ? await listOrganisedSportIds(context, viewer, competition)

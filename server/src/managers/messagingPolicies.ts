@@ -1,5 +1,6 @@
 import type { Participation, Viewer } from '@loadcall/shared/access/viewer';
 import type { SenderRole } from '@loadcall/shared/constants/messaging';
+import { listOwnParticipantIds } from '@loadcall/shared/messaging/threads';
 import type { Channel, ThreadAddress } from '@loadcall/shared/models/channel';
 import { ApiError, requireFound } from '../errors';
 import { listChannels } from './channels';
@@ -11,7 +12,6 @@ import {
   type CompetitionGrant,
   type PolicyRequest,
 } from './policies';
-import { listOwnParticipantIds } from './threads';
 
 export interface ChannelGrant extends CompetitionGrant {
   viewer: Viewer;

@@ -88,7 +88,11 @@ function applyNoticeChanges(stored: Notice, changes: NoticeChanges, now: Date): 
   const isAmendment =
     updated.title !== stored.title || updated.body !== stored.body || (updated.priority && !stored.priority);
   if (isAmendment && updated.version !== stored.version) {
-    throw new ApiError('conflict', `version ${updated.version} is not the current version ${stored.version}`);
+    throw new ApiError(
+      'conflict',
+      `version ${updated.version} is not the current version ${stored.version}`,
+      { version: stored.version },
+    );
   }
   return {
     ...updated,

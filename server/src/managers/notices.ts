@@ -7,6 +7,7 @@ import type { Competition } from '@loadcall/shared/models/competition';
 import type { MultiSportEvent } from '@loadcall/shared/models/event';
 import type { Notice } from '@loadcall/shared/models/notice';
 import type { Queryable } from '../database/database';
+import { requireFound } from '../errors';
 
 export const NOTICE_HEADER_COLUMNS = `id, competition_id AS "competitionId", event_id AS "eventId", number, title,
   priority, pinned, audience, version, published_at AS "publishedAt", amended_at AS "amendedAt",
@@ -16,6 +17,8 @@ export const NOTICE_COLUMNS = `${NOTICE_HEADER_COLUMNS}, body`;
 /** An amendment counts as news, so that it cannot fall outside the recent list. */
 export const NEWEST_NOTICE_FIRST = 'coalesce(amended_at, published_at) DESC, number DESC';
 
+const VISIBILITY_CONDITION = `owner_id = ANY($1) AND withdrawn_at IS NULL AND (audience = 'all' OR owner_id = ANY($2))`;
+
 /** The ids of the competitions and events whose notices a viewer reads. Equal values give equal lists. */
 export interface NoticeVisibility {
   ownerIds: string[];
@@ -24,7 +27,7 @@ export interface NoticeVisibility {
 }
 
 /** The competition and its event, whose notices appear in every sport. */
-export function listNoticeOwnerIds({ id, eventId }: Competition): string[] {
+function listNoticeOwnerIds({ id, eventId }: Competition): string[] {
   return eventId ? [id, eventId] : [id];
 }
 
@@ -57,10 +60,24 @@ export function listNotices(
      FROM notices
      JOIN (SELECT id, row_number() OVER (PARTITION BY pinned ORDER BY ${NEWEST_NOTICE_FIRST}) AS recency
            FROM notices
-           WHERE owner_id = ANY($1) AND withdrawn_at IS NULL AND (audience = 'all' OR owner_id = ANY($2))
+           WHERE ${VISIBILITY_CONDITION}
           ) visible USING (id)
      WHERE NOT $3 OR recency <= CASE WHEN pinned THEN $4::integer ELSE $5::integer END
      ORDER BY pinned DESC, recency`,
     [ownerIds, unlockedOwnerIds, recent, RECENT_PINNED_NOTICE_COUNT, RECENT_UNPINNED_NOTICE_COUNT],
   );
+}
+
+export async function getNotice(
+  database: Queryable,
+  viewer: Viewer,
+  competition: Competition,
+  noticeId: string,
+): Promise<Notice> {
+  const { ownerIds, unlockedOwnerIds } = getCompetitionNoticeVisibility(viewer, competition);
+  const notice = await database.queryFirst<Notice>(
+    `SELECT ${NOTICE_COLUMNS} FROM notices WHERE ${VISIBILITY_CONDITION} AND id = $3`,
+    [ownerIds, unlockedOwnerIds, noticeId],
+  );
+  return requireFound(notice, 'Notice');
 }

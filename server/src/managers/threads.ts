@@ -1,6 +1,7 @@
 import type { Viewer } from '@loadcall/shared/access/viewer';
+import { listOwnParticipantIds, listOwnThreadTopics } from '@loadcall/shared/messaging/threads';
 import type { ThreadSummary } from '@loadcall/shared/models/channel';
-import { buildThreadTopic, buildTopic } from '@loadcall/shared/protocol/topics';
+import { buildTopic } from '@loadcall/shared/protocol/topics';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/database';
 
@@ -19,7 +20,9 @@ function buildLastMessagesSql(condition: string): string {
 function queryThreads(database: Queryable, condition: string, values: unknown[]): Promise<ThreadSummary[]> {
   return database.query(
     `SELECT $1::uuid AS "competitionId", channel_id AS "channelId", participant_id AS "participantId",
-            sender_role AS "lastSenderRole", sent_at AS "lastSentAt", left(text, ${PREVIEW_LENGTH}) AS preview,
+            sender_role AS "lastSenderRole", sent_at AS "lastSentAt",
+            translate(left(text, ${PREVIEW_LENGTH}), chr(10), ' ')
+              || CASE WHEN length(text) > ${PREVIEW_LENGTH} THEN '…' ELSE '' END AS preview,
             (SELECT json_build_object('id', athletes.id, 'name', name, 'bib', bib, 'delegation', delegation)
              FROM participants
              JOIN invitation_codes codes ON codes.id = participants.invitation_code_id
@@ -39,13 +42,6 @@ export function listInboxThreads(context: ServerContext, competitionId: string):
   );
 }
 
-/** A device has several participant ids in a competition after it has redeemed several codes. */
-export function listOwnParticipantIds(viewer: Viewer, competitionId: string): string[] {
-  return viewer.participations
-    .filter(({ competitionIds }) => competitionIds.includes(competitionId))
-    .map(({ participantId }) => participantId);
-}
-
 /** The viewer's threads as a participant, and each channel's last message to all participants. */
 export async function listOwnThreads(
   context: ServerContext,
@@ -57,7 +53,7 @@ export async function listOwnThreads(
   const tags = [
     buildTopic('channels', competitionId),
     buildTopic('teams', competitionId),
-    ...participantIds.map((participantId) => buildThreadTopic(competitionId, participantId)),
+    ...listOwnThreadTopics(viewer, competitionId),
   ];
   const condition = 'participant_id = ANY($2) OR participant_id IS NULL';
   return context.cache.getOrLoad(`threads:${competitionId}:${participantIds.join()}`, tags, () =>

@@ -1,12 +1,8 @@
 import { noticeReadInputSchema } from '@loadcall/shared/models/notice';
 import { defineRoute, type Route } from '../http/route';
-import {
-  confirmNotice,
-  getNoticeHeader,
-  listConfirmationSummaries,
-  listUnconfirmedAthletes,
-} from '../managers/confirmations';
+import { confirmNotice, listConfirmationSummaries, listUnconfirmedAthletes } from '../managers/confirmations';
 import { requireParticipant } from '../managers/messagingPolicies';
+import { getNotice } from '../managers/notices';
 import { parseIdParam, requireOrganiser } from '../managers/policies';
 
 export const confirmationRoutes: Route[] = [
@@ -14,8 +10,8 @@ export const confirmationRoutes: Route[] = [
     method: 'post',
     path: '/competitions/:competitionId/notices/:noticeId/read',
     policy: requireParticipant,
-    async handle({ context, competition, participation, params, request }) {
-      const notice = await getNoticeHeader(context.database, competition, parseIdParam(params, 'noticeId'));
+    async handle({ context, viewer, competition, participation, params, request }) {
+      const notice = await getNotice(context.database, viewer, competition, parseIdParam(params, 'noticeId'));
       const { version } = noticeReadInputSchema.parse(request.body);
       return confirmNotice(context, notice, participation.participantId, version);
     },
@@ -31,7 +27,7 @@ export const confirmationRoutes: Route[] = [
     path: '/competitions/:competitionId/notices/:noticeId/unconfirmed',
     policy: requireOrganiser,
     async handle({ context, viewer, competition, params }) {
-      const notice = await getNoticeHeader(context.database, competition, parseIdParam(params, 'noticeId'));
+      const notice = await getNotice(context.database, viewer, competition, parseIdParam(params, 'noticeId'));
       return listUnconfirmedAthletes(context, viewer, competition, notice);
     },
   }),

@@ -7,7 +7,7 @@ import { buildTopic } from '@loadcall/shared/protocol/topics';
 import { defineRoute, type Route } from '../http/route';
 import { getCachedJson } from '../http/serializedJson';
 import { publishNotice, updateNotice, withdrawNotice, type NoticeOwner } from '../managers/noticePublishing';
-import { getCompetitionNoticeVisibility, listNotices } from '../managers/notices';
+import { getCompetitionNoticeVisibility, getNotice, listNotices } from '../managers/notices';
 import {
   parseIdParam,
   requireEventOrganiser,
@@ -65,6 +65,13 @@ export const noticeRoutes: Route[] = [
         listNotices(context.database, getCompetitionNoticeVisibility(viewer, competition), query),
       );
     },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/competitions/:competitionId/notices/:noticeId',
+    policy: requireSection('notices'),
+    handle: ({ context, viewer, competition, params }) =>
+      getNotice(context.database, viewer, competition, parseIdParam(params, 'noticeId')),
   }),
   ...confirmationRoutes,
   ...definePublishingRoutes('competition', requireOrganiser),
