@@ -1,0 +1,1 @@
+export { ConfirmationsScreen as default } from '@/components/notices/ConfirmationsScreen';

@@ -1,0 +1,1 @@
+export { NoticeFormScreen as default } from '@/components/notices/NoticeFormScreen';

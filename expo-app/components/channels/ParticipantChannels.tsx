@@ -1,0 +1,61 @@
+import type { Channel } from '@loadcall/shared/models/channel';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
+import { UnreadDot } from '@/components/notices/UnreadDot';
+import { useChannels, useOwnThreads, useUnreadThreads } from '@/hooks/useChannels';
+import { useCompetition } from '@/hooks/useRecords';
+import { getChannelName } from './channelLabels';
+import { UndeliveredMessages } from './UndeliveredMessages';
+
+export function ParticipantChannels(): ReactElement {
+  const { t } = useTranslation();
+  const competition = useCompetition();
+  const query = useChannels(competition);
+  const threads = useOwnThreads(competition);
+  const unreadThreads = useUnreadThreads(threads);
+
+  function renderChannel(channel: Channel): ReactElement {
+    return (
+      <ListRow
+        key={channel.id}
+        icon="chatbubbles"
+        tone="info"
+        title={getChannelName(t, channel)}
+        subtitle={threads.find(({ channelId }) => channelId === channel.id)?.preview ?? t('channels.start')}
+        trailing={unreadThreads.some(({ channelId }) => channelId === channel.id) && <UnreadDot />}
+        href={`/competitions/${competition.id}/channels/${channel.id}`}
+      />
+    );
+  }
+
+  return (
+    <ScrollBody onRefresh={query.refetch}>
+      <QueryView
+        query={query}
+        isEmpty={(channels) => channels.length === 0}
+        empty={
+          <EmptyState
+            icon="chatbubbles"
+            title={t('channels.emptyTitle')}
+            message={t('channels.emptyMessage')}
+          />
+        }
+      >
+        {(channels) => (
+          <>
+            <RowGroup>{channels.map(renderChannel)}</RowGroup>
+            <Text variant="caption" tone="muted" align="center">
+              {t('channels.privacy')}
+            </Text>
+          </>
+        )}
+      </QueryView>
+      <UndeliveredMessages />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,39 @@
+import { MINUTE_MS } from '@loadcall/shared/constants/durations';
+import { listCallAlerts, type CallAlert } from '@loadcall/shared/messaging/callAlerts';
+import type { Competition } from '@loadcall/shared/models/competition';
+import type { Manifest } from '@loadcall/shared/models/manifest';
+import { getVenueTime, getZoneLabel } from '@loadcall/shared/time/venueTime';
+import type { TFunction } from 'i18next';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showAlert } from '@/services/push/alerts';
+import { useFollowStore } from '@/store/followStore';
+import { joinDetails } from '@/utils/bidi';
+import { useNow } from '../useClock';
+
+function getCallTitle(t: TFunction, { load: { number, status }, minutesUntilCall }: CallAlert): string {
+  if (status === 'boarding') return t('alerts.callBoarding', { number });
+  if (minutesUntilCall === 0) return t('alerts.callDue', { number });
+  return t('alerts.callSoon', { number, minutes: minutesUntilCall });
+}
+
+/** Alerts the calls of starred teams and athletes. Pass no `manifest` while it is stale. */
+export function useCallAlerts({ id, zone }: Competition, manifest: Manifest | undefined): void {
+  const { t } = useTranslation();
+  const starredIds = useFollowStore((state) => state.starredIds);
+  const nowMs = useNow(MINUTE_MS);
+  useEffect(() => {
+    if (!manifest) return;
+    for (const call of listCallAlerts(manifest, starredIds, nowMs)) {
+      const { callTime, aircraft } = call.load;
+      const time = `${getVenueTime(callTime, zone)} ${getZoneLabel(callTime, zone)}`;
+      void showAlert(t, {
+        id: call.id,
+        kind: 'call',
+        title: getCallTitle(t, call),
+        body: joinDetails(call.starredName, aircraft, time),
+        path: `/competitions/${id}/manifest`,
+      });
+    }
+  }, [manifest, starredIds, nowMs, id, zone, t]);
+}

@@ -1,0 +1,25 @@
+import type { Competition } from '@loadcall/shared/models/competition';
+import type { Manifest } from '@loadcall/shared/models/manifest';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showAlert } from '@/services/push/alerts';
+
+/** Alerts the start and the end of a hold. The first manifest is the baseline and causes no alert. */
+export function useHoldAlerts({ id, name }: Competition, manifest: Manifest | undefined): void {
+  const { t } = useTranslation();
+  const wasOnHold = useRef<boolean | null>(null);
+  useEffect(() => {
+    if (!manifest) return;
+    const isOnHold = manifest.hold !== null;
+    const hasChanged = wasOnHold.current !== null && wasOnHold.current !== isOnHold;
+    wasOnHold.current = isOnHold;
+    if (!hasChanged) return;
+    void showAlert(t, {
+      id: `hold:${id}:${manifest.revision}`,
+      kind: 'hold',
+      title: isOnHold ? t('alerts.holdStarted') : t('alerts.holdEnded'),
+      body: name,
+      path: `/competitions/${id}/manifest`,
+    });
+  }, [manifest, id, name, t]);
+}

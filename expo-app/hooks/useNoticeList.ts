@@ -1,0 +1,42 @@
+import {
+  RECENT_PINNED_NOTICE_COUNT,
+  RECENT_UNPINNED_NOTICE_COUNT,
+} from '@loadcall/shared/constants/messaging';
+import type { Competition } from '@loadcall/shared/models/competition';
+import type { Notice } from '@loadcall/shared/models/notice';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useRecentNotices } from './useNotices';
+import { useSectionQuery } from './useSectionQuery';
+
+interface NoticeList {
+  query: UseQueryResult<Notice[]>;
+  canLoadOlder: boolean;
+  isLoadingOlder: boolean;
+  loadOlder: () => void;
+}
+
+function isTruncated(recentNotices: Notice[]): boolean {
+  const pinnedCount = recentNotices.filter(({ pinned }) => pinned).length;
+  return (
+    pinnedCount >= RECENT_PINNED_NOTICE_COUNT ||
+    recentNotices.length - pinnedCount >= RECENT_UNPINNED_NOTICE_COUNT
+  );
+}
+
+/** The recent notices, and on request all of them. The full list would crowd out the device's cache. */
+export function useNoticeList(competition: Competition): NoticeList {
+  const [isFullListRequested, setIsFullListRequested] = useState(false);
+  const recentQuery = useRecentNotices(competition);
+  const fullQuery = useSectionQuery<Notice[]>(competition, 'notices', {
+    enabled: isFullListRequested,
+    meta: { isMemoryOnly: true },
+    gcTime: 0,
+  });
+  return {
+    query: fullQuery.data ? fullQuery : recentQuery,
+    canLoadOlder: !fullQuery.data && isTruncated(recentQuery.data ?? []),
+    isLoadingOlder: fullQuery.isFetching,
+    loadOlder: () => (isFullListRequested ? void fullQuery.refetch() : setIsFullListRequested(true)),
+  };
+}

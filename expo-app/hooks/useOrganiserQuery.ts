@@ -1,0 +1,11 @@
+import type { Competition } from '@loadcall/shared/models/competition';
+import { buildTopic } from '@loadcall/shared/protocol/topics';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useStatus } from './useClock';
+import { useServerQuery } from './useServerQuery';
+
+/** Reads `subpath` of the competition and keeps it live through the organisers' topic until the end. */
+export function useOrganiserQuery<Data>(competition: Competition, subpath: string): UseQueryResult<Data> {
+  const topic = useStatus(competition) === 'ended' ? null : buildTopic('organise', competition.id);
+  return useServerQuery<Data>(`/competitions/${competition.id}/${subpath}`, { topic });
+}
