@@ -25,9 +25,9 @@ export function listScheduleDates(range: TimeRange, activities: TimeRange[], zon
   return [...new Set(dates)].sort();
 }
 
-/** `today` if it is among `dates`, otherwise the next date, otherwise the last one. */
-export function chooseInitialDate(dates: string[], today: string): string {
-  return dates.find((date) => date >= today) ?? dates.at(-1) ?? today;
+/** `preferredDate` if it is among `dates`, otherwise the next date, otherwise the last one. */
+export function chooseDate(dates: string[], preferredDate: string): string | undefined {
+  return dates.find((date) => date >= preferredDate) ?? dates.at(-1);
 }
 
 /** Keeps the activities that take up any part of the venue day `date`. */

@@ -2,8 +2,9 @@ import { describe, expect, test } from 'vitest';
 import type { Activity } from '../models/activity';
 import { buildVenueZone } from '../time/buildVenueZone';
 import { findClashes } from './clashes';
-import { chooseInitialDate, filterByDate, getDayProgress, listScheduleDates } from './days';
+import { chooseDate, filterByDate, getDayProgress, listScheduleDates } from './days';
 import { listDelayedActivities } from './delay';
+import { groupByHour } from './hourRows';
 import { filterBySports } from './sportFilter';
 import { findNowAndNext, listUpNext } from './upcoming';
 
@@ -107,7 +108,7 @@ describe('days', () => {
     ['2027-05-13', '2027-05-13'],
     ['2027-06-01', '2027-05-14'],
   ])('on %s the picker opens on %s', (today, expectedDate) => {
-    expect(chooseInitialDate(['2027-05-12', '2027-05-13', '2027-05-14'], today)).toBe(expectedDate);
+    expect(chooseDate(['2027-05-12', '2027-05-13', '2027-05-14'], today)).toBe(expectedDate);
   });
 
   test('a day includes what still runs after its midnight, but not what ends at it', () => {
@@ -159,4 +160,26 @@ test('a delay covers the later activities of the same sport and venue day', () =
     { ...first, id: 'nextDay', ...afterMidnight },
   ];
   expect(listIds(listDelayedActivities(activities, first, MADRID))).toEqual(['first', 'last']);
+});
+
+describe('hour rows', () => {
+  const jump = buildActivity('jump', 'parachuting', '09:00-12:00');
+  const sprint = buildActivity('sprint', 'orienteering', '09:45-10:30');
+
+  test('activities that start in one venue hour share a row', () => {
+    const relay = buildActivity('relay', 'orienteering', '10:00-11:00');
+    expect(groupByHour([jump, sprint, relay], MADRID, 0).map(listIds)).toEqual([
+      ['jump', 'sprint'],
+      ['relay'],
+    ]);
+  });
+
+  test('an event-wide activity has a row of its own', () => {
+    const parade = buildActivity('parade', null, '09:30-10:00');
+    expect(groupByHour([jump, parade, sprint], MADRID, 0)).toHaveLength(3);
+  });
+
+  test('the present time splits its hour', () => {
+    expect(groupByHour([jump, sprint], MADRID, Date.parse('2027-05-14T09:20+02:00'))).toHaveLength(2);
+  });
 });

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { useServerMutation } from '@/hooks/useServerMutation';
+import { api, type QueryParams } from '@/services/api';
+import { shareFile } from '@/services/files/shareFile';
+
+interface CalendarButtonProps {
+  /** The API path of a competition or an event. */
+  path: string;
+  params?: QueryParams;
+  name: string;
+}
+
+export function CalendarButton({ path, params, name }: CalendarButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const calendarExport = useServerMutation({
+    async mutationFn() {
+      const content = await api.get<string>(`${path}/calendar`, params);
+      await shareFile({ fileName: `${name}.ics`, mimeType: 'text/calendar', content });
+    },
+  });
+  return (
+    <Button
+      variant="secondary"
+      icon="calendar-outline"
+      label={t('schedule.addToCalendar')}
+      isLoading={calendarExport.isPending}
+      onPress={() => calendarExport.mutate()}
+      className="mt-1 self-center"
+    />
+  );
+}

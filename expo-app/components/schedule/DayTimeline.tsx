@@ -1,0 +1,136 @@
+import { MINUTE_MS } from '@loadcall/shared/constants/durations';
+import type { Activity } from '@loadcall/shared/models/activity';
+import { filterByDate, getDayRange } from '@loadcall/shared/schedule/days';
+import { groupByHour, type HourRow } from '@loadcall/shared/schedule/hourRows';
+import { getStatus } from '@loadcall/shared/time/status';
+import { getZoneLabel, type VenueZone } from '@loadcall/shared/time/venueTime';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import type { ScheduleDay } from '@/hooks/schedule/useScheduleDay';
+import { useNow } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
+import { DayPicker } from './DayPicker';
+import { useSchedulePresentation } from './scheduleContext';
+import { ActivityRow, NowLine } from './TimelineRow';
+
+// More ended activities than this would push the present off a phone's screen.
+const MAX_ENDED_ACTIVITY_COUNT = 3;
+
+type TimelineItem = HourRow | 'now';
+
+export interface TimelineColumns {
+  header: ReactNode;
+  renderRow: (row: HourRow) => ReactElement;
+}
+
+interface DayTimelineProps {
+  /** Of all days, in order of start. */
+  activities: Activity[];
+  day: ScheduleDay;
+  /** Filters or actions, placed with the day picker. */
+  controls?: ReactNode;
+  /** Lays each hour out in columns. */
+  columns?: TimelineColumns;
+  footer?: ReactNode;
+  onRefresh: () => unknown;
+}
+
+function insertNowLine(rows: HourRow[], nowMs: number): TimelineItem[] {
+  const startedCount = rows.filter(([first]) => getStatus(first, nowMs) !== 'upcoming').length;
+  return [...rows.slice(0, startedCount), 'now', ...rows.slice(startedCount)];
+}
+
+/** "CEST", or "CET/CEST" on the day of a clock change. */
+function getDayZoneLabel(date: string, zone: VenueZone): string {
+  const { startsAt, endsAt } = getDayRange(date, zone);
+  return [...new Set([getZoneLabel(startsAt, zone), getZoneLabel(Date.parse(endsAt) - 1, zone)])].join('/');
+}
+
+export function DayTimeline({
+  activities,
+  day,
+  controls,
+  columns,
+  footer,
+  onRefresh,
+}: DayTimelineProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const { hasSidePanel } = useLayout();
+  const { zone } = useSchedulePresentation();
+  const nowMs = useNow(MINUTE_MS);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const isToday = day.date === day.today;
+  const dayActivities = filterByDate(activities, day.date, zone);
+  const remainingActivities = dayActivities.filter((activity) => getStatus(activity, nowMs) !== 'ended');
+  const endedCount = dayActivities.length - remainingActivities.length;
+  const isCollapsed =
+    isToday && !isExpanded && endedCount > MAX_ENDED_ACTIVITY_COUNT && remainingActivities.length > 0;
+  const shownActivities = isCollapsed ? remainingActivities : dayActivities;
+  const rows = columns
+    ? groupByHour(shownActivities, zone, nowMs)
+    : shownActivities.map((activity): HourRow => [activity]);
+
+  function renderItem({ item }: { item: TimelineItem }): ReactElement {
+    if (item === 'now') return <NowLine />;
+    if (columns && item[0].sportId !== null) return columns.renderRow(item);
+    return <ActivityRow activity={item[0]} date={day.date} />;
+  }
+
+  const header = (
+    <>
+      <View className={hasSidePanel ? 'flex-row flex-wrap items-center justify-between gap-3' : 'gap-2'}>
+        <DayPicker {...day} />
+        {controls}
+      </View>
+      <SectionLabel
+        label={formatDay(day.date, 'long')}
+        trailing={
+          <Text variant="caption" tone="muted">
+            {t('schedule.timesIn', { zone: getDayZoneLabel(day.date, zone) })}
+          </Text>
+        }
+      />
+      {columns?.header}
+      {isCollapsed && (
+        <Button
+          variant="ghost"
+          icon="chevron-up"
+          label={t('schedule.showEarlier', { count: endedCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+  return (
+    <List<TimelineItem>
+      data={isToday && rows.length > 0 ? insertNowLine(rows, nowMs) : rows}
+      keyExtractor={(item) => (item === 'now' ? item : item[0].id)}
+      getItemType={(item) => (item === 'now' ? item : 'row')}
+      renderItem={renderItem}
+      header={header}
+      footer={activities.length > 0 && footer}
+      empty={
+        activities.length > 0 ? (
+          <EmptyState
+            icon="calendar-clear"
+            title={t('schedule.emptyDayTitle')}
+            message={t('schedule.emptyDayMessage')}
+          />
+        ) : (
+          <EmptyState icon="calendar" title={t('schedule.emptyTitle')} message={t('schedule.emptyMessage')} />
+        )
+      }
+      width={columns ? 'full' : 'regular'}
+      onRefresh={onRefresh}
+    />
+  );
+}
