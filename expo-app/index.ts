@@ -1,7 +1,9 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+import { socketPushGateway } from '@/services/push/socketPushGateway';
 import { createSocketIoSocket } from '@/services/realtime/socketIoSocket';
+import { registerServiceWorker } from '@/services/serviceWorker';
 import { createApp } from './createApp';
 
 function getServerUrl(): string {
@@ -11,4 +13,11 @@ function getServerUrl(): string {
   return new URL(serverUrl).origin;
 }
 
-registerRootComponent(createApp({ serverUrl: getServerUrl(), createSocket: createSocketIoSocket }));
+registerRootComponent(
+  createApp({
+    serverUrl: getServerUrl(),
+    createSocket: createSocketIoSocket,
+    pushGateway: socketPushGateway,
+  }),
+);
+registerServiceWorker();

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createApp } from '@/createApp';
+import { socketPushGateway } from '@/services/push/socketPushGateway';
 import { createSocketIoSocket } from '@/services/realtime/socketIoSocket';
 
 /** A phone reaches the development server on the host that serves its bundle. */
@@ -12,4 +13,10 @@ function getServerUrl(): string {
   return `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_SERVER_PORT}`;
 }
 
-registerRootComponent(createApp({ serverUrl: getServerUrl(), createSocket: createSocketIoSocket }));
+registerRootComponent(
+  createApp({
+    serverUrl: getServerUrl(),
+    createSocket: createSocketIoSocket,
+    pushGateway: socketPushGateway,
+  }),
+);

@@ -1,7 +1,10 @@
 import { createContext, use } from 'react';
 import type { DataServices } from '@/services/dataLayer';
+import type { PushGateway } from '@/services/push/pushGateway';
 
-export type AppServices = DataServices;
+export interface AppServices extends DataServices {
+  pushGateway: PushGateway;
+}
 
 export const ServicesContext = createContext<AppServices | null>(null);
 

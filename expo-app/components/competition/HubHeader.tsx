@@ -10,9 +10,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MAX_HEADER_TEXT_SCALE, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Tabs } from '@/components/ui/Tabs';
+import { useUnreadThreadCount } from '@/hooks/useChannels';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
+import { useUnreadNoticeCount } from '@/hooks/useNotices';
 import { useCompetition } from '@/hooks/useRecords';
 import { useViewerStore } from '@/store/viewerStore';
 import { joinDetails } from '@/utils/bidi';
@@ -28,10 +30,16 @@ export function HubHeader({ section }: { section: Section | undefined }): ReactE
   const { id, name, eventId, eventName, venueName, zone } = competition;
   const path = `/competitions/${id}`;
   const isCompact = !isWide || isLargeText;
+  const unreadCounts: Partial<Record<Section, number>> = {
+    notices: useUnreadNoticeCount(competition),
+    channels: useUnreadThreadCount(competition),
+  };
   const tabs = listSections(competition).map((value) => ({
     value,
     label: t(`sections.${value}`),
     isLocked: !canOpenSection(viewer, competition, value),
+    count: unreadCounts[value],
+    countLabel: t('hub.unread', { value: unreadCounts[value] ?? 0 }),
   }));
 
   function openSection(selectedSection: Section): void {

@@ -4,6 +4,7 @@ import { Navigator } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ErrorBoundary } from '@/components/navigation/ErrorBoundary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useCompetition } from '@/hooks/useRecords';
 import { useViewerStore } from '@/store/viewerStore';
@@ -31,7 +32,9 @@ function Hub(): ReactElement {
           }}
         />
       ) : (
-        <Navigator.Slot />
+        <ErrorBoundary key={section}>
+          <Navigator.Slot />
+        </ErrorBoundary>
       )}
     </View>
   );

@@ -1,9 +1,11 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useApplyTheme } from '@/hooks/useApplyTheme';
 import { ServicesContext, type AppServices } from '@/hooks/useServices';
 import { startDataLayer } from '@/services/dataLayer';
 import { applyLanguageSetting } from '@/services/i18n/language';
+import { queryClient } from '@/services/queryClient';
 import { useSettingsStore } from '@/store/settingsStore';
 
 /** Renders `children` once the device's stored data and the language have loaded. */
@@ -30,5 +32,10 @@ export function AppProvider({
     if (isDataReady) void applyLanguageSetting().finally(() => setIsLanguageReady(true));
   }, [isDataReady, languageSetting, deviceLanguageTag]);
 
-  return isLanguageReady ? <ServicesContext value={services}>{children}</ServicesContext> : null;
+  if (!isLanguageReady) return null;
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
 }

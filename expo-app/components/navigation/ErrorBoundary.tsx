@@ -1,0 +1,52 @@
+import { reloadAppAsync } from 'expo';
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { queryClient } from '@/services/queryClient';
+
+/** On the web, the script of a screen that was never opened may be missing from the cache. */
+function isScriptLoadError(error: Error): boolean {
+  return error.name === 'AsyncRequireError';
+}
+
+function ErrorScreen({ error, onReset }: { error: Error; onReset: () => void }): ReactElement {
+  const { t } = useTranslation();
+
+  function retryScreen(): void {
+    // React remembers a failed import until the page is reloaded.
+    if (isScriptLoadError(error)) return void reloadAppAsync();
+    // A damaged cache entry would make the screen throw again.
+    void queryClient.resetQueries();
+    onReset();
+  }
+
+  const action = { label: t('common.retry'), icon: 'refresh', onPress: retryScreen } as const;
+  return isScriptLoadError(error) ? (
+    <EmptyState
+      icon="cloud-offline"
+      tone="warning"
+      title={t('states.loadFailed')}
+      message={t('errors.offline')}
+      action={action}
+    />
+  ) : (
+    <EmptyState icon="alert-circle" tone="danger" title={t('states.crashTitle')} action={action} />
+  );
+}
+
+export class ErrorBoundary extends Component<{ children: ReactNode }, { error: Error | null }> {
+  override state: { error: Error | null } = { error: null };
+
+  static getDerivedStateFromError(error: Error): { error: Error } {
+    return { error };
+  }
+
+  override render(): ReactNode {
+    const { error } = this.state;
+    return error ? (
+      <ErrorScreen error={error} onReset={() => this.setState({ error: null })} />
+    ) : (
+      this.props.children
+    );
+  }
+}

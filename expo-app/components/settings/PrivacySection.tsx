@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useServerMutation } from '@/hooks/useServerMutation';
+import { forgetDevice } from '@/services/deviceData';
+import { confirmAction } from '@/store/confirmStore';
+
+export function PrivacySection(): ReactElement {
+  const { t } = useTranslation();
+  const forgetting = useServerMutation({ mutationFn: forgetDevice });
+
+  async function confirmForgetting(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('settings.forgetTitle'),
+      message: t('settings.forgetMessage'),
+      confirmLabel: t('settings.forget'),
+      isDestructive: true,
+    });
+    if (isConfirmed) forgetting.mutate();
+  }
+
+  return (
+    <>
+      <SectionLabel label={t('settings.privacy')} />
+      <RowGroup>
+        <ListRow
+          icon="phone-portrait-outline"
+          tone="info"
+          title={t('settings.onDevice')}
+          subtitle={t('settings.onDeviceDetail')}
+        />
+        <ListRow
+          icon="server-outline"
+          tone="info"
+          title={t('settings.onServer')}
+          subtitle={t('settings.onServerDetail')}
+        />
+      </RowGroup>
+      <Button
+        variant="danger"
+        icon="trash-outline"
+        label={t('settings.forget')}
+        isLoading={forgetting.isPending}
+        onPress={confirmForgetting}
+      />
+    </>
+  );
+}
