@@ -5,6 +5,7 @@ import { getCredentials, useCredentialsStore } from '@/store/credentialsStore';
 import { getDeviceId } from '@/store/deviceStore';
 import { waitForPersistedStores } from '@/store/persistedStore';
 import { configureApi } from './api';
+import { startFileCache } from './files/fileCache';
 import { startPassSync } from './passes';
 import { queryClient, refetchStaleQueries } from './queryClient';
 import { QueryPersistence } from './queryPersistence';
@@ -56,6 +57,7 @@ export async function startDataLayer(services: DataServices): Promise<() => void
   const stopFunctions = [
     await new QueryPersistence(queryClient).start(),
     startReachabilityMonitor(),
+    startFileCache(),
     startRightsMonitor(),
     startPassSync(),
     realtimeClient.start(services.createSocket),
