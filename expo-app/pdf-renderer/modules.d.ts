@@ -9,3 +9,8 @@ declare module 'pdfjs-dist/standard_fonts/*' {
   const bytes: Uint8Array;
   export default bytes;
 }
+
+declare module '*/page.html' {
+  const assetId: number;
+  export default assetId;
+}

@@ -13,3 +13,8 @@ export async function appendFile(
 ): Promise<void> {
   form.append(fieldName, { uri, name: fieldName, type: mimeType } as unknown as Blob);
 }
+
+export function deleteTemporaryFile(uri: string): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}

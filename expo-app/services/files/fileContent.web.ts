@@ -13,3 +13,7 @@ export async function appendFile(
   const response = await fetch(uri);
   form.append(fieldName, await response.blob());
 }
+
+export function deleteTemporaryFile(uri: string): void {
+  URL.revokeObjectURL(uri);
+}

@@ -1,21 +1,44 @@
 import { z } from 'zod';
 
-const windSpeedSchema = z.number().min(0).max(75);
+export const MAX_WIND_SPEED_MS = 75;
 
-export const windLimitInputSchema = z.object({ windLimitMs: windSpeedSchema.positive().nullable() });
-export type WindLimitInput = z.output<typeof windLimitInputSchema>;
+export interface Wind {
+  windMs: number;
+  gustMs: number | null;
+  windFromDeg: number;
+}
 
-export const windReadingInputSchema = z
-  .object({
-    windMs: windSpeedSchema,
-    gustMs: windSpeedSchema.nullable().default(null),
-    windFromDeg: z.number().min(0).max(360),
-  })
-  .refine(({ windMs, gustMs }) => gustMs === null || gustMs >= windMs, {
-    path: ['gustMs'],
-    error: 'gustMs must not be less than windMs',
-  });
-export type Wind = z.output<typeof windReadingInputSchema>;
+export interface WindLimitInput {
+  windLimitMs: number | null;
+}
+
+/** A form validates speeds before it converts them, and passes `maxSpeed` in the user's unit. */
+export function createWindLimitSchema(maxSpeed: number): z.ZodType<WindLimitInput, WindLimitInput> {
+  return z.object({ windLimitMs: z.number().min(0.1).max(maxSpeed).nullable() });
+}
+
+export function createWindReadingSchema(
+  maxSpeed: number,
+  lowGustMessage: string,
+): z.ZodType<Wind, Partial<Wind>> {
+  const speedSchema = z.number().min(0).max(maxSpeed);
+  return z
+    .object({
+      windMs: speedSchema,
+      gustMs: speedSchema.nullable().default(null),
+      windFromDeg: z.number().min(0).max(360),
+    })
+    .refine(({ windMs, gustMs }) => gustMs === null || gustMs >= windMs, {
+      path: ['gustMs'],
+      error: lowGustMessage,
+    });
+}
+
+export const windLimitInputSchema = createWindLimitSchema(MAX_WIND_SPEED_MS);
+export const windReadingInputSchema = createWindReadingSchema(
+  MAX_WIND_SPEED_MS,
+  'Must not be less than windMs',
+);
 
 export interface WindReading extends Wind {
   id: string;

@@ -1,0 +1,1 @@
+export { WindDeskScreen as default } from '@/components/weather/WindDeskScreen';

@@ -1,0 +1,45 @@
+import type { Competition } from '@loadcall/shared/models/competition';
+import type { CompetitionDocument } from '@loadcall/shared/models/document';
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { loadDocument, syncSavedDocuments } from '@/services/documents';
+import { shouldRetryTransfer } from '@/services/files/transfer';
+import { isTransientError } from '@/services/requestError';
+import { useSavedDocumentStore } from '@/store/savedDocumentStore';
+import { useSectionQuery } from './useSectionQuery';
+
+type DocumentsQuery = UseQueryResult<CompetitionDocument[]>;
+
+/** Lists the saved documents when the server does not answer and the cached list has been evicted. */
+export function useDocuments(competition: Competition): DocumentsQuery {
+  const query = useSectionQuery<CompetitionDocument[]>(competition, 'documents');
+  const savedDocuments = useSavedDocumentStore((state) => state.documents).filter(
+    ({ competitionId }) => competitionId === competition.id,
+  );
+  useEffect(() => {
+    if (query.data) syncSavedDocuments(competition.id, query.data);
+  }, [competition.id, query.data]);
+
+  const [lastSaved] = savedDocuments;
+  if (query.data || !lastSaved || !isTransientError(query.error)) return query;
+  const data: CompetitionDocument[] = savedDocuments;
+  return { ...query, data, dataUpdatedAt: lastSaved.savedAtMs } as DocumentsQuery;
+}
+
+interface DocumentFile {
+  uri: string | undefined;
+  error: Error | null;
+  progress: number;
+  retry: () => void;
+}
+
+/** A mutation rather than a query, because queries are persisted and a local URI does not last. */
+export function useDocumentFile(document: CompetitionDocument): DocumentFile {
+  const [progress, setProgress] = useState(0);
+  const { data, error, mutate } = useMutation({
+    mutationFn: () => loadDocument(document, setProgress),
+    retry: shouldRetryTransfer,
+  });
+  useEffect(() => mutate(), [mutate, document.url]);
+  return { uri: data, error, progress, retry: () => mutate() };
+}
