@@ -33,7 +33,7 @@ export function CompetitionTimeline({
             activities={activities}
             day={day}
             controls={controls}
-            footer={<CalendarButton path={`/competitions/${id}`} name={name} />}
+            footer={activities.length > 0 && <CalendarButton path={`/competitions/${id}`} name={name} />}
             onRefresh={query.refetch}
           />
         )}

@@ -117,7 +117,7 @@ export function DayTimeline({
       getItemType={(item) => (item === 'now' ? item : 'row')}
       renderItem={renderItem}
       header={header}
-      footer={activities.length > 0 && footer}
+      footer={footer}
       empty={
         activities.length > 0 ? (
           <EmptyState

@@ -3,6 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { api } from '@/services/api';
 import { hasErrorCode } from '@/services/requestError';
+import { selectChangedFields } from '@/utils/changedFields';
 import { generateId } from '@/utils/generateId';
 import { useServerMutation } from '../useServerMutation';
 import { useActivityEditing } from './useActivityEditing';
@@ -11,12 +12,9 @@ export type ActivityDraft = ActivityFields & Pick<Activity, 'sportId'>;
 
 /** The start and end change together, so that a concurrent delay cannot move only one of them. */
 function findChanges(base: ActivityFields, fields: ActivityFields): Partial<ActivityFields> {
-  const { startsAt, endsAt, ...otherFields } = fields;
-  const changedEntries = Object.entries(otherFields).filter(
-    ([name, value]) => value !== base[name as keyof ActivityFields],
-  );
-  const hasMoved = startsAt !== base.startsAt || endsAt !== base.endsAt;
-  return { ...Object.fromEntries(changedEntries), ...(hasMoved && { startsAt, endsAt }) };
+  const changes = selectChangedFields(fields, base);
+  const hasMoved = 'startsAt' in changes || 'endsAt' in changes;
+  return hasMoved ? { ...changes, startsAt: fields.startsAt, endsAt: fields.endsAt } : changes;
 }
 
 /** Saves the fields that differ from `editedActivity` as it was first given, or else adds an activity. */

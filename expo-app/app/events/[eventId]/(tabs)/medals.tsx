@@ -1,0 +1,1 @@
+export { MedalsScreen as default } from '@/components/event/MedalsScreen';

@@ -1,0 +1,1 @@
+export { EventNoticesScreen as default } from '@/components/event/EventNoticesScreen';

@@ -1,0 +1,1 @@
+export { EventScheduleScreen as default } from '@/components/event/EventScheduleScreen';

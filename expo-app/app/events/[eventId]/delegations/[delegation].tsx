@@ -1,0 +1,1 @@
+export { DelegationScreen as default } from '@/components/event/DelegationScreen';

@@ -1,0 +1,1 @@
+export { EventRedirect as default } from '@/components/event/EventRedirect';

@@ -1,0 +1,1 @@
+export { MyEventScreen as default } from '@/components/event/MyEventScreen';

@@ -1,0 +1,49 @@
+import { isEventOrganiser } from '@loadcall/shared/access/viewer';
+import { MINUTE_MS } from '@loadcall/shared/constants/durations';
+import { getDayProgress } from '@loadcall/shared/schedule/days';
+import { getVenueDate } from '@loadcall/shared/time/venueTime';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FollowButton } from '@/components/ui/FollowButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { MAX_HEADER_TEXT_SCALE, ScreenHeader } from '@/components/ui/ScreenHeader';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { useNow } from '@/hooks/useClock';
+import { useEvent } from '@/hooks/useEvent';
+import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
+import { useViewerStore } from '@/store/viewerStore';
+import { joinDetails } from '@/utils/bidi';
+
+export function EventHeader({ tabs }: { tabs: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateRange, formatZonedTime } = useFormat();
+  const { isWide, isLargeText } = useLayout();
+  const event = useEvent();
+  const nowMs = useNow(MINUTE_MS);
+  const canEdit = useViewerStore(
+    (viewer) => viewer.account?.isAdministrator || isEventOrganiser(viewer, event.sportIds),
+  );
+  const { id, name, zone } = event;
+  const progress = getDayProgress(event, getVenueDate(nowMs, zone), zone);
+  const dayText = progress
+    ? t('event.dayOf', { number: progress.dayNumber, total: progress.dayCount })
+    : formatDateRange(event, zone);
+  return (
+    <ScreenHeader
+      title={name}
+      subtitle={joinDetails(dayText, formatZonedTime(nowMs, zone))}
+      backHref="/"
+      status={<StatusChip range={event} maxScale={MAX_HEADER_TEXT_SCALE} />}
+      actions={
+        <>
+          <FollowButton kind="event" id={id} name={name} isCompact={!isWide || isLargeText} />
+          {canEdit && (
+            <IconButton icon="create-outline" label={t('common.edit')} href={`/events/${id}/edit`} />
+          )}
+        </>
+      }
+      tabs={tabs}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useJoinedSports } from '@/hooks/event/useJoinedSports';
+import { useEvent } from '@/hooks/useEvent';
+
+export function EventRedirect(): ReactElement {
+  const { id } = useEvent();
+  const { joinedSports } = useJoinedSports();
+  return <Redirect href={`/events/${id}/${joinedSports.length > 0 ? 'today' : 'sports'}`} />;
+}

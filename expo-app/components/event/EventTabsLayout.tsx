@@ -1,0 +1,48 @@
+import { Navigator, router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PriorityAnnouncement } from '@/components/notices/PriorityAnnouncement';
+import { Tabs } from '@/components/ui/Tabs';
+import { useEventFeed } from '@/hooks/event/useEventFeed';
+import { useEvent } from '@/hooks/useEvent';
+import { useUnreadCount } from '@/hooks/useUnreadNotices';
+import { EventHeader } from './EventHeader';
+
+function EventTabs(): ReactElement {
+  const { t } = useTranslation();
+  const event = useEvent();
+  const { state } = Navigator.useContext();
+  const notices = useEventFeed().data?.notices;
+  const unreadCount = useUnreadCount(notices);
+  const selectedTab = state.routes[state.index]?.name;
+  const tabs = [
+    { value: 'today', label: t('schedule.today') },
+    { value: 'schedule', label: t('sections.schedule') },
+    { value: 'notices', label: t('sections.notices'), count: unreadCount },
+    { value: 'sports', label: t('event.sports') },
+    { value: 'medals', label: t('medals.title') },
+  ];
+
+  function openTab(tab: string): void {
+    if (tab !== selectedTab) router.replace(`/events/${event.id}/${tab}`);
+  }
+
+  return (
+    <View className="flex-1 bg-page">
+      <EventHeader
+        tabs={<Tabs label={t('hub.sections')} options={tabs} value={selectedTab} onChange={openTab} />}
+      />
+      <Navigator.Slot />
+      <PriorityAnnouncement notices={notices ?? []} />
+    </View>
+  );
+}
+
+export function EventTabsLayout(): ReactElement {
+  return (
+    <Navigator>
+      <EventTabs />
+    </Navigator>
+  );
+}
