@@ -1,4 +1,4 @@
-import type { Team, TeamMember } from '../models/roster';
+import type { Athlete, Team, TeamMember } from '../models/roster';
 
 /** The members that no substitute has replaced, in position order. */
 export function listCurrentMembers({ athletes }: Pick<Team, 'athletes'>): TeamMember[] {
@@ -7,4 +7,9 @@ export function listCurrentMembers({ athletes }: Pick<Team, 'athletes'>): TeamMe
 
 export function hasSubstitutions({ athletes }: Pick<Team, 'athletes'>): boolean {
   return athletes.some(({ lastRound }) => lastRound !== null);
+}
+
+export function listAthletesWithoutTeam(athletes: Athlete[], teams: Team[]): Athlete[] {
+  const memberIds = new Set(teams.flatMap((team) => team.athletes.map(({ id }) => id)));
+  return athletes.filter(({ id }) => !memberIds.has(id));
 }

@@ -33,10 +33,6 @@ const FIELD_HEADING_KEYS = ENTRY_FIELDS.map((field) => ({
   keys: HEADINGS[field].split(',').map(getHeadingKey),
 }));
 
-export function hasNameField(fields: ColumnFields): boolean {
-  return fields.includes('name') || fields.includes('lastName');
-}
-
 /** Resolves the headings whose meaning depends on the sheet's other columns. */
 function resolveField(field: EntryField | null, fields: ColumnFields): EntryField | null {
   if (field === 'category' && !fields.includes('team')) return 'class';

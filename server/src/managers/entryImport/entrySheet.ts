@@ -1,8 +1,9 @@
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { EntryImportOptions, EntryImportSummary } from '@loadcall/shared/models/entryImport';
+import { hasNameField } from '@loadcall/shared/roster/entryFields';
 import { ApiError } from '../../errors';
 import { readSheet, type SheetRow } from '../../services/sheetReader';
-import { hasNameField, matchHeadings } from './entryColumns';
+import { matchHeadings } from './entryColumns';
 
 interface EntrySheet extends Pick<EntryImportSummary, 'columns' | 'hasKnownHeadings' | 'hasNameColumn'> {
   rows: SheetRow[];

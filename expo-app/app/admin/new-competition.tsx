@@ -1,0 +1,1 @@
+export { NewCompetitionScreen as default } from '@/components/meetForm/NewCompetitionScreen';

@@ -1,0 +1,1 @@
+export { OrganiseLayout as default } from '@/components/organise/OrganiseLayout';

@@ -1,0 +1,1 @@
+export { CompetitionDetailsScreen as default } from '@/components/meetForm/CompetitionDetailsScreen';

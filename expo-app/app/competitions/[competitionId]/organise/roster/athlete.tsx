@@ -1,0 +1,1 @@
+export { AthleteFormScreen as default } from '@/components/roster/AthleteFormScreen';

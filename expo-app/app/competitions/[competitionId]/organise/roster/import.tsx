@@ -1,0 +1,1 @@
+export { EntryImportScreen as default } from '@/components/entryImport/EntryImportScreen';

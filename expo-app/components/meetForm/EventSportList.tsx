@@ -1,0 +1,53 @@
+import { findRole } from '@loadcall/shared/access/viewer';
+import type { MultiSportEvent } from '@loadcall/shared/models/event';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/organise/Section';
+import { Button } from '@/components/ui/Button';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { SPORT_STYLES } from '@/constants/sports';
+import { useFormat } from '@/hooks/useFormat';
+import { useViewerStore } from '@/store/viewerStore';
+import { joinDetails } from '@/utils/bidi';
+
+export function EventSportList({ event }: { event: MultiSportEvent }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormat();
+  const viewer = useViewerStore();
+  const hasSports = event.sports.length > 0;
+
+  function getSportHref(sportId: string): string {
+    return findRole(viewer, sportId) === 'organiser'
+      ? `/competitions/${sportId}/organise`
+      : `/competitions/${sportId}`;
+  }
+
+  return (
+    <Section label={t('meetForm.sports')}>
+      {hasSports ? (
+        <RowGroup>
+          {event.sports.map((sport) => (
+            <ListRow
+              key={sport.id}
+              {...SPORT_STYLES[sport.sport]}
+              title={sport.name}
+              subtitle={joinDetails(formatDateRange(sport, sport.zone), sport.venueName)}
+              href={getSportHref(sport.id)}
+            />
+          ))}
+        </RowGroup>
+      ) : (
+        <Text tone="muted">{t('meetForm.noSports')}</Text>
+      )}
+      {viewer.account?.isAdministrator && (
+        <Button
+          variant={hasSports ? 'secondary' : 'primary'}
+          icon="add"
+          label={t('meetForm.addSport')}
+          href={`/admin/new-competition?eventId=${event.id}`}
+        />
+      )}
+    </Section>
+  );
+}

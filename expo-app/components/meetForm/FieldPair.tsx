@@ -1,0 +1,18 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 380;
+
+/** Puts two fields side by side where both fit. */
+export function FieldPair({ children }: { children: ReactNode }): ReactElement {
+  const { contentWidth, textScale } = useLayout();
+  const isSideBySide = contentWidth >= MIN_SIDE_BY_SIDE_WIDTH * textScale;
+  return (
+    <View className={`gap-3 ${isSideBySide ? 'flex-row' : ''}`}>
+      {Children.map(children, (field) => (
+        <View className={isSideBySide ? 'flex-1' : ''}>{field}</View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { MultiSportEvent } from '@loadcall/shared/models/event';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StepButtons } from '@/components/organise/StepButtons';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { Screen } from '@/components/ui/Screen';
+import { useServerMutation } from '@/hooks/useServerMutation';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { api } from '@/services/api';
+import { resolveDates } from './datesForm';
+import { EventFields } from './EventFields';
+import { buildEventValues, eventFormSchema, type EventFormValues } from './eventForm';
+
+export function NewEventScreen(): ReactElement {
+  const { t } = useTranslation();
+  const form = useZodForm(eventFormSchema, buildEventValues());
+  const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
+  const creation = useServerMutation({
+    changedPaths: ['/admin', '/search'],
+    async mutationFn({ name, dates }: EventFormValues) {
+      const range = await resolveDates(dates, form.setError);
+      return range && api.post<MultiSportEvent>('/events', { name, ...range });
+    },
+    onSuccess(event) {
+      if (!event) return;
+      allowLeaving();
+      router.replace(`/events/${event.id}/edit`);
+    },
+  });
+  return (
+    <Screen
+      title={t('meetForm.newEvent')}
+      backHref="/admin"
+      width="narrow"
+      footer={
+        <StepButtons
+          nextLabel={t('meetForm.createEvent')}
+          isLoading={creation.isPending}
+          onNext={form.handleSubmit((values) => creation.mutate(values))}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <EventFields />
+      </FormProvider>
+    </Screen>
+  );
+}

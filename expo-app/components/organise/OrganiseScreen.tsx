@@ -1,0 +1,57 @@
+import type { OrganiseSummary } from '@loadcall/shared/models/organise';
+import { buildTopic } from '@loadcall/shared/protocol/topics';
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { useStatus } from '@/hooks/useClock';
+import { useLayout } from '@/hooks/useLayout';
+import { useCompetition } from '@/hooks/useRecords';
+import { useServerQuery } from '@/hooks/useServerQuery';
+import { joinDetails } from '@/utils/bidi';
+import { ActionTiles } from './ActionTiles';
+import { ManageLinks } from './ManageLinks';
+import { SetupChecklist } from './SetupChecklist';
+import { WaitingList } from './WaitingList';
+
+export function OrganiseScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { hasSidePanel } = useLayout();
+  const competition = useCompetition();
+  const status = useStatus(competition);
+  const isFocused = useIsFocused();
+  const query = useServerQuery<OrganiseSummary>(`/competitions/${competition.id}/organise`, {
+    topic: status === 'ended' ? null : buildTopic('organise', competition.id),
+    enabled: isFocused,
+  });
+  return (
+    <Screen
+      title={t('common.organise')}
+      subtitle={joinDetails(competition.name, competition.eventName)}
+      backHref={`/competitions/${competition.id}`}
+      status={<StatusChip range={competition} />}
+      width={hasSidePanel ? 'full' : 'regular'}
+      onRefresh={query.refetch}
+    >
+      <View className={hasSidePanel ? 'flex-row items-start gap-6' : 'gap-3'}>
+        <View className={`gap-3 ${hasSidePanel ? 'flex-[5]' : ''}`}>
+          <QueryView query={query} zone={competition.zone}>
+            {(summary) => (
+              <>
+                <SetupChecklist competition={competition} counts={summary} />
+                <WaitingList competitionId={competition.id} summary={summary} />
+              </>
+            )}
+          </QueryView>
+          <ActionTiles competition={competition} />
+        </View>
+        <View className={hasSidePanel ? 'flex-[3]' : ''}>
+          <ManageLinks competition={competition} />
+        </View>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,155 @@
+import { MAX_BIB_LENGTH, STANDARD_CLASSES } from '@loadcall/shared/constants/roster';
+import type { Athlete, AthleteInput } from '@loadcall/shared/models/roster';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
+import { Chip } from '@/components/ui/Chip';
+import { FormMultiChoiceChips, FormTextField } from '@/components/ui/form/FormFields';
+import { useZodForm } from '@/components/ui/form/useZodForm';
+import { RowGroup } from '@/components/ui/ListRow';
+import { SaveBar } from '@/components/ui/SaveBar';
+import { Screen } from '@/components/ui/Screen';
+import { useCompetition } from '@/hooks/useRecords';
+import { useEventAthletes, useRosterMutation } from '@/hooks/useRoster';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { api } from '@/services/api';
+import { hasErrorCode } from '@/services/requestError';
+import { showToast } from '@/store/toastStore';
+import { getAthleteName, getClassLabel } from '@/utils/athleteText';
+import { selectChangedFields } from '@/utils/changedFields';
+import { getErrorMessage } from '@/utils/errorMessage';
+import { goBack } from '@/utils/navigation';
+import { athleteFormSchema, buildAthleteValues } from './athleteFormValues';
+import { AthletePickerButton } from './AthletePickerButton';
+import { AthleteRow } from './AthleteRow';
+import { EntryActions } from './EntryActions';
+import { SuggestionField } from './SuggestionField';
+
+/** Adds an athlete, or edits `athlete`. */
+export function AthleteForm({
+  athlete,
+  delegations,
+}: {
+  athlete?: Athlete;
+  delegations: string[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const competition = useCompetition();
+  const { candidates, readOnlyAthleteIds } = useEventAthletes(competition);
+  const [initialAthlete] = useState(athlete);
+  const { control, formState, handleSubmit, setError } = useZodForm(
+    athleteFormSchema,
+    buildAthleteValues(initialAthlete),
+  );
+  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+  const athletesPath = `/competitions/${competition.id}/athletes`;
+  const backHref = `/competitions/${competition.id}/organise/roster`;
+
+  function leaveScreen(): void {
+    allowLeaving();
+    goBack(backHref);
+    showToast({ tone: 'success', message: t('common.saved') });
+  }
+
+  const saving = useRosterMutation(competition, {
+    mutationFn: (input: AthleteInput) =>
+      athlete
+        ? api.patch(`${athletesPath}/${athlete.id}`, selectChangedFields(input, initialAthlete))
+        : api.post(athletesPath, input),
+    onSuccess: leaveScreen,
+    onError(error) {
+      const message = getErrorMessage(t, error);
+      if (hasErrorCode(error, 'bib_taken')) setError('bib', { message }, { shouldFocus: true });
+      else showToast({ tone: 'danger', message });
+    },
+  });
+  const entering = useRosterMutation(competition, {
+    mutationFn: (athleteId: string) => api.post(athletesPath, { athleteId }),
+    onSuccess: leaveScreen,
+  });
+
+  return (
+    <Screen
+      title={athlete ? getAthleteName(t, athlete) : t('roster.addAthlete')}
+      subtitle={competition.name}
+      backHref={backHref}
+      status={athlete?.withdrawn && <Chip tone="warning" label={t('roster.withdrawn')} />}
+      width="narrow"
+      footer={
+        <SaveBar
+          isVisible={formState.isDirty}
+          isSaving={saving.isPending}
+          onSave={handleSubmit((input) => saving.mutate(input))}
+        />
+      }
+    >
+      {!athlete && candidates.length > 0 && (
+        <AthletePickerButton
+          label={t('roster.fromOtherSport')}
+          athletes={candidates}
+          onSelect={entering.mutate}
+        />
+      )}
+      {athlete && readOnlyAthleteIds.includes(athlete.id) ? (
+        <>
+          <RowGroup>
+            <AthleteRow athlete={athlete} />
+          </RowGroup>
+          <Banner
+            tone="info"
+            message={t('entryImport.rowErrors.athlete_in_other_sport', { name: getAthleteName(t, athlete) })}
+            isAnnounced={false}
+          />
+        </>
+      ) : (
+        <>
+          {!athlete?.anonymised && (
+            <FormTextField
+              control={control}
+              name="name"
+              label={t('common.name')}
+              autoCapitalize="words"
+              autoCorrect={false}
+            />
+          )}
+          <FormTextField
+            control={control}
+            name="bib"
+            label={t('roster.bib')}
+            maxLength={MAX_BIB_LENGTH}
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+          />
+          <SuggestionField
+            control={control}
+            name="delegation"
+            label={t('roster.delegation')}
+            suggestions={delegations}
+          />
+          <FormMultiChoiceChips
+            control={control}
+            name="classes"
+            label={t('roster.classes')}
+            options={STANDARD_CLASSES.map((value) => ({ value, label: getClassLabel(t, value) }))}
+          />
+          <FormTextField
+            control={control}
+            name="otherClasses"
+            label={t('roster.otherClasses')}
+            hint={t('roster.otherClassesHint')}
+            className="pb-2"
+          />
+        </>
+      )}
+      {athlete && (
+        <EntryActions
+          path={`${athletesPath}/${athlete.id}`}
+          name={getAthleteName(t, athlete)}
+          isWithdrawn={athlete.withdrawn}
+          canAnonymise={!athlete.anonymised && !readOnlyAthleteIds.includes(athlete.id)}
+          onErased={leaveScreen}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface GroupedRowProps {
+  index: number;
+  rowCount: number;
+  children: ReactNode;
+}
+
+/** Makes the rows of a virtualized list look like one RowGroup. */
+export function GroupedRow({ index, rowCount, children }: GroupedRowProps): ReactElement {
+  const topClasses = index === 0 ? 'rounded-t-xl border-t' : '';
+  const bottomClasses = index === rowCount - 1 ? 'rounded-b-xl' : '';
+  return (
+    <View
+      className={`overflow-hidden border-x border-b border-border bg-surface ${topClasses} ${bottomClasses}`}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Team } from '@loadcall/shared/models/roster';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/IconButton';
+import { RowGroup } from '@/components/ui/ListRow';
+import { useCompetition } from '@/hooks/useRecords';
+import { useRosterMutation } from '@/hooks/useRoster';
+import { api } from '@/services/api';
+import { describeMemberRounds, getAthleteName } from '@/utils/athleteText';
+import { AthleteRow } from './AthleteRow';
+
+/** The members of a team with substitutions, each of which can be undone. */
+export function SubstitutedMembers({ team }: { team: Team }): ReactElement {
+  const { t } = useTranslation();
+  const competition = useCompetition();
+  const undoing = useRosterMutation(competition, {
+    mutationFn: (substituteId: string) =>
+      api.delete(`/competitions/${competition.id}/teams/${team.id}/substitutions/${substituteId}`),
+  });
+  return (
+    <RowGroup>
+      {team.athletes.map((member) => (
+        <AthleteRow
+          key={`${member.id} ${member.firstRound}`}
+          athlete={member}
+          detail={describeMemberRounds(t, member)}
+          actions={
+            member.firstRound > 1 &&
+            member.lastRound === null && (
+              <IconButton
+                icon="arrow-undo"
+                tone="muted"
+                label={t('roster.undoSubstitution', { name: getAthleteName(t, member) })}
+                disabled={undoing.isPending}
+                onPress={() => undoing.mutate(member.id)}
+              />
+            )
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}

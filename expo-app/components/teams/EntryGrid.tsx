@@ -1,0 +1,72 @@
+import { findNextCall } from '@loadcall/shared/manifest/nextCall';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CardWarnings } from '@/components/manifest/CardWarnings';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { getCountdownMode, useManifest } from '@/hooks/manifest/useManifest';
+import { useEntrantRanks } from '@/hooks/useEntrantRanks';
+import { useLayout } from '@/hooks/useLayout';
+import { useCompetition } from '@/hooks/useRecords';
+import type { Entry } from './entry';
+import { EntryCard } from './EntryCard';
+
+const MIN_COLUMN_WIDTH = 400;
+
+interface EntryGridProps {
+  entries: Entry[];
+  header: ReactNode;
+  onRefresh: () => unknown;
+}
+
+export function EntryGrid({ entries, header, onRefresh }: EntryGridProps): ReactElement {
+  const { t } = useTranslation();
+  const { contentWidth, textScale } = useLayout();
+  const competition = useCompetition();
+  const liveManifest = useManifest(competition, competition.hasAircraft);
+  const listRanks = useEntrantRanks(competition);
+  const loads = liveManifest.manifest?.loads ?? [];
+  const columnCount = Math.max(1, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * textScale)));
+
+  // The list's items are whole rows, because FlashList's own columns have no gap between them.
+  function renderRow(rowIndex: number): ReactElement {
+    const rowEntries = Array.from(
+      { length: columnCount },
+      (_, columnIndex) => entries[rowIndex * columnCount + columnIndex],
+    );
+    return (
+      <View className="flex-row gap-3">
+        {rowEntries.map((entry, columnIndex) => (
+          <View key={columnIndex} className="flex-1">
+            {entry && (
+              <EntryCard
+                entry={entry}
+                ranks={listRanks(entry.id)}
+                nextLoad={findNextCall(loads, [entry.id])?.load}
+                countdownMode={getCountdownMode(liveManifest)}
+              />
+            )}
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <List
+      data={entries.filter((_, index) => index % columnCount === 0)}
+      keyExtractor={({ id }) => id}
+      renderItem={({ index }) => renderRow(index)}
+      header={
+        <>
+          {loads.length > 0 && <CardWarnings liveManifest={liveManifest} zone={competition.zone} />}
+          {header}
+        </>
+      }
+      empty={<EmptyState icon="search" tone="muted" title={t('common.noMatches')} />}
+      width="full"
+      onRefresh={onRefresh}
+    />
+  );
+}
