@@ -32,8 +32,6 @@ CREATE TABLE loads (
   status text NOT NULL DEFAULT 'planned'
     CHECK (status IN ('planned', 'boarding', 'airborne', 'landed', 'cancelled')),
   cancel_reason text,
-  -- Tells a jump that preceded the grant of a rejump from the rejump itself.
-  departed_at timestamptz,
   version integer NOT NULL DEFAULT 1,
   updated_at timestamptz NOT NULL,
   UNIQUE (competition_id, number),

@@ -19,6 +19,9 @@ import { useSustainedCondition } from './useSustainedCondition';
 // Longer than the socket's first reconnection attempt takes.
 const CONNECTION_GRACE_MS = 4000;
 
+/** Countdowns stop during a hold, and turn gray while the manifest may be outdated. */
+export type CountdownMode = 'running' | 'unconfirmed' | 'held';
+
 export interface LiveManifest {
   query: UseQueryResult<Manifest>;
   /** Undefined until it is loaded, and while the section is locked or closed. */
@@ -30,11 +33,16 @@ export interface LiveManifest {
   isFresh: boolean;
 }
 
+export function getCountdownMode({ manifest, isFresh }: LiveManifest): CountdownMode {
+  if (manifest?.hold) return 'held';
+  return isFresh ? 'running' : 'unconfirmed';
+}
+
 /** Keeps a competition's manifest current. A locked or closed manifest makes no request. */
-export function useManifest(competition: Competition): LiveManifest {
+export function useManifest(competition: Competition, isEnabled = true): LiveManifest {
   const { id } = competition;
   const { isClosed, topic } = useSectionAccess(competition, 'manifest');
-  const isOpen = topic !== null;
+  const isOpen = isEnabled && topic !== null;
   const queryOptions = { queryKey: buildManifestKey(id), queryFn: () => fetchManifest(id), enabled: isOpen };
   const query = useQuery(queryOptions);
   const manifest = isOpen ? query.data : undefined;
@@ -45,7 +53,7 @@ export function useManifest(competition: Competition): LiveManifest {
   useServerEvent('load', handleEvent);
   useServerEvent('hold', handleEvent);
   useServerEvent('check-in', handleEvent);
-  const isSubscribed = useTopic(topic, () => void refreshManifest(id));
+  const isSubscribed = useTopic(isOpen ? topic : null, () => void refreshManifest(id));
   const isOnline = useConnectionStore((state) => state.isOnline);
   const isLinkDown = useSustainedCondition(isOpen && !(isSubscribed && isOnline), CONNECTION_GRACE_MS);
 

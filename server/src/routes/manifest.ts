@@ -1,9 +1,10 @@
 import { areNamesMasked } from '@loadcall/shared/access/viewer';
-import { holdInputSchema, resumeInputSchema } from '@loadcall/shared/models/manifest';
+import { holdInputSchema, resumeInputSchema, roundPlanSchema } from '@loadcall/shared/models/manifest';
 import { defineRoute, type Route } from '../http/route';
 import { getCachedJson } from '../http/serializedJson';
 import { recordCheckIn } from '../managers/manifest/changes';
 import { resumeJumping, setHold } from '../managers/manifest/holds';
+import { createRoundLoads, listPendingRounds } from '../managers/manifest/rounds';
 import { getManifest, listManifestTags } from '../managers/manifest/snapshot';
 import { requireOrganiserWhileOpen, requireSection } from '../managers/policies';
 import { aircraftRoutes } from './aircraft';
@@ -41,6 +42,20 @@ export const manifestRoutes: Route[] = [
     policy: requireOrganiserWhileOpen('manifest'),
     handle: ({ context, competition, request }) =>
       resumeJumping(context, competition, resumeInputSchema.parse(request.body)),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/competitions/:competitionId/still-to-jump',
+    policy: requireOrganiserWhileOpen('manifest'),
+    handle: ({ context, competition }) => listPendingRounds(context, competition.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/competitions/:competitionId/manifest/plan',
+    policy: requireOrganiserWhileOpen('manifest'),
+    status: 201,
+    handle: ({ context, competition, request }) =>
+      createRoundLoads(context, competition, roundPlanSchema.parse(request.body)),
   }),
   ...loadRoutes,
   ...aircraftRoutes,

@@ -47,6 +47,6 @@ export function isAwaitingTakeoff({ status }: Pick<Load, 'status'>): boolean {
   return status === 'planned' || status === 'boarding';
 }
 
-export function getNextStatus(status: LoadStatus): LoadStatus | null {
+export function getNextStatus(status: LoadStatus): Exclude<LoadStatus, 'cancelled'> | null {
   return status === 'cancelled' ? null : (LOAD_STAGES[LOAD_STAGES.indexOf(status) + 1] ?? null);
 }

@@ -94,9 +94,10 @@ function areUnique(values: unknown[]): boolean {
 const versionSchema = z.int32().min(0);
 const roundSchema = z.int().min(1).max(999);
 
+export const capacitySchema = z.int().min(1).max(MAX_SLOT_COUNT);
 export const aircraftInputSchema = z.object({
   name: nameSchema,
-  capacity: z.int().min(1).max(MAX_SLOT_COUNT).nullable().default(null),
+  capacity: capacitySchema.nullable().default(null),
 });
 export type AircraftInput = z.output<typeof aircraftInputSchema>;
 
@@ -178,8 +179,3 @@ export const roundPlanSchema = z.object({
   intervalMinutes: z.int().min(1).max(MAX_INTERVAL_MINUTES),
 });
 export type RoundPlan = z.output<typeof roundPlanSchema>;
-
-export const pendingRoundQuerySchema = z.object({
-  discipline: idSchema.optional(),
-  round: z.coerce.number().pipe(roundSchema).optional(),
-});

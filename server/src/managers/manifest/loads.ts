@@ -99,8 +99,7 @@ function updateLoadRow(
        version = version + 1, updated_at = $4, aircraft_id = coalesce($5, aircraft_id),
        call_time = coalesce($6, call_time), status = coalesce($7, status),
        previous_call_time = CASE WHEN $6 <> call_time THEN call_time ELSE previous_call_time END,
-       cancel_reason = CASE WHEN coalesce($7, status) = 'cancelled' THEN nullif(coalesce($8, cancel_reason), '') END,
-       departed_at = CASE WHEN coalesce($7, status) IN ('airborne', 'landed') THEN coalesce(departed_at, $4) END
+       cancel_reason = CASE WHEN coalesce($7, status) = 'cancelled' THEN nullif(coalesce($8, cancel_reason), '') END
      FROM (SELECT status = 'cancelled' AS "wasCancelled" FROM loads WHERE id = $2) previous
      WHERE competition_id = $1 AND id = $2 AND version = $3
      RETURNING ${LOAD_COLUMNS}, "wasCancelled"`,

@@ -31,7 +31,7 @@ async function queryVersion(database: Queryable, competitionId: string): Promise
   return requireFound(version, 'Competition');
 }
 
-function getStoredManifest(context: ServerContext, competitionId: string): Promise<StoredManifest> {
+export function getStoredManifest(context: ServerContext, competitionId: string): Promise<StoredManifest> {
   return context.cache.getOrLoad(`manifest:${competitionId}`, listContentTags(competitionId), () =>
     context.database.readSnapshot(async (snapshot) => {
       const version = await queryVersion(snapshot, competitionId);

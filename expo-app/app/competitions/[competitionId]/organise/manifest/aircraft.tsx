@@ -1,0 +1,1 @@
+export { AircraftScreen as default } from '@/components/manifest/desk/AircraftScreen';

@@ -1,0 +1,1 @@
+export { LoadEditorScreen as default } from '@/components/manifest/desk/LoadEditorScreen';

@@ -1,0 +1,1 @@
+export { PlanRoundScreen as default } from '@/components/manifest/desk/PlanRoundScreen';

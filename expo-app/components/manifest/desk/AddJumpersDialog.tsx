@@ -1,0 +1,129 @@
+import { MAX_NAME_LENGTH } from '@loadcall/shared/constants/roster';
+import type { JumpGroup, Slot } from '@loadcall/shared/models/manifest';
+import { matchesQuery } from '@loadcall/shared/text/normalize';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Dialog } from '@/components/ui/Dialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { Select } from '@/components/ui/Select';
+import { usePendingRounds } from '@/hooks/manifest/useDeskData';
+import { useRosterGroups } from '@/hooks/manifest/useRosterGroups';
+import { joinDetails } from '@/utils/bidi';
+import { formatRound } from '@/utils/loadText';
+
+const NO_ROUND_KEY = 'none';
+
+interface AddJumpersDialogProps {
+  /** The load's slots so far. */
+  slots: Slot[];
+  /** For example "10 / 15". */
+  occupancy: string;
+  onAdd: (slots: Slot[]) => void;
+  onClose: () => void;
+}
+
+function getRoundKey(round: Pick<Slot, 'disciplineId' | 'round'> | undefined): string {
+  return round ? `${round.disciplineId} ${round.round}` : NO_ROUND_KEY;
+}
+
+export function AddJumpersDialog({ slots, occupancy, onAdd, onClose }: AddJumpersDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: pendingRounds = [] } = usePendingRounds();
+  const rosterGroups = useRosterGroups();
+  const [selectedRoundKey, setSelectedRoundKey] = useState<string | null>(null);
+  const [query, setQuery] = useState('');
+  const roundKey = selectedRoundKey ?? getRoundKey(pendingRounds[0]);
+  const addedJumpers = new Set(slots.map((slot) => slot.athleteId ?? slot.jumperName));
+  const candidates = (pendingRounds.find((round) => getRoundKey(round) === roundKey)?.groups ?? rosterGroups)
+    .map((group) => ({
+      ...group,
+      slots: group.slots.filter((slot) => !addedJumpers.has(slot.athleteId ?? slot.jumperName)),
+    }))
+    .filter((group) =>
+      group.slots.some(({ jumperName, bib }) => matchesQuery(query, [group.name, jumperName, bib])),
+    );
+
+  function addSlots(newSlots: Slot[]): void {
+    onAdd(newSlots);
+    setQuery('');
+  }
+
+  function renderCandidate(group: JumpGroup): ReactElement {
+    const details = group.slots.map(({ jumperName, bib }) =>
+      jumperName === group.name ? bib && t('manifest.bib', { bib }) : jumperName,
+    );
+    return (
+      <ListRow
+        title={group.name}
+        subtitle={joinDetails(...details)}
+        trailing={group.isRejump && <Chip tone="warning" label={t('manifestDesk.rejump')} />}
+        actions={
+          <IconButton
+            variant="secondary"
+            icon="add"
+            label={`${t('common.add')}, ${group.name}`}
+            onPress={() => addSlots(group.slots)}
+          />
+        }
+      />
+    );
+  }
+
+  const roundOptions = [
+    ...pendingRounds.map((round) => ({ value: getRoundKey(round), label: formatRound(t, round) })),
+    { value: NO_ROUND_KEY, label: t('manifestDesk.noRound') },
+  ];
+  const header = (
+    <View className="gap-3 px-4 pb-2">
+      {pendingRounds.length > 0 && (
+        <Select
+          label={t('manifestDesk.round')}
+          options={roundOptions}
+          value={roundKey}
+          onChange={setSelectedRoundKey}
+        />
+      )}
+      <SearchField
+        label={t('manifestDesk.searchOrGuest')}
+        maxLength={MAX_NAME_LENGTH}
+        value={query}
+        onChangeText={setQuery}
+      />
+    </View>
+  );
+  const guestButton = (
+    <Button
+      variant="secondary"
+      icon="person-add-outline"
+      label={t('manifestDesk.addGuest')}
+      onPress={() => addSlots([{ jumperName: query.trim(), position: 0 }])}
+      className="mx-4 mt-2"
+    />
+  );
+  return (
+    <Dialog
+      title={joinDetails(t('manifestDesk.addJumpers'), occupancy)}
+      onClose={onClose}
+      isScrollable={false}
+      actions={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      <View className="-mx-4 flex-1">
+        <FlashList
+          data={candidates}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => renderCandidate(item)}
+          ListHeaderComponent={header}
+          ListFooterComponent={query.trim() ? guestButton : null}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      </View>
+    </Dialog>
+  );
+}

@@ -1,0 +1,84 @@
+import type { PendingRound } from '@loadcall/shared/models/manifest';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { QueryView } from '@/components/ui/QueryView';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useDeskHref, usePendingRounds } from '@/hooks/manifest/useDeskData';
+import { joinDetails } from '@/utils/bidi';
+import { formatRound } from '@/utils/loadText';
+
+const MAX_NAMED_GROUP_COUNT = 16;
+
+/** Opens the plan for the round, whose preview names everyone. */
+function PendingRoundRow({ pendingRound }: { pendingRound: PendingRound }): ReactElement {
+  const { t } = useTranslation();
+  const deskHref = useDeskHref();
+  const { disciplineId, round, groups, hasStarted } = pendingRound;
+  const namedGroups = [...groups]
+    .sort((first, second) => Number(second.isRejump) - Number(first.isRejump))
+    .slice(0, MAX_NAMED_GROUP_COUNT);
+  return (
+    <Touchable
+      href={`${deskHref}/plan?disciplineId=${disciplineId}&round=${round}`}
+      className="min-h-11 gap-2 border-t border-border px-4 py-3"
+    >
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text weight="bold">{formatRound(t, pendingRound)}</Text>
+          <Text variant="caption" tone="muted">
+            {t('manifest.jumperCount', { count: groups.flatMap(({ slots }) => slots).length })}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={18} tone="muted" />
+      </View>
+      {hasStarted && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {namedGroups.map(({ id, name, isRejump }) => (
+            <Chip
+              key={id}
+              tone={isRejump ? 'warning' : 'muted'}
+              label={joinDetails(name, isRejump && t('manifestDesk.rejump'))}
+            />
+          ))}
+          {groups.length > namedGroups.length && <Chip label={`+${groups.length - namedGroups.length}`} />}
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export function StillToJump(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card isPadded={false} testID="still-to-jump">
+      <View className="p-4">
+        <SectionLabel label={t('manifestDesk.stillToJump')} />
+      </View>
+      <QueryView
+        query={usePendingRounds()}
+        hasOfflineBanner={false}
+        isEmpty={(pendingRounds) => pendingRounds.length === 0}
+        empty={
+          <Text variant="caption" tone="muted" className="px-4 pb-4">
+            {t('manifestDesk.nobodyWaiting')}
+          </Text>
+        }
+      >
+        {(pendingRounds) =>
+          pendingRounds.map((pendingRound) => (
+            <PendingRoundRow
+              key={`${pendingRound.disciplineId} ${pendingRound.round}`}
+              pendingRound={pendingRound}
+            />
+          ))
+        }
+      </QueryView>
+    </Card>
+  );
+}

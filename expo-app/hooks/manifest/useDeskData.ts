@@ -1,0 +1,44 @@
+import type { Aircraft, Manifest, PendingRound } from '@loadcall/shared/models/manifest';
+import { buildTopic } from '@loadcall/shared/protocol/topics';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { createContext, use, useEffect } from 'react';
+import { refreshPath } from '@/services/queryClient';
+import { useServerEvent } from '../useRealtime';
+import { useCompetition } from '../useRecords';
+import { useServerQuery } from '../useServerQuery';
+import type { CountdownMode } from './useManifest';
+
+interface DeskState {
+  manifest: Manifest;
+  countdownMode: CountdownMode;
+}
+
+export const DeskContext = createContext<DeskState | null>(null);
+
+/** The loaded manifest, which the desk's layout provides to its screens. */
+export function useDesk(): DeskState {
+  const desk = use(DeskContext);
+  if (!desk) throw new Error('useDesk requires a DeskContext provider');
+  return desk;
+}
+
+export function useDeskHref(): `/competitions/${string}/organise/manifest` {
+  return `/competitions/${useCompetition().id}/organise/manifest`;
+}
+
+export function useAircraft(): UseQueryResult<Aircraft[]> {
+  const { id } = useCompetition();
+  return useServerQuery(`/competitions/${id}/aircraft`, { topic: buildTopic('organise', id) });
+}
+
+/** Fetched again whenever a load or a score changes. */
+export function usePendingRounds(): UseQueryResult<PendingRound[]> {
+  const { id } = useCompetition();
+  const { revision } = useDesk().manifest;
+  const path = `/competitions/${id}/still-to-jump`;
+  useEffect(() => void refreshPath(path), [path, revision]);
+  useServerEvent('scores', ({ competitionId }) => {
+    if (competitionId === id) void refreshPath(path);
+  });
+  return useServerQuery(path, { topic: buildTopic('results', id) });
+}

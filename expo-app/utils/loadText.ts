@@ -1,0 +1,44 @@
+import { GUEST_NAME } from '@loadcall/shared/access/maskedName';
+import type { Load, Slot } from '@loadcall/shared/models/manifest';
+import { getVenueTime, type VenueZone } from '@loadcall/shared/time/venueTime';
+import type { TFunction } from 'i18next';
+import { joinDetails } from './bidi';
+
+export function formatJumperName(t: TFunction, name: string): string {
+  return name === GUEST_NAME ? t('manifest.guest') : name;
+}
+
+/** "Accuracy · Round 6" */
+export function formatRound(
+  t: TFunction,
+  { disciplineName, round }: Pick<Slot, 'disciplineName' | 'round'>,
+): string {
+  return joinDetails(disciplineName, round !== undefined && t('manifest.round', { round }));
+}
+
+/** Each team once, and each jumper who has no team. */
+export function formatTeams(t: TFunction, slots: Slot[]): string {
+  return joinDetails(...new Set(slots.map((slot) => slot.teamName ?? formatJumperName(t, slot.jumperName))));
+}
+
+export function formatCall(t: TFunction, { status, callTime }: Load, zone: VenueZone): string {
+  const time = getVenueTime(callTime, zone);
+  return status === 'planned' || status === 'cancelled'
+    ? t('manifest.call', { time })
+    : t('manifest.called', { time });
+}
+
+/** A load as one sentence for the screen reader. It has no countdown, so it does not change every minute. */
+export function describeLoad(t: TFunction, load: Load, zone: VenueZone): string {
+  const parts = [
+    t('manifest.loadNumber', { number: load.number }),
+    load.aircraft,
+    t(`manifest.statuses.${load.status}`),
+    load.cancelReason,
+    formatCall(t, load, zone),
+    load.previousCallTime && t('manifest.previousCall', { time: getVenueTime(load.previousCallTime, zone) }),
+    t('manifest.jumperCount', { count: load.slots.length }),
+    ...new Set(load.slots.map(({ teamName }) => teamName)),
+  ];
+  return parts.filter(Boolean).join(', ');
+}
