@@ -11,12 +11,13 @@ import { useEvent } from '@/hooks/useEvent';
 import { EventScheduleProvider } from './EventScheduleProvider';
 import { PendingState } from './PendingState';
 import { ReservedSports } from './ReservedSports';
-import { SportColumnsHeader, SportColumnsRow } from './SportColumns';
+import { ColumnPager, SportColumnHeadings, SportColumnsRow } from './SportColumns';
 import { SportFilter } from './SportFilter';
 
 function buildColumns(page: ColumnPage): TimelineColumns {
   return {
-    header: <SportColumnsHeader page={page} />,
+    pager: page.pageCount > 1 && <ColumnPager {...page} />,
+    headings: <SportColumnHeadings sports={page.sports} />,
     renderRow: (row) => <SportColumnsRow sports={page.sports} row={row} />,
   };
 }

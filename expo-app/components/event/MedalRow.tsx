@@ -30,7 +30,7 @@ export function MedalTableHeader(): ReactElement {
   return (
     <View
       aria-hidden
-      className="-mb-3 flex-row items-center rounded-t-xl border border-border bg-surface py-2 pe-2 ps-4"
+      className="flex-row items-center rounded-t-xl border border-border bg-surface py-2 pe-2 ps-4"
     >
       <Text variant="label" tone="muted" className="min-w-0 flex-1">
         {t('medals.delegation')}

@@ -49,22 +49,18 @@ export function MedalsScreen(): ReactElement {
           data={table.rows}
           keyExtractor={({ delegation }) => delegation}
           renderItem={({ item: row, index }) => (
-            <MedalRow
-              row={row}
-              index={index}
-              isLast={index === table.rows.length - 1}
-              isOwn={passes.some(({ delegation }) => isSameDelegation(delegation, row.delegation))}
-            />
+            <>
+              {index === 0 && <MedalTableHeader />}
+              <MedalRow
+                row={row}
+                index={index}
+                isLast={index === table.rows.length - 1}
+                isOwn={passes.some(({ delegation }) => isSameDelegation(delegation, row.delegation))}
+              />
+            </>
           )}
           hasGaps={false}
-          header={
-            table.rows.length > 0 && (
-              <>
-                <OfficialProgress table={table} />
-                <MedalTableHeader />
-              </>
-            )
-          }
+          header={table.rows.length > 0 && <OfficialProgress table={table} />}
           footer={<ReservedSports sports={sports} section="results" label={t('medals.notCounted')} />}
           empty={emptyState}
           onRefresh={query.refetch}

@@ -43,14 +43,16 @@ export function SportCard({
         <View className={`gap-3 ${isLargeText ? 'items-start' : 'flex-row items-center'}`}>
           <IconTile {...style} />
           <View className="max-w-full shrink grow">
-            <Text variant="heading">{sport.name}</Text>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text variant="heading">{sport.name}</Text>
+              <StatusChip range={sport} />
+            </View>
             {sport.discipline ? (
               <Text variant="caption" tone="muted">
                 {sport.discipline}
               </Text>
             ) : null}
           </View>
-          <StatusChip range={sport} />
         </View>
         <SportNowAndNext activities={overview?.activities ?? []} />
         {lockedSections.map((section) => (

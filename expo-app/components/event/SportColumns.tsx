@@ -14,7 +14,7 @@ import { TONE_CLASSES } from '@/constants/tones';
 import type { ColumnPage } from '@/hooks/event/useColumnPage';
 import { useEvent } from '@/hooks/useEvent';
 
-function ColumnPager({ pageIndex, pageCount, setPageIndex }: ColumnPage): ReactElement {
+export function ColumnPager({ pageIndex, pageCount, setPageIndex }: ColumnPage): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center justify-end gap-2">
@@ -52,18 +52,15 @@ function ColumnHeading({ sport }: { sport: Competition }): ReactElement {
   );
 }
 
-export function SportColumnsHeader({ page }: { page: ColumnPage }): ReactElement {
+export function SportColumnHeadings({ sports }: { sports: Competition[] }): ReactElement {
   return (
-    <>
-      {page.pageCount > 1 && <ColumnPager {...page} />}
-      <TimelineRow>
-        <View className="flex-row gap-3">
-          {page.sports.map((sport) => (
-            <ColumnHeading key={sport.id} sport={sport} />
-          ))}
-        </View>
-      </TimelineRow>
-    </>
+    <TimelineRow>
+      <View className="flex-row gap-3">
+        {sports.map((sport) => (
+          <ColumnHeading key={sport.id} sport={sport} />
+        ))}
+      </View>
+    </TimelineRow>
   );
 }
 

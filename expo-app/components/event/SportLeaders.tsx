@@ -42,14 +42,16 @@ function LeaderRow({ discipline }: { discipline: DisciplineOverview }): ReactEle
         />
       </View>
       <View className="max-w-full shrink grow">
-        <Text weight="bold">{leaderText}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text weight="bold">{leaderText}</Text>
+          <Text variant="numberSmall" size={16}>
+            {leaders[0]?.totalText}
+          </Text>
+        </View>
         <Text variant="caption" tone="muted">
           {joinDetails(name, stateText)}
         </Text>
       </View>
-      <Text variant="numberSmall" size={16}>
-        {leaders[0]?.totalText}
-      </Text>
       <Flash itemId={id} value={leaderText} />
     </Touchable>
   );

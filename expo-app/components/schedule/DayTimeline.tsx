@@ -4,9 +4,11 @@ import { filterByDate, getDayRange } from '@loadcall/shared/schedule/days';
 import { groupByHour, type HourRow } from '@loadcall/shared/schedule/hourRows';
 import { getStatus } from '@loadcall/shared/time/status';
 import { getZoneLabel, type VenueZone } from '@loadcall/shared/time/venueTime';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBodyPadding } from '@/components/ui/bodyLayout';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
@@ -22,11 +24,14 @@ import { ActivityRow, NowLine } from './TimelineRow';
 
 // More ended activities than this would push the present off a phone's screen.
 const MAX_ENDED_ACTIVITY_COUNT = 3;
+const HEADINGS_INDICES = [0];
 
-type TimelineItem = HourRow | 'now';
+type TimelineItem = HourRow | 'now' | 'headings';
 
 export interface TimelineColumns {
-  header: ReactNode;
+  pager: ReactNode;
+  /** Stays in view while the rows scroll. */
+  headings: ReactNode;
   renderRow: (row: HourRow) => ReactElement;
 }
 
@@ -64,6 +69,7 @@ export function DayTimeline({
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const { hasSidePanel } = useLayout();
+  const { paddingHorizontal } = useBodyPadding('full');
   const { zone } = useSchedulePresentation();
   const nowMs = useNow(MINUTE_MS);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -79,7 +85,18 @@ export function DayTimeline({
     ? groupByHour(shownActivities, zone, nowMs)
     : shownActivities.map((activity): HourRow => [activity]);
 
-  function renderItem({ item }: { item: TimelineItem }): ReactElement {
+  const items = isToday && rows.length > 0 ? insertNowLine(rows, nowMs) : rows;
+  const hasHeadings = columns !== undefined && rows.length > 0;
+
+  function renderItem({ item, target }: ListRenderItemInfo<TimelineItem>): ReactElement {
+    if (item === 'headings') {
+      // The sticky copy is drawn outside the list's padding.
+      return (
+        <View className="bg-page" style={target === 'StickyHeader' && { paddingHorizontal }}>
+          {columns?.headings}
+        </View>
+      );
+    }
     if (item === 'now') return <NowLine />;
     if (columns && item[0].sportId !== null) return columns.renderRow(item);
     return <ActivityRow activity={item[0]} date={day.date} />;
@@ -99,7 +116,7 @@ export function DayTimeline({
           </Text>
         }
       />
-      {columns?.header}
+      {columns?.pager}
       {isCollapsed && (
         <Button
           variant="ghost"
@@ -112,9 +129,10 @@ export function DayTimeline({
   );
   return (
     <List<TimelineItem>
-      data={isToday && rows.length > 0 ? insertNowLine(rows, nowMs) : rows}
-      keyExtractor={(item) => (item === 'now' ? item : item[0].id)}
-      getItemType={(item) => (item === 'now' ? item : 'row')}
+      data={hasHeadings ? ['headings', ...items] : items}
+      stickyHeaderIndices={hasHeadings ? HEADINGS_INDICES : undefined}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item[0].id)}
+      getItemType={(item) => (typeof item === 'string' ? item : 'row')}
       renderItem={renderItem}
       header={header}
       footer={footer}

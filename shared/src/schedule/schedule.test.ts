@@ -4,6 +4,7 @@ import { buildVenueZone } from '../time/buildVenueZone';
 import { findClashes } from './clashes';
 import { chooseDate, filterByDate, getDayProgress, listScheduleDates } from './days';
 import { listDelayedActivities } from './delay';
+import { repeatOnNextDay, suggestRange } from './drafts';
 import { groupByHour } from './hourRows';
 import { filterBySports } from './sportFilter';
 import { findNowAndNext, listUpNext } from './upcoming';
@@ -181,5 +182,26 @@ describe('hour rows', () => {
 
   test('the present time splits its hour', () => {
     expect(groupByHour([jump, sprint], MADRID, Date.parse('2027-05-14T09:20+02:00'))).toHaveLength(2);
+  });
+});
+
+describe('drafts', () => {
+  const nowMs = Date.parse('2027-05-14T10:41+02:00');
+
+  test('a new activity for today starts at the next half hour', () => {
+    expect(suggestRange('2027-05-14', nowMs, MADRID)).toEqual(
+      buildRange('2027-05-14T11:00+02:00', '2027-05-14T12:00+02:00'),
+    );
+  });
+
+  test('a new activity for another day starts at 09:00', () => {
+    expect(suggestRange('2027-05-16', nowMs, MADRID).startsAt).toBe('2027-05-16T07:00:00.000Z');
+  });
+
+  test('a copy keeps its venue time across a clock change', () => {
+    const briefing = buildRange('2027-03-27T09:00+01:00', '2027-03-27T09:30+01:00');
+    expect(repeatOnNextDay(briefing, MADRID)).toEqual(
+      buildRange('2027-03-28T09:00+02:00', '2027-03-28T09:30+02:00'),
+    );
   });
 });
