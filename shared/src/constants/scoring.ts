@@ -36,5 +36,6 @@ export const MAX_CUT_COUNT = 5;
 export const MAX_ENTRANT_COUNT = 20_000;
 export const MAX_DISCIPLINE_COUNT = 100;
 export const MAX_REASON_LENGTH = 300;
+export const MAX_CELL_TEXT_LENGTH = 20;
 /** In a discipline's smallest unit. */
 export const MAX_STORED_SCORE = 999_999_999;

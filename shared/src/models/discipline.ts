@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   DISCIPLINE_STATES,
+  MAX_CELL_TEXT_LENGTH,
   MAX_CUT_COUNT,
   MAX_DECIMAL_COUNT,
   MAX_ENTRANT_COUNT,
@@ -85,7 +86,7 @@ export type JuryDecisionInput = z.output<typeof juryDecisionInputSchema>;
 
 /** A cell as a judge writes it: `6.56`, `"6,56"`, `"RJ"`, or null for a blank. */
 const cellTextSchema = z
-  .union([z.string().max(20), z.number(), z.null()])
+  .union([z.string().max(MAX_CELL_TEXT_LENGTH), z.number(), z.null()])
   .transform((value) => String(value ?? ''));
 
 const scoreInputSchema = z.object({

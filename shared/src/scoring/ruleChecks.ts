@@ -12,8 +12,13 @@ export function areCutsValid(rules: ScoringRules): boolean {
 }
 
 /** The maximum must itself be a score that the discipline can store. */
-export function isMaxScoreValid({ maxScore, decimals }: ScoringRules): boolean {
-  if (maxScore === null) return true;
+export function isMaxScoreValid({ preset, maxScore, decimals }: ScoringRules): boolean {
+  // A missing member of an accuracy team scores the maximum, so accuracy must have one.
+  if (maxScore === null) return preset !== 'accuracy';
   const storedMaximum = toSmallestUnit(maxScore, decimals);
   return storedMaximum <= MAX_STORED_SCORE && toShownUnit(storedMaximum, decimals) === maxScore;
+}
+
+export function isTeamCountValid({ countedMembers, teamSize }: ScoringRules): boolean {
+  return countedMembers <= teamSize;
 }

@@ -67,11 +67,13 @@ export function computeStandings(sheet: ScoreSheet, className: string | null = n
   const { rows, countedRounds, openRound } = resolveRounds(listScoredEntrants(sheet, className), discipline);
   const eligibleRows = rows.filter(({ entrant }) => !entrant.disqualified);
 
-  for (let round = 1; round <= countedRounds; round += 1) {
+  // The columns of an overall discipline are not a sequence, so it has no earlier ranks.
+  const firstRankedRound = discipline.preset === 'overall' ? discipline.rounds : 1;
+  for (let round = firstRankedRound; round <= countedRounds; round += 1) {
     const isLatest = round === countedRounds;
     for (const row of rows) row.rankHistory.push(null);
     for (const { row, rank, tieOutcome } of rankAfterRound(sheet, eligibleRows, round, isLatest)) {
-      row.rankHistory[round - 1] = rank;
+      row.rankHistory[round - firstRankedRound] = rank;
       if (isLatest) Object.assign(row, { rank, tieOutcome });
     }
   }

@@ -4,7 +4,7 @@ import type { ScoreSheet } from '@loadcall/shared/models/results';
 import { formatCell } from '@loadcall/shared/scoring/formatScore';
 import { parseCell } from '@loadcall/shared/scoring/parseScore';
 import { getRoundCount } from '@loadcall/shared/scoring/rounds';
-import { areCutsValid, isMaxScoreValid } from '@loadcall/shared/scoring/ruleChecks';
+import { areCutsValid, isMaxScoreValid, isTeamCountValid } from '@loadcall/shared/scoring/ruleChecks';
 import { ApiError } from '../../errors';
 import { inheritSettings } from './scoreSheets';
 
@@ -44,10 +44,10 @@ export function resolveRules(rules: ScoringRules, sourceIds: string[], sheets: S
       : findSourceProblem(rules.preset, sources);
   if (sourceProblem)
     throw new ApiError('invalid_sources', `sourceIds of preset ${rules.preset} must name ${sourceProblem}`);
-  if (!isMaxScoreValid(rules) || (rules.preset === 'accuracy' && rules.maxScore === null)) {
+  if (!isMaxScoreValid(rules)) {
     throw new ApiError('invalid_input', `maxScore must be a number with at most ${rules.decimals} decimals`);
   }
-  if (rules.countedMembers > rules.teamSize)
+  if (!isTeamCountValid(rules))
     throw new ApiError('invalid_input', 'countedMembers must not exceed teamSize');
 
   const resolvedRules = inheritSettings(rules, sources);

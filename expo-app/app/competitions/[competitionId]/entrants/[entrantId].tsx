@@ -1,0 +1,1 @@
+export { EntrantScreen as default } from '@/components/results/entrant/EntrantScreen';

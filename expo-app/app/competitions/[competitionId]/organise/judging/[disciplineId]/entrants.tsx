@@ -1,0 +1,1 @@
+export { EntrantsScreen as default } from '@/components/judging/setup/EntrantsScreen';

@@ -1,0 +1,1 @@
+export { ScoreDeskScreen as default } from '@/components/judging/desk/ScoreDeskScreen';

@@ -1,0 +1,1 @@
+export { TiesScreen as default } from '@/components/judging/TiesScreen';

@@ -1,0 +1,1 @@
+export { JudgingLayout as default } from '@/components/judging/JudgingLayout';

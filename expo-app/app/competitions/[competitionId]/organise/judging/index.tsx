@@ -1,0 +1,1 @@
+export { DisciplineListScreen as default } from '@/components/judging/DisciplineListScreen';

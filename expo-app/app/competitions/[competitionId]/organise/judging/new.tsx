@@ -1,0 +1,1 @@
+export { NewDisciplineScreen as default } from '@/components/judging/setup/NewDisciplineScreen';

@@ -1,0 +1,34 @@
+import type { ScoreSheet } from '@loadcall/shared/models/results';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useScoreSheet } from '@/hooks/results/useScoreSheet';
+import { useCompetition } from '@/hooks/useRecords';
+import { getJudgingHref, getJudgingListHref } from '@/utils/results/links';
+
+interface DisciplinePageProps {
+  /** Every other page edits the discipline, and so leads back to its overview while it is official. */
+  allowsOfficial?: boolean;
+  children: (sheet: ScoreSheet) => ReactElement;
+}
+
+/** Loads the route's discipline for one of the judging screens. */
+export function DisciplinePage({ allowsOfficial, children }: DisciplinePageProps): ReactElement {
+  const { t } = useTranslation();
+  const competition = useCompetition();
+  const { disciplineId } = useLocalSearchParams<{ disciplineId: string }>();
+  const query = useScoreSheet(competition, disciplineId);
+  const sheet = query.data;
+  if (!sheet) {
+    return (
+      <Screen title={t('judging.title')} backHref={getJudgingListHref(competition.id)}>
+        <QueryView query={query}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  if (sheet.discipline.state === 'official' && !allowsOfficial && !query.isFetching)
+    return <Redirect href={getJudgingHref(sheet.discipline)} />;
+  return children(sheet);
+}

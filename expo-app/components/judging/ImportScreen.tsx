@@ -1,0 +1,101 @@
+import type { ImportProblem, ImportSummary, ScoreSheet } from '@loadcall/shared/models/results';
+import type { SheetRowError, SheetRowErrors } from '@loadcall/shared/models/sheet';
+import { useMutation } from '@tanstack/react-query';
+import type { TFunction } from 'i18next';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SheetInput } from '@/components/organise/SheetInput';
+import { SheetRowErrorList } from '@/components/organise/SheetRowErrorList';
+import { StepButtons } from '@/components/organise/StepButtons';
+import { Banner } from '@/components/ui/Banner';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useDisciplineMutation } from '@/hooks/results/useDisciplineMutation';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { hasErrorCode } from '@/services/requestError';
+import { getDisciplinePath } from '@/services/scoreSheetCache';
+import { sendSheet, type SheetSource } from '@/services/sheets';
+import { showToast } from '@/store/toastStore';
+import { getErrorMessage } from '@/utils/errorMessage';
+import { goBack } from '@/utils/navigation';
+import { getJudgingHref } from '@/utils/results/links';
+import { DisciplinePage } from './DisciplinePage';
+import { ImportPreview } from './ImportPreview';
+
+function describeRowError(t: TFunction, { code, values }: SheetRowError<ImportProblem>): string {
+  const isScoreProblem = code === 'not_a_score' || code === 'too_many_decimals' || code === 'out_of_range';
+  return isScoreProblem
+    ? t(`errors.${code}`, { replace: values })
+    : t(`judging.import.problems.${code}`, { replace: values });
+}
+
+function ImportError({ error }: { error: Error }): ReactElement {
+  const { t } = useTranslation();
+  if (!hasErrorCode(error, 'invalid_sheet_rows'))
+    return <Banner tone="danger" message={getErrorMessage(t, error)} />;
+  const { rowErrors = [], rowErrorCount = 0 } = error.details as Partial<SheetRowErrors<ImportProblem>>;
+  return (
+    <SheetRowErrorList
+      rowErrors={rowErrors}
+      rowErrorCount={rowErrorCount}
+      getMessage={(rowError) => describeRowError(t, rowError)}
+    />
+  );
+}
+
+function ScoreImport({ sheet: { discipline } }: { sheet: ScoreSheet }): ReactElement {
+  const { t } = useTranslation();
+  const [source, setSource] = useState<SheetSource | null>(null);
+  const { allowLeaving } = useUnsavedChangesGuard(source !== null);
+  const path = `${getDisciplinePath(discipline)}/scores/import`;
+  const preview = useMutation({
+    mutationFn: (sheet: SheetSource) => sendSheet<ImportSummary>(path, sheet, { preview: true }),
+  });
+  const save = useDisciplineMutation(
+    (sheet: SheetSource) => sendSheet(path, sheet),
+    () => {
+      showToast({ tone: 'success', message: t('common.saved') });
+      allowLeaving();
+      goBack(getJudgingHref(discipline));
+    },
+  );
+
+  const footer = preview.data ? (
+    <StepButtons
+      onPrevious={preview.reset}
+      nextLabel={t('judging.import.confirm')}
+      isLoading={save.isPending}
+      onNext={() => source && save.mutate(source)}
+    />
+  ) : (
+    <StepButtons
+      nextLabel={t('judging.import.preview')}
+      isNextDisabled={!source}
+      isLoading={preview.isPending}
+      onNext={() => source && preview.mutate(source)}
+    />
+  );
+  return (
+    <Screen
+      title={t('judging.import.title')}
+      subtitle={discipline.name}
+      backHref={getJudgingHref(discipline)}
+      width="narrow"
+      footer={footer}
+    >
+      {preview.error && <ImportError error={preview.error} />}
+      {preview.data ? (
+        <ImportPreview summary={preview.data} />
+      ) : (
+        <>
+          <Text tone="muted">{t('judging.import.hint')}</Text>
+          <SheetInput value={source} onChange={setSource} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function ImportScreen(): ReactElement {
+  return <DisciplinePage>{(sheet) => <ScoreImport sheet={sheet} />}</DisciplinePage>;
+}

@@ -1,0 +1,95 @@
+import type { Competition } from '@loadcall/shared/models/competition';
+import type { ScoreSheet } from '@loadcall/shared/models/results';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Flash } from '@/components/ui/motion/Flash';
+import { Text } from '@/components/ui/Text';
+import { useDisciplineRanks } from '@/hooks/results/useResultsQuery';
+import { useScoreSheet } from '@/hooks/results/useScoreSheet';
+import { useStandingsView } from '@/hooks/results/useStandingsView';
+import { useSectionAccess } from '@/hooks/useSectionQuery';
+import { buildRowView, describeRow } from '@/utils/results/standingsView';
+import { RankBadge } from './RankBadge';
+import { StatusLine } from './StatusLine';
+
+interface BoardStandingsProps {
+  competition: Competition;
+  rowCount: number;
+  /** Counts up without end. The pages of all disciplines repeat. */
+  pageIndex: number;
+}
+
+interface BoardPage {
+  disciplineId: string;
+  startIndex: number;
+  endIndex: number;
+}
+
+function BoardTable({ sheet, page }: { sheet: ScoreSheet; page: BoardPage }): ReactElement {
+  const { t } = useTranslation();
+  const view = useStandingsView(sheet);
+  return (
+    <Card isPadded={false}>
+      <View className="gap-1 p-4">
+        <Text role="heading" aria-level={2} variant="title" size={24}>
+          {sheet.discipline.name}
+        </Text>
+        <StatusLine view={view} />
+      </View>
+      {view.rows.slice(page.startIndex, page.endIndex).map((row) => {
+        const { name, totalText } = buildRowView(t, view, row);
+        return (
+          <View
+            key={row.entrant.id}
+            accessible
+            role="group"
+            aria-label={describeRow(t, view, row, false)}
+            className="min-h-14 flex-row flex-wrap items-center gap-x-4 border-t border-border px-4 py-1"
+          >
+            <RankBadge rank={row.rank} size={40} />
+            <Text variant="title" className="min-w-32 flex-1">
+              {name}
+            </Text>
+            <Text variant="number" size={26}>
+              {totalText}
+            </Text>
+            <Flash value={row.total} itemId={page.disciplineId} />
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+function LoadedBoardTable({
+  competition,
+  page,
+}: {
+  competition: Competition;
+  page: BoardPage;
+}): ReactElement | null {
+  const { data: sheet } = useScoreSheet(competition, page.disciplineId);
+  return sheet ? <BoardTable sheet={sheet} page={page} /> : null;
+}
+
+export function BoardStandings({
+  competition,
+  rowCount,
+  pageIndex,
+}: BoardStandingsProps): ReactElement | null {
+  const { isLocked } = useSectionAccess(competition, 'results');
+  const { data: disciplines = [] } = useDisciplineRanks(competition);
+  const pageSize = Math.max(1, rowCount);
+  const pages = disciplines.flatMap(({ disciplineId, ranksByEntrantId }) => {
+    const rankedCount = Object.values(ranksByEntrantId).filter((rank) => rank !== null).length;
+    return Array.from({ length: Math.ceil(rankedCount / pageSize) }, (_, index) => ({
+      disciplineId,
+      startIndex: index * pageSize,
+      endIndex: (index + 1) * pageSize,
+    }));
+  });
+  const page = pages[pageIndex % pages.length];
+  return page && !isLocked ? <LoadedBoardTable competition={competition} page={page} /> : null;
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { useFormat } from '@/hooks/useFormat';
+import { useCompetition } from '@/hooks/useRecords';
+import { useServerMutation } from '@/hooks/useServerMutation';
+import { sendRequest } from '@/services/api';
+import { shareFile } from '@/services/files/shareFile';
+import { printSheet } from '@/services/printing';
+import { getDisciplinePath } from '@/services/scoreSheetCache';
+import { getServerNow } from '@/store/clockStore';
+import { buildResultSheet } from '@/utils/results/resultSheet';
+import type { StandingsView } from '@/utils/results/standingsView';
+
+async function shareCsv({ sheet: { discipline }, className, format }: StandingsView): Promise<void> {
+  const content = await sendRequest<ArrayBuffer>({
+    url: `${getDisciplinePath(discipline)}/scores/export`,
+    params: { class: className, decimal: format.decimalSeparator === ',' ? 'comma' : 'point' },
+    responseType: 'arraybuffer',
+  });
+  const baseName = [discipline.name, className].filter(Boolean).join(' ');
+  await shareFile({ fileName: `${baseName}.csv`, mimeType: 'text/csv', content });
+}
+
+export function ExportButtons({ view }: { view: StandingsView }): ReactElement {
+  const { t } = useTranslation();
+  const competition = useCompetition();
+  const { formatDateTime } = useFormat();
+  const csvExport = useServerMutation({ mutationFn: () => shareCsv(view) });
+
+  function printResults(): void {
+    void printSheet(buildResultSheet(t, competition, view, formatDateTime(getServerNow(), competition.zone)));
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        variant="secondary"
+        icon="print-outline"
+        label={t('common.print')}
+        onPress={printResults}
+        className="grow"
+      />
+      <Button
+        variant="secondary"
+        icon="download-outline"
+        label={t('results.exportCsv')}
+        isLoading={csvExport.isPending}
+        onPress={() => csvExport.mutate()}
+        className="grow"
+      />
+    </View>
+  );
+}

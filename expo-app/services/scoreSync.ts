@@ -1,0 +1,57 @@
+import type { ScoresDelta } from '@loadcall/shared/protocol/resultsEvents';
+import {
+  findDraft,
+  removeDraft,
+  storeDraft,
+  useScoreDraftStore,
+  type ScoreDraft,
+} from '@/store/scoreDraftStore';
+import { api } from './api';
+import { isTransientError, RequestError } from './requestError';
+import { getDisciplinePath, storeScoresDelta } from './scoreSheetCache';
+
+const RETRY_INTERVAL_MS = 3000;
+
+let isSending = false;
+
+function findQueuedDraft(): ScoreDraft | undefined {
+  return useScoreDraftStore.getState().drafts.find(({ isQueued }) => isQueued);
+}
+
+/** Returns false when the draft has to be sent again later. */
+async function sendDraft(draft: ScoreDraft): Promise<boolean> {
+  const { competitionId, disciplineId, isQueued, refusal, ...score } = draft;
+  try {
+    const path = `${getDisciplinePath({ competitionId, id: disciplineId })}/scores`;
+    storeScoresDelta(await api.put<ScoresDelta>(path, { scores: [score] }));
+  } catch (error) {
+    if (!(error instanceof RequestError)) throw error;
+    if (isTransientError(error) || error.code === 'unauthenticated') return false;
+    const { code, details } = error;
+    if (findDraft(draft) === draft) storeDraft({ ...draft, isQueued: false, refusal: { code, details } });
+    return true;
+  }
+  // The judge may have typed over the draft while it was being sent.
+  const latestDraft = findDraft(draft);
+  if (latestDraft && latestDraft !== draft) storeDraft({ ...latestDraft, previousValue: draft.value });
+  else removeDraft(draft);
+  return true;
+}
+
+export async function sendQueuedDrafts(): Promise<void> {
+  if (isSending) return;
+  isSending = true;
+  try {
+    let draft = findQueuedDraft();
+    while (draft && (await sendDraft(draft))) draft = findQueuedDraft();
+  } finally {
+    isSending = false;
+  }
+}
+
+/** Keeps sending queued drafts until the returned function is called. */
+export function startScoreSync(): () => void {
+  void sendQueuedDrafts();
+  const timer = setInterval(() => void sendQueuedDrafts(), RETRY_INTERVAL_MS);
+  return () => clearInterval(timer);
+}

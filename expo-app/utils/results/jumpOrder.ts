@@ -1,0 +1,21 @@
+import type { Identity } from '@loadcall/shared/models/results';
+
+/** A random order in which each delegation stays together, because it boards one aircraft. */
+export function drawJumpOrder<Item extends Identity>(entrants: Item[]): Item[] {
+  const getGroupKey = ({ id, delegation }: Identity): string => delegation ?? id;
+  const sortValuesByGroup = new Map(entrants.map((entrant) => [getGroupKey(entrant), Math.random()]));
+  return entrants
+    .map((entrant) => ({
+      entrant,
+      groupValue: sortValuesByGroup.get(getGroupKey(entrant)) ?? 0,
+      value: Math.random(),
+    }))
+    .sort((first, second) => first.groupValue - second.groupValue || first.value - second.value)
+    .map(({ entrant }) => entrant);
+}
+
+export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
+  const newItems = [...items];
+  newItems.splice(toIndex, 0, ...newItems.splice(fromIndex, 1));
+  return newItems;
+}
