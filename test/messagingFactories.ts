@@ -25,3 +25,17 @@ export async function createChannelFixture(server: TestServer) {
     messagesPath: `${channelPath}/messages`,
   };
 }
+
+/** Inserts notices in bulk, of which the oldest are pinned. Call it before the list is first read and cached. */
+export async function insertNotices(
+  server: TestServer,
+  competitionId: string,
+  { noticeCount, pinnedCount, body }: { noticeCount: number; pinnedCount: number; body: string },
+) {
+  await server.database.query(
+    `INSERT INTO notices (competition_id, number, title, body, priority, pinned, audience, author_id, published_at)
+     SELECT $1, number, 'Notice ' || number, $4, number <= $3, number <= $3, 'all', gen_random_uuid(), now()
+     FROM generate_series(1, $2::integer) number`,
+    [competitionId, noticeCount, pinnedCount, body],
+  );
+}

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createCompetition, createEvent, createParticipant, createStaff } from '../../test/factories';
-import { NOTICE_INPUT, publishNotice } from '../../test/messagingFactories';
+import { insertNotices, NOTICE_INPUT, publishNotice } from '../../test/messagingFactories';
 import { startSharedServer } from './sharedServer';
 
 const server = await startSharedServer();
@@ -123,14 +123,9 @@ describe('visibility', () => {
   });
 });
 
-test('of 600 notices of maximum size, the recent list holds the pinned and newest within 1.5 MB', async () => {
+test('of 600 notices of 5,000 characters, the recent list holds the pinned and newest within 1.5 MB', async () => {
   const { competition, path } = await createCompetition(server);
-  await server.database.query(
-    `INSERT INTO notices (competition_id, number, title, body, priority, pinned, audience, author_id, published_at)
-     SELECT $1, number, repeat('跳', 200), repeat('伞', 5000), number <= 60, number <= 60, 'all', $1, now()
-     FROM generate_series(1, 600) number`,
-    [competition.id],
-  );
+  await insertNotices(server, competition.id, { noticeCount: 600, pinnedCount: 60, body: '伞'.repeat(5000) });
   const notices = await server.follower.get(`${path}/notices?recent=true`);
   expect(notices.map(({ number }) => number)).toEqual(expect.arrayContaining([1, 60, 571, 600]));
   expect(Buffer.byteLength(JSON.stringify(notices))).toBeLessThan(1_500_000);

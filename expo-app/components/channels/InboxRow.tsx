@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { isUnanswered } from '@/hooks/useChannels';
 import { useFormat } from '@/hooks/useFormat';
 import { useCompetition } from '@/hooks/useRecords';
-import { joinDetails } from '@/utils/bidi';
 import { getParticipantName } from './channelLabels';
 
 interface InboxRowProps {
@@ -25,7 +24,7 @@ export function InboxRow({ thread, channelName, isSelected, onPress }: InboxRowP
   return (
     <Card variant={isSelected ? 'highlight' : 'plain'} onPress={onPress} className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text weight="bold">{joinDetails(getParticipantName(t, thread), thread.athlete?.delegation)}</Text>
+        <Text weight="bold">{getParticipantName(t, thread)}</Text>
         <Text variant="caption" tone="muted">
           {formatTimestamp(thread.lastSentAt, zone)}
         </Text>

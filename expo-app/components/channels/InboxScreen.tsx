@@ -7,13 +7,37 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useChannels, useInbox } from '@/hooks/useChannels';
 import { useLayout } from '@/hooks/useLayout';
 import { useCompetition } from '@/hooks/useRecords';
 import { buildThreadPath } from '@/utils/threadPath';
-import { getChannelName } from './channelLabels';
+import { getChannelName, getParticipantName } from './channelLabels';
 import { InboxRow } from './InboxRow';
 import { ThreadView } from './ThreadView';
+
+function ThreadPanel({ thread }: { thread: ThreadSummary | undefined }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="min-w-0 flex-[3] border-s border-border">
+      {thread ? (
+        <>
+          <Text role="heading" aria-level={2} variant="heading" className="border-b border-border px-6 py-3">
+            {getParticipantName(t, thread)}
+          </Text>
+          <ThreadView
+            channelId={thread.channelId}
+            participantId={thread.participantId}
+            senderRole="organiser"
+            width="full"
+          />
+        </>
+      ) : (
+        <EmptyState icon="chatbubbles" tone="muted" title={t('inbox.choose')} />
+      )}
+    </View>
+  );
+}
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
@@ -68,20 +92,7 @@ export function InboxScreen(): ReactElement {
                 onRefresh={query.refetch}
               />
             </View>
-            {hasSidePanel && (
-              <View className="min-w-0 flex-[3] border-s border-border">
-                {selectedThread ? (
-                  <ThreadView
-                    channelId={selectedThread.channelId}
-                    participantId={selectedThread.participantId}
-                    senderRole="organiser"
-                    width="full"
-                  />
-                ) : (
-                  <EmptyState icon="chatbubbles" tone="muted" title={t('inbox.choose')} />
-                )}
-              </View>
-            )}
+            {hasSidePanel && <ThreadPanel thread={selectedThread} />}
           </View>
         )}
       </QueryView>

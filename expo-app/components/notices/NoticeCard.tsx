@@ -8,7 +8,6 @@ import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsUnread } from '@/hooks/useUnreadNotices';
-import { joinDetails } from '@/utils/bidi';
 import { NoticeBody } from './NoticeBody';
 import { NoticeConfirmation } from './NoticeConfirmation';
 import { UnreadDot } from './UnreadDot';
@@ -31,12 +30,13 @@ export function NoticeCard({ notice, zone, tag, menuButton }: NoticeCardProps): 
       <View className="flex-row flex-wrap items-center gap-2">
         {priority && <Chip tone="danger" icon="alert-circle" label={t('notices.priority')} />}
         {tag}
-        {audience === 'participants' && <Chip icon="people" label={t('notices.participantsOnly')} />}
-        {amendedAt && <Chip tone="warning" icon="create" label={t('notices.amended')} />}
+        <Text variant="caption" weight="medium" tone="muted">
+          {t('notices.number', { number })}
+        </Text>
         <View className="max-w-full grow flex-row items-center justify-end gap-2">
           {isUnread && <UnreadDot />}
           <Text variant="caption" tone="muted" className="min-w-0 shrink">
-            {joinDetails(t('notices.number', { number }), formatTimestamp(amendedAt ?? publishedAt, zone))}
+            {formatTimestamp(amendedAt ?? publishedAt, zone)}
           </Text>
           {menuButton && <View className="-my-2.5 -me-2.5">{menuButton}</View>}
         </View>
@@ -45,6 +45,12 @@ export function NoticeCard({ notice, zone, tag, menuButton }: NoticeCardProps): 
         {title}
       </Text>
       {body !== '' && <NoticeBody key={id} body={body} />}
+      {(audience === 'participants' || amendedAt) && (
+        <View className="flex-row flex-wrap gap-2">
+          {audience === 'participants' && <Chip icon="people" label={t('notices.participantsOnly')} />}
+          {amendedAt && <Chip tone="warning" icon="create" label={t('notices.amended')} />}
+        </View>
+      )}
       <NoticeConfirmation notice={notice} zone={zone} />
     </Card>
   );

@@ -12,9 +12,9 @@ import { joinDetails } from '@/utils/bidi';
 
 function groupNamesByDelegation(athletes: AthleteIdentity[]): [string | null, string[]][] {
   const namesByDelegation = new Map<string | null, string[]>();
-  for (const { delegation, name } of athletes) {
+  for (const { delegation, name, bib } of athletes) {
     const names = namesByDelegation.get(delegation) ?? [];
-    names.push(name);
+    names.push(bib ? `${name} (${bib})` : name);
     namesByDelegation.set(delegation, names);
   }
   return [...namesByDelegation];

@@ -17,7 +17,7 @@ export function useHoldAlerts({ id, name }: Competition, manifest: Manifest | un
     void showAlert(t, {
       id: `hold:${id}:${manifest.revision}`,
       kind: 'hold',
-      title: isOnHold ? t('alerts.holdStarted') : t('alerts.holdEnded'),
+      title: manifest.hold ? t(`manifest.holdMessages.${manifest.hold.reason}`) : t('alerts.holdEnded'),
       body: name,
       path: `/competitions/${id}/manifest`,
     });
