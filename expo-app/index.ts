@@ -5,6 +5,7 @@ import { socketPushGateway } from '@/services/push/socketPushGateway';
 import { createSocketIoSocket } from '@/services/realtime/socketIoSocket';
 import { registerServiceWorker } from '@/services/serviceWorker';
 import { createApp } from './createApp';
+import { routeContext } from './routeContext';
 
 function getServerUrl(): string {
   if (Platform.OS === 'web') return window.location.origin;

@@ -1,7 +1,7 @@
-/** Expo sets the import mode from `asyncRoutes` in the app config: `lazy` in the web build, else `sync`. */
+/** The web build loads each route on demand. This must agree with `asyncRoutes` in the app config. */
 export const routeContext = require.context(
   './app',
   true,
   /\.tsx$/,
-  process.env.EXPO_ROUTER_IMPORT_MODE as 'lazy' | 'sync',
+  process.env.EXPO_OS === 'web' ? 'lazy' : 'sync',
 );

@@ -31,7 +31,9 @@ function buildVariables(palette) {
 
 module.exports = {
   // Absolute, because the project in dev/ shares this file.
-  content: [path.join(__dirname, '{app,components,constants}/**/*.{ts,tsx}')],
+  content: ['app', 'components', 'constants'].map((directory) =>
+    path.join(__dirname, directory, '**/*.{ts,tsx}'),
+  ),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { createApp } from '@/createApp';
 import { socketPushGateway } from '@/services/push/socketPushGateway';
 import { createSocketIoSocket } from '@/services/realtime/socketIoSocket';
+import { routeContext } from './routeContext';
 
 /** A phone reaches the development server on the host that serves its bundle. */
 function getServerUrl(): string {

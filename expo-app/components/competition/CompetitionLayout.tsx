@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PassTile } from '@/components/access/PassTile';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
@@ -14,6 +15,7 @@ export function CompetitionLayout(): ReactElement {
   if (!competition) {
     return (
       <Screen title={t('hub.competition')} backHref="/">
+        {error && <PassTile />}
         {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <Skeleton />}
       </Screen>
     );

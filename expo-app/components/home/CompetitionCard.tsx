@@ -2,9 +2,11 @@ import { findRole } from '@loadcall/shared/access/viewer';
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LeaderSummary } from '@/components/results/LeaderSummary';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
+import { useStatus } from '@/hooks/useClock';
 import { useViewerStore } from '@/store/viewerStore';
 import { getCompetitionHref } from '@/utils/competitionLinks';
 import { RecordSummary } from './RecordSummary';
@@ -13,12 +15,14 @@ import { ToConfirmChip } from './ToConfirmChip';
 export function CompetitionCard({ competition }: { competition: Competition }): ReactElement {
   const { t } = useTranslation();
   const viewer = useViewerStore();
+  const isLive = useStatus(competition) === 'live';
   const role = findRole(viewer, competition.id);
   const path = `/competitions/${competition.id}`;
   return (
     <Card isPadded={false} className="grow">
       <Touchable href={getCompetitionHref(competition, viewer)} className="grow gap-2.5 p-4">
         <RecordSummary record={competition} />
+        {isLive && <LeaderSummary competition={competition} />}
         <ToConfirmChip competitions={[competition]} />
       </Touchable>
       {role === 'organiser' && (

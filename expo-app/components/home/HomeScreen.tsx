@@ -18,20 +18,9 @@ import { EventCard } from './EventCard';
 
 function HomeCards({ records }: { records: HomeRecords }): ReactElement {
   const { t } = useTranslation();
-  const { events, competitions, staffedCompetitions, followedCompetitions, updatedAtMs } = records;
+  const { events, staffedCompetitions, followedCompetitions } = records;
   return (
     <>
-      <OfflineBanner updatedAtMs={updatedAtMs} zone={(competitions[0] ?? events[0])?.zone} />
-      {competitions
-        .filter(({ hasAircraft }) => hasAircraft)
-        .map((competition) => (
-          <NextCallCard key={competition.id} competition={competition} />
-        ))}
-      {competitions
-        .filter(({ eventId }) => !eventId)
-        .map(({ id }) => (
-          <PassTile key={id} competitionId={id} />
-        ))}
       <CardSection label={t('home.myEvents')}>
         {events.map((event) => (
           <EventCard key={event.id} event={event} />
@@ -75,6 +64,16 @@ export function HomeScreen(): ReactElement {
       actions={hasRecords && <IconButton icon="qr-code-outline" label={t('common.scanCode')} href="/scan" />}
       onRefresh={records.refreshRecords}
     >
+      {hasRecords && (
+        <OfflineBanner
+          updatedAtMs={records.updatedAtMs}
+          zone={(records.competitions[0] ?? records.events[0])?.zone}
+        />
+      )}
+      {records.competitions.map((competition) => (
+        <NextCallCard key={competition.id} competition={competition} />
+      ))}
+      <PassTile />
       {hasRecords ? <HomeCards records={records} /> : <EmptyHome records={records} />}
     </Screen>
   );

@@ -1,5 +1,10 @@
 import { usePathname } from 'expo-router';
-import type { NavigationHelpers, NavigationState, ParamListBase } from 'expo-router/react-navigation';
+import {
+  CommonActions,
+  type NavigationHelpers,
+  type NavigationState,
+  type ParamListBase,
+} from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,7 +35,8 @@ export function AppFrame({ state, navigation, children }: AppFrameProps): ReactE
       name,
       key: state.routes.find((route) => route.name === name)?.key,
     }));
-    navigation.reset({ index: routes.length - 1, routes });
+    // `target` matters when a nested form's guard dispatches the action again.
+    navigation.dispatch({ ...CommonActions.reset({ index: routes.length - 1, routes }), target: state.key });
   }
 
   return (

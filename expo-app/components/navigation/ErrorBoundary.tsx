@@ -1,5 +1,5 @@
 import { reloadAppAsync } from 'expo';
-import { Component, type ReactElement, type ReactNode } from 'react';
+import { Component, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { queryClient } from '@/services/queryClient';
@@ -11,12 +11,17 @@ function isScriptLoadError(error: Error): boolean {
 
 function ErrorScreen({ error, onReset }: { error: Error; onReset: () => void }): ReactElement {
   const { t } = useTranslation();
+  const [isRetrying, setIsRetrying] = useState(false);
 
-  function retryScreen(): void {
+  async function retryScreen(): Promise<void> {
+    setIsRetrying(true);
     // React remembers a failed import until the page is reloaded.
-    if (isScriptLoadError(error)) return void reloadAppAsync();
-    // A damaged cache entry would make the screen throw again.
-    void queryClient.resetQueries();
+    if (isScriptLoadError(error)) return reloadAppAsync();
+    // A damaged cache entry would make the screen throw again. Entries that the surrounding layouts
+    // use are replaced instead of removed, because a layout without its record loses its route.
+    queryClient.removeQueries({ type: 'inactive' });
+    await queryClient.refetchQueries({ type: 'active' });
+    setIsRetrying(false);
     onReset();
   }
 
