@@ -31,7 +31,7 @@ export function FollowerPanel({ loads, nextCall, countdownMode }: FollowerPanelP
     <>
       {nextCall && <CallCard competition={competition} call={nextCall} countdownMode={countdownMode} />}
       {canStar && !hasStars && (
-        <Banner tone="info" icon="star-outline" isAnnounced={false} message={t('manifest.starHint')} />
+        <Banner tone="muted" icon="star-outline" isAnnounced={false} message={t('manifest.starHint')} />
       )}
       {loads.length > 0 && !findCurrentLoad(loads) && (
         <Banner tone="muted" isAnnounced={false} message={t('manifest.noOpenLoads')} />

@@ -98,6 +98,7 @@ export function LoadList({
     <View className="flex-1 flex-row">
       <View className="flex-[5]">
         <List
+          testID="load-list"
           data={rows}
           keyExtractor={({ key }) => key}
           getItemType={({ kind }) => kind}

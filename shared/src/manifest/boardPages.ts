@@ -4,17 +4,22 @@ import { groupLoadsByPhase } from './loadOrder';
 // More pages would keep the next calls off the screen for too long.
 const MAX_PAGE_COUNT = 3;
 
-/** Splits the open loads into pages of `rowCount`. Boarding loads repeat on every page while they fill at most half. */
+/** Splits the open loads into pages of `rowCount`. Boarding loads and the next call repeat on every page. */
 export function listBoardPages(loads: Load[], rowCount: number): Load[][] {
   const { now, next } = groupLoadsByPhase(loads);
   const boardingLoads = now.filter(({ status }) => status === 'boarding');
-  const pinnedLoads = boardingLoads.length <= rowCount / 2 ? boardingLoads : [];
-  const airborneLoads = now.filter(({ status }) => status === 'airborne').slice(-Math.ceil(rowCount / 2));
-  const pagedLoads = [...boardingLoads, ...airborneLoads, ...next].slice(pinnedLoads.length);
-  const pageSize = rowCount - pinnedLoads.length;
-  const pageCount = Math.min(MAX_PAGE_COUNT, Math.max(1, Math.ceil(pagedLoads.length / pageSize)));
-  return Array.from({ length: pageCount }, (_, pageIndex) => [
-    ...pinnedLoads,
-    ...pagedLoads.slice(pageIndex * pageSize, (pageIndex + 1) * pageSize),
-  ]);
+  const latestAirborneLoads = now
+    .filter(({ status }) => status === 'airborne')
+    .slice(-Math.ceil(rowCount / 3));
+  const queue = [...latestAirborneLoads, ...boardingLoads, ...next];
+  const firstPage = queue.splice(0, rowCount);
+  const nextCall = next.find(({ status }) => status === 'planned');
+  const pinnedLoads = firstPage
+    .filter((load) => load.status === 'boarding' || load === nextCall)
+    .slice(0, Math.floor(rowCount / 2));
+  const pages = [firstPage];
+  while (queue.length > 0 && pages.length < MAX_PAGE_COUNT) {
+    pages.push([...pinnedLoads, ...queue.splice(0, rowCount - pinnedLoads.length)]);
+  }
+  return pages;
 }

@@ -16,7 +16,7 @@ import { STATUS_STYLES } from '../loadStyles';
 import { PreviousCallTime } from '../PreviousCallTime';
 import { BoardText, getBoardFont, useBoardScale } from './BoardText';
 
-const MAX_LARGE_NAMES_LENGTH = 28;
+const MAX_LARGE_NAMES_LENGTH = 32;
 
 interface BoardRowProps {
   load: Load;

@@ -15,6 +15,7 @@ import { useDesk } from '@/hooks/manifest/useDeskData';
 import { useDeskRequest } from '@/hooks/manifest/useDeskRequest';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { useCompetition } from '@/hooks/useRecords';
 import { ResumeDialog } from './ResumeDialog';
 
@@ -59,6 +60,7 @@ function ActiveHold({ hold, reviewTimes, onChange }: ActiveHoldProps): ReactElem
 
 export function HoldControls(): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const { hold } = useDesk().manifest;
   const nowMs = useNow(REVIEW_TIME_STEP_MS);
   const request = useDeskRequest();
@@ -89,7 +91,7 @@ export function HoldControls(): ReactElement {
             accessibilityLabel={`${t('manifestDesk.hold')}, ${t(`manifestDesk.holdReasons.${reason}`)}`}
             disabled={request.isPending}
             onPress={() => sendHold({ reason, reviewAt: addMinutes(nowMs, DEFAULT_REVIEW_MINUTES) })}
-            className="min-w-[40%] grow"
+            className={isLargeText ? 'w-full' : 'grow basis-2/5'}
           />
         ))}
       </View>

@@ -1,0 +1,176 @@
+import { describe, expect, jest, test } from '@jest/globals';
+import { MINUTE_MS } from '@loadcall/shared/constants/durations';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { AppState } from 'react-native';
+import { DeskLayout } from '@/components/manifest/desk/DeskLayout';
+import { DeskScreen } from '@/components/manifest/desk/DeskScreen';
+import { ManifestScreen } from '@/components/manifest/ManifestScreen';
+import { NextCallCard } from '@/components/manifest/NextCallCard';
+import { CompetitionContext } from '@/hooks/useRecords';
+import { addStar } from '@/store/followStore';
+import { describeLoad } from '@/utils/loadText';
+import { buildLoad, buildManifest } from '../../test/manifestBuilders';
+import { buildCompetition } from './support/records';
+import { advanceTime, renderRoutes, renderScreen } from './support/renderApp';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: async () => {},
+}));
+// Every render of a load's card calls describeLoad once.
+jest.mock('@/utils/loadText', () => {
+  const loadText = jest.requireActual('@/utils/loadText');
+  return { ...loadText, describeLoad: jest.fn(loadText.describeLoad) };
+});
+
+const competitionId = 'sierra-open';
+const MANIFEST_ROUTE = `GET /competitions/${competitionId}/manifest`;
+const CHECK_IN_ROUTE = `POST /competitions/${competitionId}/manifest/check-in`;
+const STALE_BANNER_PATTERN = /^Manifest not updating – last update/;
+
+function getTimestampIn(durationMs) {
+  return new Date(Date.now() + durationMs).toISOString();
+}
+
+function buildCurrentManifest() {
+  const slots = [{ jumperName: 'Ana Ruiz', position: 1, teamId: 'spain', teamName: 'Spain' }];
+  const fields = { competitionId, slots, callTime: getTimestampIn(30 * MINUTE_MS) };
+  return buildManifest({ updatedAt: getTimestampIn(0), loads: [buildLoad(1, fields), buildLoad(2, fields)] });
+}
+
+async function renderManifest(element = <ManifestScreen />, competition = buildCompetition()) {
+  const manifest = buildCurrentManifest();
+  return {
+    manifest,
+    ...(await renderScreen(element, { competition, responses: { [MANIFEST_ROUTE]: manifest } })),
+  };
+}
+
+function countRequests(api, expectedRoute) {
+  return api.requests.filter(({ route }) => route === expectedRoute).length;
+}
+
+async function changeAppState(state) {
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+}
+
+describe('the manifest', () => {
+  test('a change of one load renders one card', async () => {
+    const { manifest, socket } = await renderManifest();
+    await screen.findByRole('button', { name: /^Load 1, CASA 212, Planned/ });
+    describeLoad.mockClear();
+
+    const load = { ...manifest.loads[1], aircraft: 'Porter', version: 2 };
+    await socket.emitEvent('load', { revision: manifest.revision + 1, updatedAt: getTimestampIn(0), load });
+    await advanceTime(10);
+
+    expect(new Set(describeLoad.mock.calls.map(([, { number }]) => number))).toEqual(new Set([2]));
+  });
+
+  test('a slow response does not undo an event that overtook it', async () => {
+    const { manifest, api, socket } = await renderManifest();
+    api.responses[MANIFEST_ROUTE] = () => new Promise((resolve) => setTimeout(resolve, 2000, manifest));
+    await socket.emitEvent('changed', { topic: `manifest:${competitionId}` });
+
+    const load = { ...manifest.loads[0], status: 'boarding', version: 2 };
+    await socket.emitEvent('load', { revision: manifest.revision + 1, updatedAt: getTimestampIn(0), load });
+    await advanceTime(3000);
+
+    expect(screen.getByRole('button', { name: /^Load 1, CASA 212, Boarding/ })).toBeOnTheScreen();
+  });
+
+  test('it is polled every 30 s while stale, and not before', async () => {
+    const { api } = await renderManifest();
+    const initialRequestCount = countRequests(api, MANIFEST_ROUTE);
+    await advanceTime(122_000);
+    expect(countRequests(api, MANIFEST_ROUTE)).toBe(initialRequestCount);
+
+    await advanceTime(95_000);
+
+    expect(countRequests(api, MANIFEST_ROUTE)).toBe(initialRequestCount + 3);
+  });
+
+  test('after ten minutes asleep on a silent socket: banner at once, new socket, full refetch', async () => {
+    AppState.addEventListener.mockClear();
+    const { api, socket } = await renderManifest();
+    const initialRequestCount = countRequests(api, MANIFEST_ROUTE);
+    api.responses[MANIFEST_ROUTE] = () => new Promise(() => {});
+
+    await changeAppState('background');
+    jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
+    await changeAppState('active');
+    await advanceTime(10);
+
+    expect(screen.getByText(STALE_BANNER_PATTERN)).toBeOnTheScreen();
+    expect(socket.connectionCount).toBe(2);
+    expect(countRequests(api, MANIFEST_ROUTE)).toBeGreaterThan(initialRequestCount);
+  });
+
+  test('it closes at endsAt and releases its subscription', async () => {
+    const { socket } = await renderManifest(
+      <ManifestScreen />,
+      buildCompetition({ endsAt: getTimestampIn(MINUTE_MS) }),
+    );
+
+    await advanceTime(MINUTE_MS + 1000);
+
+    expect(screen.getByText('Manifest closed')).toBeOnTheScreen();
+    expect([...socket.topics]).toEqual([]);
+  });
+});
+
+describe('the next-call card', () => {
+  test('it makes no request while nothing is starred', async () => {
+    const { api } = await renderManifest(<NextCallCard competition={buildCompetition()} />);
+
+    expect(countRequests(api, MANIFEST_ROUTE)).toBe(0);
+  });
+
+  test('it says when the link is down', async () => {
+    addStar(competitionId, 'spain');
+    const { socket } = await renderManifest(<NextCallCard competition={buildCompetition()} />);
+
+    await socket.dropConnection();
+    await advanceTime(5000);
+
+    expect(screen.getByText('Your next call')).toBeOnTheScreen();
+    expect(screen.getByText(STALE_BANNER_PATTERN)).toBeOnTheScreen();
+  });
+});
+
+describe('the desk', () => {
+  function renderDesk() {
+    const competition = buildCompetition();
+    const manifest = buildCurrentManifest();
+    function TestLayout() {
+      return (
+        <CompetitionContext value={competition}>
+          <DeskLayout />
+        </CompetitionContext>
+      );
+    }
+    const responses = {
+      [MANIFEST_ROUTE]: manifest,
+      [CHECK_IN_ROUTE]: () => ({ competitionId, revision: manifest.revision, updatedAt: getTimestampIn(0) }),
+      [`GET /competitions/${competitionId}/still-to-jump`]: [],
+    };
+    return renderRoutes({ _layout: TestLayout, index: DeskScreen }, '/', { responses });
+  }
+
+  test('it checks in on opening and every 30 s', async () => {
+    const { api } = await renderDesk();
+
+    await advanceTime(61_000);
+
+    expect(countRequests(api, CHECK_IN_ROUTE)).toBe(3);
+  });
+
+  test('it keeps the screen awake', async () => {
+    activateKeepAwakeAsync.mockClear();
+
+    await renderDesk();
+
+    expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  });
+});
