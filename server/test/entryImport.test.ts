@@ -31,6 +31,7 @@ async function createTwoSports() {
 describe('entry import', () => {
   test.each([
     ['the template’s headings', SHEET],
+    ['a sheet with a total row', `${SHEET}\nTotal,2`],
     [
       'two name columns',
       'Start No.;Surname;First name;NATION;Sex (M/F);Age group\n7;Peña;Ana;Spain;female;jr\n8;Robles;Iñigo;SPAIN;male;-',
@@ -58,6 +59,11 @@ describe('entry import', () => {
     expect(await server.follower.get(`${sport.path}/teams`)).toMatchObject([
       { name: 'Spain', category: 'Accuracy', delegation: 'Spain', members: ['Ana Peña', 'Iñigo Robles'] },
     ]);
+  });
+
+  test.each(['1,204', '1.204', '1 204', '1204.00', '١٢٠٤'])('reads the bib %s as 1204', async (bib) => {
+    const { body } = await importSheet(await createCompetition(server), `Name;Bib\nAna;${bib}`);
+    expect(body.athletes).toMatchObject([{ bib: '1204' }]);
   });
 
   test('a preview saves nothing', async () => {
@@ -97,6 +103,15 @@ describe('entry import', () => {
     expect(body).toMatchObject({ athleteCounts: { added: 1 }, addedTeamCount: 2 });
   });
 
+  test('a row without a category joins the only team of that name', async () => {
+    const sport = await createCompetition(server);
+    await importSheet(sport, SHEET);
+    await importSheet(sport, 'Name,Team\nEva Robles,Spain');
+    expect(await server.follower.get(`${sport.path}/teams`)).toMatchObject([
+      { members: ['Ana Peña', 'Iñigo Robles', 'Eva Robles'] },
+    ]);
+  });
+
   test('an unneeded column is stored nowhere', async () => {
     const sport = await createCompetition(server);
     await importSheet(sport, 'Name,Passport number\nAna Peña,XK9912345');
@@ -126,6 +141,7 @@ describe('entry import', () => {
   test.each([
     ['name_missing', 'Name,Bib\nAna,1\n,2'],
     ['extra_cells', 'Name,Bib\nAna,1\nPeña, Eva,2'],
+    ['formula_error', 'Name,Country\nAna,Spain\nEva,#REF!'],
     ['unknown_gender', 'Name,Gender\nAna,F\nIñigo,H'],
     ['text_too_long', 'Name,Bib\nAna,1\nEva,1234567890123'],
     ['bib_taken', 'Name,Bib\nAna,7\nEva,007'],

@@ -27,6 +27,7 @@ export type EntryRowErrorCode =
   | 'name_missing'
   | 'text_too_long'
   | 'extra_cells'
+  | 'formula_error'
   | 'unknown_gender'
   | 'too_many_classes'
   | 'unknown_sport'

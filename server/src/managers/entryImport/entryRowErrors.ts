@@ -6,6 +6,7 @@ const MESSAGE_BUILDERS: Record<EntryRowErrorCode, (values: ErrorValues) => strin
   name_missing: () => 'the name is missing',
   text_too_long: ({ value, limit }) => `"${value}" exceeds ${limit} characters`,
   extra_cells: () => 'the row has more cells than the header; quote values that contain the separator',
+  formula_error: ({ value }) => `a cell holds the formula error ${value}`,
   unknown_gender: ({ value }) => `gender "${value}" is not recognised; use M, F or X`,
   too_many_classes: ({ limit }) => `an athlete may have at most ${limit} classes`,
   unknown_sport: ({ value }) => `"${value}" is not a sport of this event that the caller organises`,

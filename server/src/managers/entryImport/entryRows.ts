@@ -30,6 +30,8 @@ export interface ImportTarget {
 }
 
 const BLANK_CELL_PATTERN = /^(\p{Pd}+|n\/a)$/iu;
+const FORMULA_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$/;
+const TOTAL_LABEL_PATTERN = /^((grand |sub)?totals?|totale|summe|gesamt):?$/i;
 const UNSPECIFIED_GENDER = 'x';
 const EXCERPT_LENGTH = 40;
 
@@ -53,13 +55,17 @@ function parseSportIds(cell: string, { competition, sports }: ImportTarget): str
   return sportIds.every((id) => id !== undefined) ? [...new Set(sportIds)] : null;
 }
 
-/** Removes a leading "#", and the decimals that a spreadsheet adds to a whole number. */
+/** Removes a leading "#", and the decimals and grouping that a spreadsheet adds to a whole number. */
 function parseBib(cell: string): string | null {
-  return (
-    normalizeDigits(cell)
-      .replace(/^[#'] ?/, '')
-      .replace(/^(\d+)[.,]0{1,2}$/, '$1') || null
-  );
+  const bib = normalizeDigits(cell.normalize('NFKC'))
+    .replace(/^[#'] ?/, '')
+    .replace(/(?<=\d)[.,]0{1,2}$/, '')
+    .replace(/^(\d{1,3})[., '’](\d{3})$/, '$1$2');
+  return bib || null;
+}
+
+function isTotalRow({ cells }: SheetRow): boolean {
+  return TOTAL_LABEL_PATTERN.test(cells.find(Boolean) ?? '');
 }
 
 function findLengthError({
@@ -88,6 +94,9 @@ function parseRow(
     return cells.filter((cell, index) => fields[index] === field && !BLANK_CELL_PATTERN.test(cell)).join(',');
   }
   if (cells.slice(fields.length).some(Boolean)) return buildRowError(rowNumber, 'extra_cells');
+
+  const formulaError = cells.find((cell, index) => fields[index] && FORMULA_ERROR_PATTERN.test(cell));
+  if (formulaError) return buildRowError(rowNumber, 'formula_error', { value: getExcerpt(formulaError) });
 
   const name = readField('name') || `${readField('firstName')} ${readField('lastName')}`.trim();
   if (!/\p{L}/u.test(name)) return buildRowError(rowNumber, 'name_missing');
@@ -123,7 +132,7 @@ export function parseEntryRows(
   fields: ColumnFields,
   target: ImportTarget,
 ): { athletes: SheetAthlete[]; errors: EntryRowError[] } {
-  const results = rows.map((row) => parseRow(row, fields, target));
+  const results = rows.filter((row) => !isTotalRow(row)).map((row) => parseRow(row, fields, target));
   return {
     athletes: results.filter((result) => 'name' in result),
     errors: results.filter((result) => 'code' in result),

@@ -18,16 +18,28 @@ export interface TeamPlan {
   errors: EntryRowError[];
 }
 
+/** Lets a row without a category refer to a stored team, provided that no other team has its name. */
+function buildKeyAliases(storedTeams: StoredTeam[]): Map<string, string> {
+  const aliases = new Map<string, string>();
+  for (const team of storedTeams) {
+    const nameKey = getSportTeamKey({ ...team, category: '' });
+    aliases.set(nameKey, aliases.has(nameKey) ? nameKey : getSportTeamKey(team));
+  }
+  return aliases;
+}
+
 /** Adds teams and members in the order of the sheet. No member is removed. */
 export function planTeams(athletes: PlannedAthlete[], storedTeams: StoredTeam[]): TeamPlan {
   const teamsByKey = new Map<string, PlannedTeam>(
     storedTeams.map((team) => [getSportTeamKey(team), { ...team, isNew: false }]),
   );
+  const keyAliases = buildKeyAliases(storedTeams);
   const addedMembers: MemberRow[] = [];
   const errors: EntryRowError[] = [];
   for (const { id: athleteId, rowNumber, delegation, teams } of athletes) {
     for (const reference of teams) {
-      const key = getSportTeamKey(reference);
+      const sheetKey = getSportTeamKey(reference);
+      const key = keyAliases.get(sheetKey) ?? sheetKey;
       const team: PlannedTeam = teamsByKey.get(key) ?? {
         ...reference,
         id: randomUUID(),
