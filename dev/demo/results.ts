@@ -44,15 +44,13 @@ class DemoDiscipline {
 
   async correctFirstScore(reason: string): Promise<void> {
     const { entrants } = await this.organiser.get<ScoreSheet>(this.path);
-    const scores = entrants
-      .slice(0, 1)
-      .map(({ id, cells: [score] }) => ({
-        entrantId: id,
-        round: 1,
-        previousValue: score,
-        value: Number(score) + 1,
-        reason,
-      }));
+    const scores = entrants.slice(0, 1).map(({ id, cells: [score] }) => ({
+      entrantId: id,
+      round: 1,
+      previousValue: score,
+      value: Number(score) + 1,
+      reason,
+    }));
     await this.organiser.put(`${this.path}/scores`, { scores });
   }
 
@@ -127,7 +125,7 @@ async function seedOfficialDisciplines(
     const discipline = await DemoDiscipline.create(
       organiser,
       competition,
-      { ...input, hasCombinedMedals: false },
+      { hasCombinedMedals: false, ...input },
       athletes,
     );
     await discipline.finishOfficially();
@@ -143,7 +141,9 @@ export async function seedResults({ organiser, competitions }: DemoMeet): Promis
     { name: '300 m rifle', preset: 'points', decimals: 0, maxScore: 100 },
     { name: '25 m pistol', preset: 'points', decimals: 0, maxScore: 100 },
   ]);
-  await seedOfficialDisciplines(organiser, competitions.alpine, [{ name: 'Style', preset: 'style' }]);
+  await seedOfficialDisciplines(organiser, competitions.alpine, [
+    { name: 'Style', preset: 'style', hasCombinedMedals: true },
+  ]);
 
   const clubTeams = await listTeams(organiser, competitions.adriatic, '4-way');
   const open = await DemoDiscipline.create(

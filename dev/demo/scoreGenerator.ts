@@ -18,7 +18,7 @@ function computeScore(
 ): number | null {
   switch (preset) {
     case 'accuracy':
-      return Math.floor(-Math.log(1 - badLuck) * (1.3 + 2.8 * weakness));
+      return Math.floor(-Math.log(1 - badLuck) * (1.9 + 1.8 * weakness));
     case 'style':
       return 6.2 + 3 * weakness + 0.9 * badLuck;
     case 'formation':

@@ -48,7 +48,7 @@ function BoardTable({ sheet, page }: { sheet: ScoreSheet; page: BoardPage }): Re
             aria-label={describeRow(t, view, row, false)}
             className="min-h-14 flex-row flex-wrap items-center gap-x-4 border-t border-border px-4 py-1"
           >
-            <RankBadge rank={row.rank} size={40} />
+            <RankBadge rank={row.rank} hasMedalColor={view.hasMedals} size={40} />
             <Text variant="title" className="min-w-32 flex-1">
               {name}
             </Text>

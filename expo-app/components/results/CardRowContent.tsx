@@ -78,7 +78,7 @@ export function CardRowContent({
     );
   }
   return (
-    <View className="min-h-[60px] flex-row items-center gap-3 px-3 py-2.5">
+    <View className="min-h-[60px] flex-row items-center gap-3 px-3 py-2">
       {badge}
       <View className="flex-1 gap-0.5">{children}</View>
       {figures}

@@ -18,7 +18,7 @@ export const OverallRow = memo(function OverallRow({ layout, ...props }: Overall
   const { t } = useTranslation();
   const { view, row, index, isStarred } = props;
   const rowView = buildRowView(t, view, row);
-  const badge = <RankBadge rank={row.rank} />;
+  const badge = <RankBadge rank={row.rank} hasMedalColor={view.hasMedals} />;
   const name = <EntrantName rowView={rowView} move={getRankMove(row)} isStarred={isStarred} />;
   const isLeader = row.rank === 1 && view.sheet.discipline.state !== 'official';
   const repeatsTotal = view.columns.length === 1 && row.rank !== null;

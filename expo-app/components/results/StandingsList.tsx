@@ -34,7 +34,7 @@ interface StandingsListProps {
 function CutLine({ round }: { round: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-2 border-x border-b border-border bg-danger-tint px-3 py-1.5">
+    <View className="flex-row items-center gap-2 border-x border-t border-border bg-danger-tint px-3 py-1.5">
       <Icon name="cut-outline" size={14} tone="danger" />
       <Text variant="label" tone="danger" className="shrink">
         {t('results.cutLine', { round })}

@@ -36,13 +36,13 @@ export function StandingsRowFrame({
   children,
 }: StandingsRowFrameProps): ReactElement {
   const itemId = `${selectionKey} ${row.entrant.id}`;
-  const edgeClasses = `${hasTopEdge ? 'rounded-t-xl border-t' : ''} ${isLast ? 'rounded-b-xl' : ''}`;
+  const edgeClasses = `${hasTopEdge ? 'rounded-t-xl' : ''} ${isLast ? 'rounded-b-xl border-b' : ''}`;
   return (
     <Glide index={index} itemId={itemId}>
       <Touchable
         href={getEntrantHref(view.sheet.discipline, row.entrant.id, view.className)}
         label={label}
-        className={`overflow-hidden border-x border-b border-border bg-surface web:-outline-offset-2 web:hover:bg-raised/60 ${edgeClasses}`}
+        className={`overflow-hidden border-x border-t border-border bg-surface web:-outline-offset-2 web:hover:bg-raised/60 ${edgeClasses}`}
       >
         {isStarred && <View className="absolute inset-0 border-s-[3px] border-info bg-info-tint" />}
         {children}

@@ -15,7 +15,7 @@ export function TableHeadings({ view, layout }: { view: StandingsView; layout: T
   return (
     <View
       aria-hidden
-      className="flex-row items-center rounded-t-xl border border-border bg-surface px-3 py-2.5"
+      className="flex-row items-center rounded-t-xl border-x border-t border-border bg-surface px-3 py-2.5"
     >
       <Text variant="label" tone="muted" align="center" className="me-3 w-8">
         #

@@ -7,6 +7,7 @@ import type {
   StandingsRow,
 } from '@loadcall/shared/models/results';
 import { getCell } from '@loadcall/shared/scoring/cells';
+import { awardsMedals } from '@loadcall/shared/scoring/classes';
 import { getGapToLeader, getRankMove, listBestScores } from '@loadcall/shared/scoring/highlights';
 import { showsAverage } from '@loadcall/shared/scoring/presets';
 import {
@@ -35,6 +36,7 @@ export interface RoundColumn extends RoundAddress {
 export interface StandingsView extends Standings {
   sheet: ScoreSheet;
   className: string | null;
+  hasMedals: boolean;
   columns: RoundColumn[];
   format: ScoreFormat;
 }
@@ -74,7 +76,14 @@ export function buildStandingsView(
     isOpen: !address.isJumpOff && address.round === standings.openRound?.round,
     bestScore: address.isJumpOff ? null : (bestScores[address.round - 1] ?? null),
   }));
-  return { ...standings, sheet, className, columns, format: createScoreFormat(discipline, formatter) };
+  return {
+    ...standings,
+    sheet,
+    className,
+    hasMedals: awardsMedals(sheet, className),
+    columns,
+    format: createScoreFormat(discipline, formatter),
+  };
 }
 
 export function buildCellView({ format }: StandingsView, row: StandingsRow, column: RoundColumn): CellView {

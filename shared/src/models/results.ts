@@ -155,6 +155,7 @@ export type ImportProblem =
   | 'invalid_entrant'
   | 'ambiguous_name'
   | 'bib_mismatch'
+  | 'delegation_mismatch'
   | 'duplicate_entrant'
   | 'unknown_round'
   | 'duplicate_column'

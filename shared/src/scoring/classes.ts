@@ -1,4 +1,4 @@
-import type { Entrant } from '../models/results';
+import type { Entrant, ScoreSheet } from '../models/results';
 
 type ClassMember = Pick<Entrant, 'classes'>;
 
@@ -13,11 +13,22 @@ export function filterByClass<Item extends ClassMember>(entrants: Item[], classN
   return entrants.filter(({ classes }) => classes.some((name) => getClassKey(name) === classKey));
 }
 
-/** The classes that have standings of their own. One that holds every entrant would only repeat the whole. */
+/** The classes with standings of their own, largest first. One that holds everyone would repeat the whole. */
 export function listClasses(entrants: ClassMember[]): string[] {
-  const spellings = [...new Set(entrants.flatMap(({ classes }) => classes))].sort().reverse();
+  const classNames = entrants.flatMap(({ classes }) => classes);
+  const sizesByKey = new Map<string, number>();
+  for (const key of classNames.map(getClassKey)) sizesByKey.set(key, (sizesByKey.get(key) ?? 0) + 1);
+
+  const spellings = [...new Set(classNames)].sort().reverse();
   const namesByKey = new Map(spellings.map((name) => [getClassKey(name), name]));
   return [...namesByKey.values()]
-    .filter((name) => filterByClass(entrants, name).length < entrants.length)
-    .sort();
+    .sort()
+    .map((name) => ({ name, size: sizesByKey.get(getClassKey(name)) ?? 0 }))
+    .filter(({ size }) => size < entrants.length)
+    .sort((first, second) => second.size - first.size)
+    .map(({ name }) => name);
+}
+
+export function awardsMedals({ discipline, entrants }: ScoreSheet, className: string | null): boolean {
+  return className !== null || discipline.hasCombinedMedals || listClasses(entrants).length === 0;
 }

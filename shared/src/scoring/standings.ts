@@ -44,13 +44,14 @@ function rankAfterRound(
   });
 }
 
-/** Rows of equal rank are ordered by name and id, so that the input order never shows. */
+/** Rows of equal rank are ordered by name, bib and id, so that the input order never shows. */
 function compareRows(first: StandingsRow, second: StandingsRow): number {
   const compareText = (left: string, right: string): number => Number(left > right) - Number(left < right);
   return (
     (first.rank ?? Number.MAX_VALUE) - (second.rank ?? Number.MAX_VALUE) ||
     Number(first.entrant.disqualified) - Number(second.entrant.disqualified) ||
     compareText(first.entrant.name, second.entrant.name) ||
+    compareText(first.entrant.bib ?? '', second.entrant.bib ?? '') ||
     compareText(first.entrant.id, second.entrant.id)
   );
 }

@@ -8,7 +8,7 @@ import type {
   ScoreSheet,
   Standings,
 } from '../models/results';
-import { listClasses } from './classes';
+import { awardsMedals, listClasses } from './classes';
 import { formatTotal } from './formatScore';
 import { getRoundCount } from './rounds';
 import { computeStandings } from './standings';
@@ -22,9 +22,8 @@ function listTopEntrants({ rows }: Standings, maxRank: number, rules: ScoringRul
 }
 
 function listPodiums(sheet: ScoreSheet): Podium[] {
-  const classNames = listClasses(sheet.entrants);
-  const hasCombinedPodium = sheet.discipline.hasCombinedMedals || classNames.length === 0;
-  return (hasCombinedPodium ? [null, ...classNames] : classNames).map((className) => ({
+  const classNames = [null, ...listClasses(sheet.entrants)].filter((name) => awardsMedals(sheet, name));
+  return classNames.map((className) => ({
     className,
     medallists: listTopEntrants(computeStandings(sheet, className), MEDAL_RANK_COUNT, sheet.discipline),
   }));

@@ -13,6 +13,7 @@ import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
 import { useDisciplineMutation } from '@/hooks/results/useDisciplineMutation';
 import { useEntryCandidates, type EntryCandidate } from '@/hooks/results/useEntryCandidates';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';

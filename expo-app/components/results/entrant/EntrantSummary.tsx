@@ -24,7 +24,7 @@ export function EntrantSummary({ view, row }: { view: StandingsView; row: Standi
         className="flex-row flex-wrap items-center gap-x-6 gap-y-3"
       >
         <View className="rounded-lg bg-raised">
-          <RankBadge rank={row.rank} size={60} />
+          <RankBadge rank={row.rank} hasMedalColor={view.hasMedals} size={60} />
         </View>
         <Figure label={t('results.total')} value={totalText} />
         {gapText !== null && <Figure label={t('results.gap')} value={gapText} tone="muted" />}

@@ -4,8 +4,11 @@ import { listClasses } from '@loadcall/shared/scoring/classes';
 import { computeStandings } from '@loadcall/shared/scoring/standings';
 import { ApiError } from '../../errors';
 import { recordCorrections } from './corrections';
-import { replaceNames } from './identities';
+import { updateIdentities } from './identities';
 import { publishDisciplineChange, runDisciplineWrite, type DisciplineRequest } from './scoringTransaction';
+
+// Names, bibs and delegations decide no rank, so an official result keeps reading them from the roster.
+const BLANK_IDENTITY = { name: '', bib: null, delegation: null };
 
 /** A protest against a source can change a derived result too. */
 function isUnderProtest({ discipline, sources }: ScoreSheet): boolean {
@@ -32,7 +35,8 @@ export function setDisciplineState(
     if (previousState === 'official' && !reason)
       throw new ApiError('reason_required', 'Reopening requires a reason');
 
-    const snapshot = state === 'official' ? JSON.stringify(replaceNames(write.sheet, () => '')) : null;
+    const snapshot =
+      state === 'official' ? JSON.stringify(updateIdentities(write.sheet, () => BLANK_IDENTITY)) : null;
     await write.transaction.query('UPDATE disciplines SET state = $2, official_snapshot = $3 WHERE id = $1', [
       write.disciplineId,
       state,

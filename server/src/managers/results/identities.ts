@@ -1,17 +1,17 @@
 import { getMaskedName } from '@loadcall/shared/access/maskedName';
 import type { Identity, ScoreSheet } from '@loadcall/shared/models/results';
 
-type NameFunction = (identity: Identity, kind: 'athlete' | 'team') => string;
+type IdentityUpdate = (identity: Identity, kind: 'athlete' | 'team') => Partial<Identity>;
 
-/** Returns a copy of `sheet` in which `getName` names every entrant and team member, in its sources too. */
-export function replaceNames(sheet: ScoreSheet, getName: NameFunction): ScoreSheet {
+/** Returns a copy of `sheet` in which `getChanges` updates every entrant and team member, in its sources too. */
+export function updateIdentities(sheet: ScoreSheet, getChanges: IdentityUpdate): ScoreSheet {
   return {
     ...sheet,
-    sources: sheet.sources.map((source) => replaceNames(source, getName)),
+    sources: sheet.sources.map((source) => updateIdentities(source, getChanges)),
     entrants: sheet.entrants.map((entrant) => ({
       ...entrant,
-      name: getName(entrant, sheet.discipline.entrantKind),
-      members: entrant.members.map((member) => ({ ...member, name: getName(member, 'athlete') })),
+      ...getChanges(entrant, sheet.discipline.entrantKind),
+      members: entrant.members.map((member) => ({ ...member, ...getChanges(member, 'athlete') })),
     })),
   };
 }
@@ -26,8 +26,8 @@ function removeJuryReasons(sheet: ScoreSheet): ScoreSheet {
 
 /** The sheet for followers where Teams is reserved. A jury's reason is free text, which can name people. */
 export function maskSheet(sheet: ScoreSheet): ScoreSheet {
-  return replaceNames(removeJuryReasons(sheet), (identity, kind) =>
-    kind === 'athlete' ? getMaskedName(identity) : identity.name,
+  return updateIdentities(removeJuryReasons(sheet), (identity, kind) =>
+    kind === 'athlete' ? { name: getMaskedName(identity) } : {},
   );
 }
 

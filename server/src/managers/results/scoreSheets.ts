@@ -1,10 +1,10 @@
 import type { Discipline, JuryDecision, ScoringSettings } from '@loadcall/shared/models/discipline';
-import type { Cell, Entrant, ScoreSheet } from '@loadcall/shared/models/results';
+import type { Cell, Entrant, Identity, ScoreSheet } from '@loadcall/shared/models/results';
 import { listCommonEntrants } from '@loadcall/shared/scoring/overall';
 import { inheritTeamSettings } from '@loadcall/shared/scoring/teamAccuracy';
 import type { Queryable } from '../../database/database';
 import { requireFound } from '../../errors';
-import { listIdentityIds, replaceNames } from './identities';
+import { listIdentityIds, updateIdentities } from './identities';
 
 interface DisciplineRow extends Omit<Discipline, keyof ScoringSettings> {
   settings: ScoringSettings;
@@ -82,12 +82,13 @@ async function queryEntrants(database: Queryable, disciplineIds: string[]): Prom
   return entrantsByDisciplineId;
 }
 
-async function queryNames(database: Queryable, ids: string[]): Promise<Map<string, string>> {
-  const rows = await database.query<{ id: string; name: string }>(
-    'SELECT id, name FROM athletes WHERE id = ANY($1) UNION ALL SELECT id, name FROM teams WHERE id = ANY($1)',
+async function queryIdentities(database: Queryable, ids: string[]): Promise<Map<string, Identity>> {
+  const rows = await database.query<Identity>(
+    `SELECT id, name, bib, delegation FROM athletes WHERE id = ANY($1)
+     UNION ALL SELECT id, name, NULL, delegation FROM teams WHERE id = ANY($1)`,
     [[...new Set(ids)]],
   );
-  return new Map(rows.map(({ id, name }) => [id, name]));
+  return new Map(rows.map((identity) => [identity.id, identity]));
 }
 
 /** Fills in the settings that a derived discipline takes from its sources. */
@@ -112,7 +113,7 @@ export async function loadScoreSheets(database: Queryable, competitionIds: strin
   const liveIds = rows.filter((row) => !row.officialSnapshot).map(({ id }) => id);
   const entrantsByDisciplineId = await queryEntrants(database, liveIds);
   const snapshots = rows.flatMap((row) => row.officialSnapshot ?? []);
-  const namesById = await queryNames(database, snapshots.flatMap(listIdentityIds));
+  const identitiesById = await queryIdentities(database, snapshots.flatMap(listIdentityIds));
 
   function buildSheet({
     settings,
@@ -122,7 +123,7 @@ export async function loadScoreSheets(database: Queryable, competitionIds: strin
     ...fields
   }: DisciplineRow): ScoreSheet {
     if (officialSnapshot) {
-      const sheet = replaceNames(officialSnapshot, ({ id }) => namesById.get(id) ?? '');
+      const sheet = updateIdentities(officialSnapshot, ({ id }) => identitiesById.get(id) ?? {});
       return { ...sheet, revision, discipline: { ...sheet.discipline, ...fields } };
     }
     const sources = fields.sourceIds.flatMap((id) => rows.filter((row) => row.id === id)).map(buildSheet);

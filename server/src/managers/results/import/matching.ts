@@ -45,9 +45,10 @@ function createMatcher(
     if (discipline.entrantKind === 'team') {
       candidates = candidates.filter((entry) => isSameOrUnknown(entry.classes[0], classes[0]));
     }
-    candidates = narrowCandidates(candidates, (entry) => isSameOrUnknown(entry.delegation, delegation));
+    if (candidates.length === 0) return null;
+    candidates = candidates.filter((entry) => isSameOrUnknown(entry.delegation, delegation));
     candidates = narrowCandidates(candidates, (entry) => enteredIds.has(entry.id));
-    return candidates.length > 1 ? 'ambiguous_name' : (candidates[0] ?? null);
+    return candidates.length > 1 ? 'ambiguous_name' : (candidates[0] ?? 'delegation_mismatch');
   };
 }
 
@@ -58,14 +59,6 @@ function getRowKey({ entry, identity }: MatchedRow, isTeam: boolean): string {
   return `name ${foldText(identity.name)}\n${isTeam ? foldText(identity.classes[0] ?? '') : ''}`;
 }
 
-function countNames(rows: ImportRow[]): Map<string, number> {
-  const countsByName = new Map<string, number>();
-  for (const name of rows.map(({ identity }) => foldText(identity.name))) {
-    countsByName.set(name, (countsByName.get(name) ?? 0) + 1);
-  }
-  return countsByName;
-}
-
 /** Finds each row's athlete or team. A row that could mean several is an error, never a guess. */
 export function matchRows(
   rows: ImportRow[],
@@ -74,17 +67,17 @@ export function matchRows(
 ): { matchedRows: MatchedRow[]; errors: ImportRowError[] } {
   const isTeam = sheet.discipline.entrantKind === 'team';
   const findMatch = createMatcher(roster, sheet);
-  const countsByName = countNames(rows);
+  const namesWithBib = new Set(rows.flatMap(({ identity }) => (identity.bib ? foldText(identity.name) : [])));
   const rowsByKey = new Map<string, MatchedRow>();
 
   function addRow(row: ImportRow): ImportProblem | null {
     const entry = findMatch(row.identity);
     if (typeof entry === 'string') return entry;
     const key = getRowKey({ ...row, entry }, isTeam);
-    if (rowsByKey.has(key)) return 'duplicate_entrant';
+    const lacksBib = !row.identity.bib && namesWithBib.has(foldText(row.identity.name));
+    if (rowsByKey.has(key) || lacksBib) return 'duplicate_entrant';
     rowsByKey.set(key, { ...row, entry });
-    const hasNamesake = (countsByName.get(foldText(row.identity.name)) ?? 0) > 1;
-    return !entry && !isTeam && !row.identity.bib && hasNamesake ? 'duplicate_entrant' : null;
+    return null;
   }
 
   const errors = rows.flatMap((row) => {

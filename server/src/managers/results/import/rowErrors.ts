@@ -15,6 +15,8 @@ function describeProblem(code: ImportProblem, value: string, rules: ScoringRules
       return `"${value}" matches several entrants; add a bib or class column`;
     case 'bib_mismatch':
       return `the bib and the name "${value}" do not belong together in the roster`;
+    case 'delegation_mismatch':
+      return `the roster has "${value}" in another delegation`;
     case 'duplicate_entrant':
       return `"${value}" is already in another row; people with the same name need different bibs`;
     case 'unknown_round':
