@@ -15,10 +15,13 @@ function getServerUrl(): string {
 }
 
 registerRootComponent(
-  createApp({
-    serverUrl: getServerUrl(),
-    createSocket: createSocketIoSocket,
-    pushGateway: socketPushGateway,
-  }),
+  createApp(
+    {
+      serverUrl: getServerUrl(),
+      createSocket: createSocketIoSocket,
+      pushGateway: socketPushGateway,
+    },
+    routeContext,
+  ),
 );
 registerServiceWorker();

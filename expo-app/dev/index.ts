@@ -15,9 +15,12 @@ function getServerUrl(): string {
 }
 
 registerRootComponent(
-  createApp({
-    serverUrl: getServerUrl(),
-    createSocket: createSocketIoSocket,
-    pushGateway: socketPushGateway,
-  }),
+  createApp(
+    {
+      serverUrl: getServerUrl(),
+      createSocket: createSocketIoSocket,
+      pushGateway: socketPushGateway,
+    },
+    routeContext,
+  ),
 );
