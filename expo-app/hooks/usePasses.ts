@@ -6,9 +6,10 @@ export interface PassScope {
   competitionId?: string;
 }
 
-/** The device's passes for an event or a competition, newest first. A coach can hold several. */
+/** The device's passes for an event or a competition, or all of them for an empty scope. Newest first. */
 export function usePasses({ eventId, competitionId }: PassScope): EventPass[] {
   const passes = usePassStore((state) => state.passes);
+  if (!eventId && !competitionId) return passes;
   return passes.filter(
     (pass) => pass.eventId === eventId || pass.sports.some(({ id }) => id === competitionId),
   );

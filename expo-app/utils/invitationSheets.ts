@@ -36,7 +36,7 @@ async function renderSlip(
   { name, bib, delegation, activeCode }: PersonalInvitation,
 ): Promise<Html | null> {
   if (!activeCode) return null;
-  const { t, competition } = context;
+  const { t, competition, origin } = context;
   return html`<article class="slip">
     ${await renderQrCode(context, activeCode.code)}
     <div>
@@ -45,6 +45,7 @@ async function renderSlip(
       <p><bdi>${delegation}</bdi> ${bib && html`<bdi>#${bib}</bdi>`}</p>
       <p class="code"><bdi>${formatCode(activeCode.code)}</bdi></p>
       <p class="muted">${t('invitations.slipText')}</p>
+      <p class="muted"><bdi>${origin}</bdi></p>
     </div>
   </article>`;
 }

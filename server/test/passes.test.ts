@@ -24,12 +24,12 @@ function checkPass({ organiser, path }, qrPayload) {
 describe('the pass of a personal code', () => {
   test('names the holder, the event, the category and the sports', async () => {
     const { event, sports } = await createEvent(server, [{ name: 'Parachuting' }, { name: 'Orienteering' }]);
-    const { pass } = await createPassHolder(sports, { classes: ['Women'] });
+    const { pass } = await createPassHolder(sports, { classes: ['women'] });
     expect(pass).toMatchObject({
       eventId: event.id,
       eventName: 'Sierra Games',
       holderName: 'Lucía Ortega',
-      category: expect.stringMatching(/^women$/i),
+      category: 'Women',
       sports: [{ name: 'Parachuting' }, { name: 'Orienteering' }],
     });
   });

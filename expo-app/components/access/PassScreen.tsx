@@ -1,18 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { usePasses } from '@/hooks/usePasses';
 import { syncPasses } from '@/services/passes';
 import { PassCard } from './PassCard';
+import { getScopePath } from './passScope';
 
 export function PassScreen(): ReactElement {
   const { t } = useTranslation();
   const { eventId, competitionId } = useLocalSearchParams<{ eventId?: string; competitionId?: string }>();
-  const parentPath = eventId ? `/events/${eventId}` : `/competitions/${competitionId}`;
   const passes = usePasses({ eventId, competitionId });
   const [selectedPayload, setSelectedPayload] = useState<string>();
   const pass = passes.find(({ qrPayload }) => qrPayload === selectedPayload) ?? passes[0];
@@ -20,7 +19,7 @@ export function PassScreen(): ReactElement {
   useEffect(() => void syncPasses(), []);
 
   return (
-    <Screen title={t('pass.title')} backHref={parentPath} width="narrow">
+    <Screen title={t('pass.title')} backHref={getScopePath({ eventId, competitionId }) || '/'} width="narrow">
       {pass && passes.length > 1 && (
         <ChoiceChips
           label={t('pass.title')}
@@ -37,11 +36,7 @@ export function PassScreen(): ReactElement {
           title={t('pass.emptyTitle')}
           message={t('pass.emptyMessage')}
           action={{ label: t('common.scanCode'), href: '/scan' }}
-        >
-          {!eventId && (
-            <Button variant="secondary" label={t('common.unlock')} href={`${parentPath}/unlock`} />
-          )}
-        </EmptyState>
+        />
       )}
     </Screen>
   );

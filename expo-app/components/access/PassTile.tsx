@@ -4,11 +4,15 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePasses, type PassScope } from '@/hooks/usePasses';
 import { translatePassCategory } from './passCategory';
+import { getScopePath } from './passScope';
 
-/** Renders nothing when the device has no pass for the event or competition. */
-export function PassTile({ eventId, competitionId }: PassScope): ReactElement | null {
+/**
+ * Renders nothing when the device has no pass in `scope`. With an empty scope it opens `/pass`, which
+ * works offline even after the cached event and competition records are lost.
+ */
+export function PassTile(scope: PassScope): ReactElement | null {
   const { t } = useTranslation();
-  const [pass] = usePasses({ eventId, competitionId });
+  const [pass] = usePasses(scope);
   if (!pass) return null;
   return (
     <Card variant="highlight" isPadded={false}>
@@ -16,7 +20,7 @@ export function PassTile({ eventId, competitionId }: PassScope): ReactElement | 
         icon="qr-code"
         title={t('pass.title')}
         subtitle={t('pass.tileSubtitle', { category: translatePassCategory(t, pass.category) })}
-        href={eventId ? `/events/${eventId}/pass` : `/competitions/${competitionId}/pass`}
+        href={`${getScopePath(scope)}/pass`}
       />
     </Card>
   );

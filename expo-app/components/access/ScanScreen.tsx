@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useServerMutation } from '@/hooks/useServerMutation';
@@ -12,11 +11,13 @@ import { queryClient } from '@/services/queryClient';
 import { buildCompetitionQuery } from '@/services/records';
 import { hasErrorCode } from '@/services/requestError';
 import { getErrorMessage } from '@/utils/errorMessage';
+import { CompetitionPicker } from './CompetitionPicker';
 import { QrScanner } from './QrScanner';
 
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   // A link from another site names a competition that this server does not have.
   const { mutate: loadCompetition, isPending } = useServerMutation({
     mutationFn: (competitionId: string) => queryClient.ensureQueryData(buildCompetitionQuery(competitionId)),
@@ -35,14 +36,23 @@ export function ScanScreen(): ReactElement {
     });
   }
 
+  function openUnlock(competitionId: string): void {
+    setIsPickerOpen(false);
+    router.replace(`/competitions/${competitionId}/unlock`);
+  }
+
   return (
     <Screen title={t('common.scanCode')} backHref="/" width="narrow">
       <QrScanner hint={isPending ? t('common.loading') : t('scanner.invitationHint')} onScan={handleScan} />
       {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
-      <Card className="gap-3">
-        <Text variant="caption">{t('scanner.typeHint')}</Text>
-        <Button variant="secondary" icon="search" label={t('scanner.findCompetition')} href="/search" />
-      </Card>
+      <Button
+        variant="secondary"
+        size="large"
+        icon="keypad"
+        label={t('scanner.typeCode')}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && <CompetitionPicker onSelect={openUnlock} onClose={() => setIsPickerOpen(false)} />}
       <Text variant="caption" tone="muted" align="center">
         {t('unlock.privacy')}
       </Text>

@@ -9,7 +9,7 @@ const PASS_PAYLOAD_PATTERN = /^loadcall-pass:[0-9a-f-]{36}$/;
 
 const HOLDER_COLUMNS = `
   athletes.name AS "holderName", athletes.bib, athletes.delegation,
-  coalesce(nullif(array_to_string(athletes.classes, ', '), ''), '${DEFAULT_PASS_CATEGORY}') AS category`;
+  coalesce(nullif(initcap(array_to_string(athletes.classes, ', ')), ''), '${DEFAULT_PASS_CATEGORY}') AS category`;
 
 const VALID_PASSES = `
   invitation_codes codes
