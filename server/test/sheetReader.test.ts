@@ -58,6 +58,10 @@ describe('readSheet', () => {
     expect(() => readText('\uFEFFName\nAna Peña', encoding)).toThrow('CSV UTF-8');
   });
 
+  test('refuses stray quotation marks that would join rows', () => {
+    expect(() => readText('Name,Bib\n"Ana,1\nEva,2\nIva",3')).toThrow('Row 2');
+  });
+
   test('names the row of an unclosed quotation mark', () => {
     expect(() => readText('Name,Bib\nAna,1\n"Eva,2\nIva,3')).toThrow('Row 3');
   });

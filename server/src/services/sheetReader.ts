@@ -78,16 +78,30 @@ function findHeader(
     .sort((first, second) => second.width - first.width)[0];
 }
 
+function buildQuoteError(rowNumber: number): ApiError {
+  return new ApiError('sheet_quote_unclosed', `Row ${rowNumber}: a quotation mark is not closed`, {
+    rowNumber,
+  });
+}
+
 function parseRecords(text: string, delimiter: string): string[][] {
   try {
     return parse(text, { ...PARSE_OPTIONS, delimiter, to: MAX_SHEET_ROW_COUNT + 1 });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const rowNumber = Number(error.records) + 1;
-    throw new ApiError('sheet_quote_unclosed', `Row ${rowNumber}: a quotation mark is never closed`, {
-      rowNumber,
-    });
+    throw buildQuoteError(Number(error.records) + 1);
   }
+}
+
+/** Two stray quotation marks turn the rows between them into one cell, with a row's delimiters on each line. */
+function assertNoQuotedRows(records: string[][], delimiter: string, columnCount: number): void {
+  function containsRows(cell: string): boolean {
+    const lineBreakCount = cell.match(/[\r\n]+/g)?.length ?? 0;
+    const rowDelimiterCount = lineBreakCount * (columnCount - 1);
+    return rowDelimiterCount > 0 && cell.split(delimiter).length > rowDelimiterCount;
+  }
+  const index = records.findIndex((record) => record.some(containsRows));
+  if (index >= 0) throw buildQuoteError(index + 1);
 }
 
 function assertWithinLimits(records: string[][]): void {
@@ -129,6 +143,7 @@ export function readSheet(
   const { header, delimiter } = match;
   const records = parseRecords(text, delimiter);
   assertWithinLimits(records);
+  assertNoQuotedRows(records, delimiter, header.cells.length);
   const filledRows = records
     .map((record, index) => ({
       rowNumber: index + 1,

@@ -68,21 +68,17 @@ function isTotalRow({ cells }: SheetRow): boolean {
   return TOTAL_LABEL_PATTERN.test(cells.find(Boolean) ?? '');
 }
 
-function findLengthError({
-  rowNumber,
-  name,
-  bib,
-  delegation,
-  classes,
-  teams,
-}: SheetAthlete): EntryRowError | undefined {
-  const names = [name, delegation ?? '', ...teams.flatMap((team) => [team.name, team.category])];
-  const excess = [
-    ...names.map((value) => ({ value, limit: MAX_NAME_LENGTH })),
-    ...classes.map((value) => ({ value, limit: MAX_CLASS_LENGTH })),
-    { value: bib ?? '', limit: MAX_BIB_LENGTH },
-  ].find(({ value, limit }) => value.length > limit);
-  return excess && buildRowError(rowNumber, 'text_too_long', { ...excess, value: getExcerpt(excess.value) });
+function findLengthError(rowNumber: number, values: string[], limit: number): EntryRowError | undefined {
+  const value = values.find(({ length }) => length > limit);
+  return value ? buildRowError(rowNumber, 'text_too_long', { value: getExcerpt(value), limit }) : undefined;
+}
+
+function findCellError({ rowNumber, cells }: SheetRow, fields: ColumnFields): EntryRowError | undefined {
+  if (cells.slice(fields.length).some(Boolean)) return buildRowError(rowNumber, 'extra_cells');
+  const importedCells = cells.filter((_, index) => fields[index]);
+  const formulaError = importedCells.find((cell) => FORMULA_ERROR_PATTERN.test(cell));
+  if (formulaError) return buildRowError(rowNumber, 'formula_error', { value: getExcerpt(formulaError) });
+  return findLengthError(rowNumber, importedCells, MAX_NAME_LENGTH);
 }
 
 function parseRow(
@@ -93,10 +89,6 @@ function parseRow(
   function readField(field: EntryField): string {
     return cells.filter((cell, index) => fields[index] === field && !BLANK_CELL_PATTERN.test(cell)).join(',');
   }
-  if (cells.slice(fields.length).some(Boolean)) return buildRowError(rowNumber, 'extra_cells');
-
-  const formulaError = cells.find((cell, index) => fields[index] && FORMULA_ERROR_PATTERN.test(cell));
-  if (formulaError) return buildRowError(rowNumber, 'formula_error', { value: getExcerpt(formulaError) });
 
   const name = readField('name') || `${readField('firstName')} ${readField('lastName')}`.trim();
   if (!/\p{L}/u.test(name)) return buildRowError(rowNumber, 'name_missing');
@@ -123,7 +115,12 @@ function parseRow(
         ? [{ competitionId: teamSportId, name: teamName, category: readField('category') }]
         : [],
   };
-  return findLengthError(athlete) ?? athlete;
+  return (
+    findLengthError(rowNumber, [name], MAX_NAME_LENGTH) ??
+    findLengthError(rowNumber, [athlete.bib ?? ''], MAX_BIB_LENGTH) ??
+    findLengthError(rowNumber, athlete.classes, MAX_CLASS_LENGTH) ??
+    athlete
+  );
 }
 
 /** `fields` has one item for each column of the header. */
@@ -132,7 +129,9 @@ export function parseEntryRows(
   fields: ColumnFields,
   target: ImportTarget,
 ): { athletes: SheetAthlete[]; errors: EntryRowError[] } {
-  const results = rows.filter((row) => !isTotalRow(row)).map((row) => parseRow(row, fields, target));
+  const results = rows
+    .filter((row) => !isTotalRow(row))
+    .map((row) => findCellError(row, fields) ?? parseRow(row, fields, target));
   return {
     athletes: results.filter((result) => 'name' in result),
     errors: results.filter((result) => 'code' in result),

@@ -1,3 +1,4 @@
+import { MAX_CLASS_COUNT } from '@loadcall/shared/constants/roster';
 import type { EntryRowError } from '@loadcall/shared/models/entryImport';
 import { isGenderClass, mergeClasses } from '@loadcall/shared/roster/classes';
 import { getBibKey, getTeamKey } from '@loadcall/shared/roster/rosterKeys';
@@ -10,7 +11,7 @@ export function getSportTeamKey(team: TeamReference): string {
 }
 
 /** True unless both values are given and differ. */
-export function areCompatible(first: string | null | undefined, second: string | null | undefined): boolean {
+function areCompatible(first: string | null | undefined, second: string | null | undefined): boolean {
   return !first || !second || foldText(first) === foldText(second);
 }
 
@@ -54,6 +55,8 @@ export function mergeRows(rows: SheetAthlete[]): { athletes: SheetAthlete[]; err
       errors.push(buildRowError(row.rowNumber, 'duplicate_name', errorValues));
     } else if (hasConflict(athlete, row)) {
       errors.push(buildRowError(row.rowNumber, 'conflicting_rows', errorValues));
+    } else if (athlete.classes.length > MAX_CLASS_COUNT) {
+      errors.push(buildRowError(row.rowNumber, 'too_many_classes', { limit: MAX_CLASS_COUNT }));
     } else {
       athlete.delegation ??= row.delegation;
       athlete.classes = mergeClasses(athlete.classes, row.classes);
