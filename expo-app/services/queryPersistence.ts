@@ -7,6 +7,16 @@ const WRITE_DELAY_MS = 250;
 const MAX_VALUE_BYTE_COUNT = 1_500_000;
 const MAX_TOTAL_BYTE_COUNT = 2_200_000;
 
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      isMemoryOnly?: boolean;
+      /** Reduces large data to the part that is needed offline. */
+      selectStoredData?: (data: never) => unknown;
+    };
+  }
+}
+
 interface StoredQuery {
   queryKey: QueryKey;
   data: unknown;
@@ -74,7 +84,7 @@ export class QueryPersistence {
       else
         await this.writeValue(key, {
           queryKey: query.queryKey,
-          data: query.state.data,
+          data: query.meta?.selectStoredData?.(query.state.data as never) ?? query.state.data,
           updatedAt: query.state.dataUpdatedAt,
         });
     }

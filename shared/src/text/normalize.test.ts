@@ -4,6 +4,7 @@ import { matchesQuery, normalizeCode } from './normalize';
 test.each([
   ['prostejov', 'Prostějov Cup'],
   ['WLOCLAWEK', 'Włocławek'],
+  ['O’Brien–Smith', "O'Brien-Smith"],
   ['inonu', 'İnönü'],
   ['open adriatic', 'Adriatic 4-way Open'],
 ])('matchesQuery finds "%s" in "%s"', (query, name) => {

@@ -10,9 +10,11 @@ const UNDECOMPOSED_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 
-/** Removes differences of case, accents and spacing, for searching and for matching names. */
+/** Removes differences of case, accents, typography and spacing, for searching and for matching names. */
 export function foldText(text: string): string {
   return text
+    .replace(/[‘’ʼ´`]/g, "'")
+    .replace(/\p{Pd}/gu, '-')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{M}/gu, '')
