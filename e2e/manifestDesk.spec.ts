@@ -117,6 +117,20 @@ test('an offline desk says so, and never sends the edit later', async ({ page, s
   expect(await desk.getManifest()).toMatchObject({ loads: [{ status: 'planned' }] });
 });
 
+test('a desk whose session has expired stops checking in and asks for sign-in', async ({ page, server }) => {
+  const desk = await createSignedInDesk(page, server);
+  const device = await controlDevice(page);
+  await Promise.all([page.waitForResponse(/check-in/), page.goto(desk.deskPath)]);
+  await desk.organiser.post('/auth/logout');
+  await advanceClocks(server, [device], 30_000);
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+
+  const requestUrls: string[] = [];
+  page.on('request', (request) => requestUrls.push(request.url()));
+  await advanceClocks(server, [device], 70_000);
+  expect(requestUrls.join()).not.toContain('check-in');
+});
+
 test('a worker checks in when the timers of a hidden tab are stalled', async ({ page, server }) => {
   const desk = await createSignedInDesk(page, server);
   const [worker] = await Promise.all([

@@ -1,4 +1,3 @@
-/* global self */
 // Answers once the number of milliseconds in the last message has passed. See services/backgroundInterval.web.ts.
 let timer;
 self.onmessage = ({ data: delayMs }) => {

@@ -1,24 +1,41 @@
+import { groupLoadsByPhase } from '@loadcall/shared/manifest/loadOrder';
 import {
   applyManifestEvent,
   mergeFetchedManifest,
   type ManifestEvent,
 } from '@loadcall/shared/manifest/revisions';
 import type { Manifest } from '@loadcall/shared/models/manifest';
-import type { QueryKey } from '@tanstack/react-query';
+import type { QueryKey, UseQueryOptions } from '@tanstack/react-query';
 import { api } from './api';
 import { buildQueryKey, queryClient, refreshQueries } from './queryClient';
 
-export function buildManifestKey(competitionId: string): QueryKey {
+const MAX_STORED_DONE_LOAD_COUNT = 30;
+
+function buildManifestKey(competitionId: string): QueryKey {
   return buildQueryKey(`/competitions/${competitionId}/manifest`);
 }
 
-export function getCachedManifest(competitionId: string): Manifest | undefined {
+function getCachedManifest(competitionId: string): Manifest | undefined {
   return queryClient.getQueryData(buildManifestKey(competitionId));
 }
 
-export async function fetchManifest(competitionId: string): Promise<Manifest> {
+async function fetchManifest(competitionId: string): Promise<Manifest> {
   const fetchedManifest = await api.get<Manifest>(`/competitions/${competitionId}/manifest`);
   return mergeFetchedManifest(getCachedManifest(competitionId), fetchedManifest);
+}
+
+/** A championship's whole manifest is larger than a value that Android can store. */
+function omitOldLoads(manifest: Manifest): Manifest {
+  const oldLoads = new Set(groupLoadsByPhase(manifest.loads).done.slice(0, -MAX_STORED_DONE_LOAD_COUNT));
+  return { ...manifest, loads: manifest.loads.filter((load) => !oldLoads.has(load)) };
+}
+
+export function buildManifestQuery(competitionId: string): UseQueryOptions<Manifest> {
+  return {
+    queryKey: buildManifestKey(competitionId),
+    queryFn: () => fetchManifest(competitionId),
+    meta: { selectStoredData: omitOldLoads },
+  };
 }
 
 export function refreshManifest(competitionId: string): Promise<void> {

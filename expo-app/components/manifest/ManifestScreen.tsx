@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryView } from '@/components/ui/QueryView';
 import { MAX_HEADER_TEXT_SCALE } from '@/components/ui/ScreenHeader';
 import { getCountdownMode, useManifest } from '@/hooks/manifest/useManifest';
@@ -35,7 +36,7 @@ export function ManifestScreen(): ReactElement {
   }
 
   return (
-    <QueryView query={liveManifest.query}>
+    <QueryView query={liveManifest.query} hasOfflineBanner={false}>
       {(manifest) => (
         <>
           {warnings.map(({ kind, ...warning }) => (
@@ -48,7 +49,12 @@ export function ManifestScreen(): ReactElement {
             countdownMode={countdownMode}
             isInitiallyExpanded={isInitiallyExpanded}
             renderCard={(cardProps) => <FollowerLoadCard {...cardProps} />}
-            panel={<FollowerPanel loads={manifest.loads} nextCall={nextCall} countdownMode={countdownMode} />}
+            panel={
+              <>
+                <OfflineBanner updatedAtMs={liveManifest.query.dataUpdatedAt} />
+                <FollowerPanel loads={manifest.loads} nextCall={nextCall} countdownMode={countdownMode} />
+              </>
+            }
             empty={
               <EmptyState
                 icon="airplane"

@@ -27,21 +27,23 @@ export function SlotList({ slots, renderAction }: SlotListProps): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
   const starredIds = useFollowStore((state) => state.starredIds);
-  const nameClasses = isLargeText ? 'w-full' : 'flex-1';
+  const rowClasses = isLargeText
+    ? 'items-start border-t border-border py-2'
+    : 'min-h-7 flex-row items-center';
 
   function renderSlot(slot: Slot, index: number): ReactElement {
     const name = formatJumperName(t, slot.jumperName);
     const isStarred = starredIds.some((id) => id === slot.athleteId);
     return (
-      <View key={index} className="min-h-7 flex-row items-center">
-        <View accessible className="flex-1 flex-row flex-wrap items-center gap-x-2">
+      <View key={index} className={rowClasses}>
+        <View accessible className={isLargeText ? 'w-full' : 'flex-1 flex-row items-center gap-x-2'}>
           <Text variant="caption" tone="muted" isTabular className="min-w-5">
             {slot.position}
           </Text>
           <Text
             tone={isStarred ? 'info' : 'foreground'}
             weight={isStarred ? 'bold' : 'regular'}
-            className={nameClasses}
+            className={isLargeText ? '' : 'flex-1'}
           >
             {name}
           </Text>

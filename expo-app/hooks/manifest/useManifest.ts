@@ -4,20 +4,16 @@ import type { ManifestEvent } from '@loadcall/shared/manifest/revisions';
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { Manifest } from '@loadcall/shared/models/manifest';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import {
-  buildManifestKey,
-  fetchManifest,
-  receiveManifestEvent,
-  refreshManifest,
-} from '@/services/manifestCache';
+import { buildManifestQuery, receiveManifestEvent, refreshManifest } from '@/services/manifestCache';
 import { useConnectionStore } from '@/store/connectionStore';
 import { useClockValue } from '../useClock';
 import { useServerEvent, useTopic } from '../useRealtime';
 import { useSectionAccess } from '../useSectionQuery';
 import { useSustainedCondition } from './useSustainedCondition';
 
-// Longer than the socket's first reconnection attempt takes.
-const CONNECTION_GRACE_MS = 4000;
+// Covers the socket's first reconnection attempt on a slow network.
+const CONNECTION_GRACE_MS = 7000;
+const OFFLINE_GRACE_MS = 3000;
 
 /** Countdowns stop during a hold, and turn gray while the manifest may be outdated. */
 export type CountdownMode = 'running' | 'unconfirmed' | 'held';
@@ -27,7 +23,6 @@ export interface LiveManifest {
   /** Undefined until it is loaded, and while the section is locked or closed. */
   manifest: Manifest | undefined;
   isClosed: boolean;
-  isLinkDown: boolean;
   isStale: boolean;
   /** False while stale, and while an outdated cached copy awaits the first response. */
   isFresh: boolean;
@@ -43,7 +38,7 @@ export function useManifest(competition: Competition, isEnabled = true): LiveMan
   const { id } = competition;
   const { isClosed, topic } = useSectionAccess(competition, 'manifest');
   const isOpen = isEnabled && topic !== null;
-  const queryOptions = { queryKey: buildManifestKey(id), queryFn: () => fetchManifest(id), enabled: isOpen };
+  const queryOptions = { ...buildManifestQuery(id), enabled: isOpen };
   const query = useQuery(queryOptions);
   const manifest = isOpen ? query.data : undefined;
 
@@ -55,7 +50,9 @@ export function useManifest(competition: Competition, isEnabled = true): LiveMan
   useServerEvent('check-in', handleEvent);
   const isSubscribed = useTopic(isOpen ? topic : null, () => void refreshManifest(id));
   const isOnline = useConnectionStore((state) => state.isOnline);
-  const isLinkDown = useSustainedCondition(isOpen && !(isSubscribed && isOnline), CONNECTION_GRACE_MS);
+  const isSocketDown = useSustainedCondition(isOpen && !isSubscribed, CONNECTION_GRACE_MS);
+  const isServerDown = useSustainedCondition(isOpen && !isOnline, OFFLINE_GRACE_MS);
+  const isLinkDown = isSocketDown || isServerDown;
 
   const isOutdated = useClockValue(
     (nowMs) =>
@@ -75,5 +72,5 @@ export function useManifest(competition: Competition, isEnabled = true): LiveMan
     notifyOnChangeProps: [],
   });
 
-  return { query, manifest, isClosed, isLinkDown, isStale, isFresh: !!manifest && !isOutdated };
+  return { query, manifest, isClosed, isStale, isFresh: !!manifest && !isOutdated };
 }

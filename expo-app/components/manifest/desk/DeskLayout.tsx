@@ -32,7 +32,7 @@ export function DeskLayout(): ReactElement {
   return (
     <DeskContext value={{ manifest, countdownMode: getCountdownMode(liveManifest) }}>
       <ScreenStack />
-      {(isOffline || liveManifest.isLinkDown) && <OfflineAlarm />}
+      {isOffline && <OfflineAlarm />}
     </DeskContext>
   );
 }

@@ -5,13 +5,15 @@ import { Icon } from '@/components/ui/Icon';
 import { MAX_HEADER_TEXT_SCALE } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLayout } from '@/hooks/useLayout';
 
 export function OfflineAlarm(): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   useAnnouncement(t('manifestDesk.offline'));
   return (
     <View role="alert" className="flex-row items-center gap-4 bg-danger p-4 md:px-6">
-      <Icon name="cloud-offline" tone="on-accent" size={32} />
+      {!isLargeText && <Icon name="cloud-offline" tone="on-accent" size={32} />}
       <View className="flex-1">
         <Text variant="title" tone="on-accent" maxScale={MAX_HEADER_TEXT_SCALE}>
           {t('manifestDesk.offline')}
