@@ -24,7 +24,7 @@ function isTruncated(recentNotices: Notice[]): boolean {
   );
 }
 
-/** The recent notices, and on request all of them. The full list would crowd out the device's cache. */
+/** The recent notices, and on request all of them. The full list is too large to persist. */
 export function useNoticeList(competition: Competition): NoticeList {
   const [isFullListRequested, setIsFullListRequested] = useState(false);
   const recentQuery = useRecentNotices(competition);

@@ -6,9 +6,12 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import { api } from '@/services/api';
 import { refreshQueries } from '@/services/queryClient';
 import { buildMessagesKey, buildMessagesPath, type ThreadMessage } from '@/services/threadCache';
+import { useConnectionStore } from '@/store/connectionStore';
 import { useOutboxStore, type QueuedMessage } from '@/store/outboxStore';
 import { useStatus } from './useClock';
 import { useTopics } from './useTopics';
+
+const POLL_INTERVAL_MS = 30_000;
 
 export type ThreadItem = ThreadMessage | QueuedMessage;
 
@@ -24,6 +27,9 @@ function listOldestFirst({ pages }: { pages: ThreadMessage[][] }): ThreadMessage
 
 export function useThreadMessages(competition: Competition, thread: ThreadAddress): ThreadMessages {
   const { channelId, participantId } = thread;
+  const topics = [buildTopic('channels', competition.id)];
+  if (participantId) topics.push(buildThreadTopic(competition.id, participantId));
+  const isLive = useConnectionStore(({ liveTopics }) => topics.every((topic) => liveTopics.includes(topic)));
   const queryKey = buildMessagesKey(thread);
   const query = useInfiniteQuery({
     queryKey,
@@ -35,10 +41,9 @@ export function useThreadMessages(competition: Competition, thread: ThreadAddres
     initialPageParam: null as string | null,
     getNextPageParam: (page) => (page.length < MESSAGE_PAGE_SIZE ? null : page.at(-1)?.id),
     select: listOldestFirst,
+    refetchInterval: !isLive && POLL_INTERVAL_MS,
   });
 
-  const topics = [buildTopic('channels', competition.id)];
-  if (participantId) topics.push(buildThreadTopic(competition.id, participantId));
   useTopics(
     useStatus(competition) === 'ended' ? [] : topics,
     () => void refreshQueries({ queryKey, exact: true }),

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useFormat } from '@/hooks/useFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { saveDraft, useDraftStore } from '@/store/draftStore';
 
 const INPUT_STYLE = { minHeight: 44, maxHeight: 160 };
@@ -19,9 +20,10 @@ interface ComposerProps {
 export function Composer({ threadKey, onSend }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const { isLargeText } = useLayout();
   const draft = useDraftStore(({ textsByThreadKey }) => textsByThreadKey[threadKey] ?? '');
   const text = draft.trim();
-  // The input has no maxLength, which would cut pasted text without a word.
+  // The input has no maxLength, which would silently truncate pasted text.
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
 
   function sendDraft(): void {
@@ -35,7 +37,7 @@ export function Composer({ threadKey, onSend }: ComposerProps): ReactElement {
         <View className="flex-row items-end gap-2">
           <TextField
             label={t('channels.message')}
-            placeholder={t('channels.message')}
+            placeholder={isLargeText ? undefined : t('channels.message')}
             isLabelHidden
             multiline
             value={draft}

@@ -69,7 +69,7 @@ export function ThreadView({ channelId, participantId, senderRole, width }: Thre
     />
   ) : (
     audienceHint && (
-      <Text variant="caption" tone="muted" align="center">
+      <Text variant="caption" tone="muted" align="center" className="pt-4">
         {audienceHint}
       </Text>
     )

@@ -1,12 +1,16 @@
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { Manifest } from '@loadcall/shared/models/manifest';
+import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showAlert } from '@/services/push/alerts';
 
+const SCREENS_WITH_HOLD_BANNER = ['manifest', 'board', 'organise/manifest'];
+
 /** Alerts the start and the end of a hold. The first manifest is the baseline and causes no alert. */
 export function useHoldAlerts({ id, name }: Competition, manifest: Manifest | undefined): void {
   const { t } = useTranslation();
+  const pathname = usePathname();
   const wasOnHold = useRef<boolean | null>(null);
   useEffect(() => {
     if (!manifest) return;
@@ -20,6 +24,7 @@ export function useHoldAlerts({ id, name }: Competition, manifest: Manifest | un
       title: manifest.hold ? t(`manifest.holdMessages.${manifest.hold.reason}`) : t('alerts.holdEnded'),
       body: name,
       path: `/competitions/${id}/manifest`,
+      isOnScreen: SCREENS_WITH_HOLD_BANNER.some((screen) => pathname === `/competitions/${id}/${screen}`),
     });
-  }, [manifest, id, name, t]);
+  }, [manifest, id, name, pathname, t]);
 }

@@ -1,5 +1,6 @@
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { PushMessage } from '@loadcall/shared/models/push';
+import { usePathname } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,10 +37,13 @@ function isAlreadyKnown(message: PushMessage): boolean {
 /** Shows the gateway's messages about `competitions` as alerts. */
 export function usePushAlerts(pushGateway: PushGateway, competitions: Competition[]): void {
   const { t } = useTranslation();
+  const pathname = usePathname();
   const handleMessage = useEffectEvent((message: PushMessage) => {
     const competition = competitions.find(({ id }) => id === message.competitionId);
-    if (isAlreadyKnown(message)) markAlertHandled(message.id);
-    else if (competition) void showAlert(t, buildAlert(t, message, competition));
+    if (!competition) return;
+    const alert = buildAlert(t, message, competition);
+    if (isAlreadyKnown(message)) markAlertHandled(alert.id);
+    else void showAlert(t, { ...alert, isOnScreen: alert.kind === 'notice' && alert.path === pathname });
   });
   useEffect(() => pushGateway.onMessage((message) => handleMessage(message)), [pushGateway]);
 }

@@ -7,16 +7,19 @@ import type { LocalNotification } from './notifier';
 
 export interface Alert extends Omit<LocalNotification, 'category'> {
   kind: AlertKind;
+  /** The current screen shows the same information, so a toast would only repeat it. */
+  isOnScreen?: boolean;
 }
 
 /** Shows each alert id once: as a notification, or as a toast when the system does not show it. */
-export async function showAlert(t: TFunction, { kind, ...content }: Alert): Promise<void> {
+export async function showAlert(t: TFunction, { kind, isOnScreen, ...content }: Alert): Promise<void> {
   const { disabledKinds, handledIds } = useAlertStore.getState();
   if (handledIds.includes(content.id)) return;
   markAlertHandled(content.id);
   if (disabledKinds.includes(kind)) return;
 
   function showInApp(): void {
+    if (isOnScreen) return;
     showToast({
       tone: kind === 'call' || kind === 'hold' ? 'warning' : 'info',
       message: `${content.title}\n${content.body}`,

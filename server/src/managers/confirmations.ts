@@ -8,7 +8,6 @@ import type {
 } from '@loadcall/shared/models/notice';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import type { ServerContext } from '../context';
-import type { Queryable } from '../database/database';
 import { ApiError } from '../errors';
 import { getEvent } from './events';
 import { NEWEST_NOTICE_FIRST, NOTICE_HEADER_COLUMNS } from './notices';

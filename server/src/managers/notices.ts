@@ -14,7 +14,7 @@ export const NOTICE_HEADER_COLUMNS = `id, competition_id AS "competitionId", eve
   author_id AS "authorId"`;
 export const NOTICE_COLUMNS = `${NOTICE_HEADER_COLUMNS}, body`;
 
-/** An amendment counts as news, so that it cannot fall outside the recent list. */
+/** An amended notice sorts by amended_at, so that it cannot fall outside the recent list. */
 export const NEWEST_NOTICE_FIRST = 'coalesce(amended_at, published_at) DESC, number DESC';
 
 const VISIBILITY_CONDITION = `owner_id = ANY($1) AND withdrawn_at IS NULL AND (audience = 'all' OR owner_id = ANY($2))`;

@@ -1,1 +1,3 @@
-export { ConfirmationsScreen as default } from '@/components/notices/ConfirmationsScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('ConfirmationsScreen');

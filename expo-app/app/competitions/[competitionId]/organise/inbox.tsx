@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '@/components/channels/InboxScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('InboxScreen');

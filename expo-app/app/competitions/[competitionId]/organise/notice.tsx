@@ -1,1 +1,3 @@
-export { NoticeFormScreen as default } from '@/components/notices/NoticeFormScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('NoticeFormScreen');
