@@ -1,24 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { createCompetition, createEvent, createStaff, redeemCode } from '../../test/factories';
+import { createTeam } from './createTeam';
 import { findTablesContaining } from './findTablesContaining';
 import { startSharedServer } from './sharedServer';
 
 const server = await startSharedServer();
-
-/** Creates three athletes, of whom the first two form a team. */
-async function createTeam() {
-  const sport = await createCompetition(server);
-  const { organiser, path } = sport;
-  const [ana, eva, iva] = await Promise.all(
-    ['Ana', 'Eva', 'Iva'].map((name, index) => organiser.post(`${path}/athletes`, { name, bib: index + 1 })),
-  );
-  const team = await organiser.post(`${path}/teams`, {
-    name: 'Spain',
-    category: 'Accuracy',
-    athleteIds: [ana.id, eva.id],
-  });
-  return { ...sport, ana, eva, iva, teamPath: `${path}/teams/${team.id}` };
-}
 
 async function createScoredAthlete(name: string) {
   const { organiser, path } = await createCompetition(server);
@@ -44,20 +30,20 @@ async function createShooter() {
 
 describe('athletes', () => {
   test('a bib is unique in a competition', async () => {
-    const { organiser, path } = await createTeam();
+    const { organiser, path } = await createTeam(server);
     const { body } = await organiser.send('POST', `${path}/athletes`, { name: 'Ola', bib: '01' });
     expect(body.error.code).toBe('bib_taken');
   });
 
   test('a new name shows in the cached team list', async () => {
-    const { organiser, path, ana } = await createTeam();
+    const { organiser, path, ana } = await createTeam(server);
     await server.follower.get(`${path}/teams`);
     await organiser.patch(`${path}/athletes/${ana.id}`, { name: 'Anna' });
     expect(await server.follower.get(`${path}/teams`)).toMatchObject([{ members: ['Anna', 'Eva'] }]);
   });
 
   test('withdrawing keeps the other fields', async () => {
-    const { organiser, path, ana } = await createTeam();
+    const { organiser, path, ana } = await createTeam(server);
     expect(await organiser.patch(`${path}/athletes/${ana.id}`, { withdrawn: true })).toEqual({
       ...ana,
       withdrawn: true,
@@ -65,14 +51,14 @@ describe('athletes', () => {
   });
 
   test('an athlete of another competition is not found', async () => {
-    const { ana } = await createTeam();
+    const { ana } = await createTeam(server);
     const { organiser, path } = await createCompetition(server);
     const { status } = await organiser.send('PATCH', `${path}/athletes/${ana.id}`, { name: 'Anna' });
     expect(status).toBe(404);
   });
 
   test('removing an athlete removes the team membership', async () => {
-    const { organiser, path, ana } = await createTeam();
+    const { organiser, path, ana } = await createTeam(server);
     await organiser.delete(`${path}/athletes/${ana.id}`);
     expect(await organiser.get(`${path}/teams`)).toMatchObject([{ members: ['Eva'] }]);
   });
@@ -189,88 +175,5 @@ describe('anonymising', () => {
     await organiser.post(`${athletePath}/anonymise`);
     await organiser.post(`${path}/entries/import`, new Blob(['Name,Bib\nOlga Quintana,1']));
     expect(await findTablesContaining(server, 'Quintana')).toEqual([]);
-  });
-});
-
-describe('teams', () => {
-  test('a name is unique within a category', async () => {
-    const { organiser, path } = await createTeam();
-    const { body } = await organiser.send('POST', `${path}/teams`, { name: 'SPAIN', category: 'accuracy' });
-    expect(body.error.code).toBe('team_name_taken');
-  });
-
-  test('members must be entered in the competition', async () => {
-    const { ana } = await createTeam();
-    const { organiser, path } = await createCompetition(server);
-    const { status } = await organiser.send('POST', `${path}/teams`, { name: 'Italy', athleteIds: [ana.id] });
-    expect(status).toBe(400);
-  });
-
-  test('athleteIds sets the members and their order', async () => {
-    const { organiser, teamPath, ana, iva } = await createTeam();
-    const team = await organiser.patch(teamPath, { athleteIds: [iva.id, ana.id] });
-    expect(team.members).toEqual(['Iva', 'Ana']);
-  });
-
-  test('deleting a team keeps its athletes', async () => {
-    const { organiser, path, teamPath } = await createTeam();
-    await organiser.delete(teamPath);
-    expect(await organiser.get(`${path}/teams`)).toEqual([]);
-    expect(await organiser.get(`${path}/athletes`)).toHaveLength(3);
-  });
-});
-
-describe('substitutions', () => {
-  async function createSubstitution() {
-    const sport = await createTeam();
-    const substitution = { athleteId: sport.ana.id, substituteId: sport.iva.id, fromRound: 2 };
-    return { ...sport, team: await sport.organiser.post(`${sport.teamPath}/substitutions`, substitution) };
-  }
-
-  test('the substitute takes the position from the given round', async () => {
-    const { team } = await createSubstitution();
-    expect(team.athletes).toMatchObject([
-      { name: 'Ana', position: 1, firstRound: 1, lastRound: 1 },
-      { name: 'Iva', position: 1, firstRound: 2, lastRound: null },
-      { name: 'Eva', position: 2 },
-    ]);
-  });
-
-  test('undoing restores the replaced member', async () => {
-    const { organiser, teamPath, iva } = await createSubstitution();
-    const team = await organiser.delete(`${teamPath}/substitutions/${iva.id}`);
-    expect(team.members).toEqual(['Ana', 'Eva']);
-  });
-
-  test('a current member cannot be the substitute', async () => {
-    const { organiser, teamPath, ana, eva } = await createTeam();
-    const { body } = await organiser.send('POST', `${teamPath}/substitutions`, {
-      athleteId: ana.id,
-      substituteId: eva.id,
-      fromRound: 2,
-    });
-    expect(body.error.code).toBe('already_team_member');
-  });
-
-  test('a substitute cannot be replaced before jumping a round', async () => {
-    const { organiser, teamPath, ana, iva } = await createSubstitution();
-    const { body } = await organiser.send('POST', `${teamPath}/substitutions`, {
-      athleteId: iva.id,
-      substituteId: ana.id,
-      fromRound: 2,
-    });
-    expect(body.error.code).toBe('invalid_substitution_round');
-  });
-
-  test('athleteIds cannot overwrite a substitution', async () => {
-    const { organiser, teamPath, eva } = await createSubstitution();
-    const { body } = await organiser.send('PATCH', teamPath, { athleteIds: [eva.id] });
-    expect(body.error.code).toBe('team_has_substitutions');
-  });
-
-  test('a substitute cannot be removed from the competition', async () => {
-    const { organiser, path, iva } = await createSubstitution();
-    const { body } = await organiser.send('DELETE', `${path}/athletes/${iva.id}`);
-    expect(body.error.code).toBe('team_has_substitutions');
   });
 });

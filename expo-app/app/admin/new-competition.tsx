@@ -1,1 +1,3 @@
-export { NewCompetitionScreen as default } from '@/components/meetForm/NewCompetitionScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('NewCompetitionScreen');

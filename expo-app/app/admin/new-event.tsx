@@ -1,1 +1,3 @@
-export { NewEventScreen as default } from '@/components/meetForm/NewEventScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('NewEventScreen');

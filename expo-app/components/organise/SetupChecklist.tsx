@@ -13,7 +13,7 @@ import { useStatus } from '@/hooks/useClock';
 const STEPS = [
   { name: 'athletes', icon: 'people', subpath: 'roster/import', countNames: ['athleteCount', 'teamCount'] },
   { name: 'disciplines', icon: 'podium', subpath: 'judging/new', countNames: ['disciplineCount'] },
-  { name: 'aircraft', icon: 'airplane', subpath: 'manifest', countNames: ['aircraftCount'] },
+  { name: 'aircraft', icon: 'airplane', subpath: 'manifest/aircraft', countNames: ['aircraftCount'] },
   { name: 'schedule', icon: 'calendar', subpath: 'activity', countNames: ['activityCount'] },
   { name: 'invitations', icon: 'qr-code', subpath: 'invitations', countNames: ['invitationCodeCount'] },
 ] as const;
@@ -33,7 +33,7 @@ export function SetupChecklist({
 
   const doneCount = steps.length - remainingSteps.length;
   return (
-    <Card variant="highlight" isPadded={false} className="pb-1">
+    <Card variant="highlight" isPadded={false} className="mb-2 pb-1">
       <View className="gap-3 px-4 pb-2 pt-4">
         <SectionLabel
           label={t('organise.leftToSetUp')}

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useLayout } from '@/hooks/useLayout';
 
 interface StepButtonsProps {
   onPrevious?: () => void;
@@ -20,23 +22,28 @@ export function StepButtons({
   isLoading,
 }: StepButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
+  const previousProps = {
+    variant: 'secondary',
+    label: t('common.previous'),
+    disabled: isLoading,
+    onPress: onPrevious,
+  } as const;
   return (
     <View className="items-center border-t border-border bg-surface px-4 py-3">
-      <View className="w-full max-w-[640px] flex-row flex-wrap justify-end gap-2">
-        {onPrevious && (
-          <Button
-            variant="secondary"
-            label={t('common.previous')}
-            disabled={isLoading}
-            onPress={onPrevious}
-          />
-        )}
+      <View className="w-full max-w-[640px] flex-row justify-end gap-2">
+        {onPrevious &&
+          (isLargeText ? (
+            <IconButton icon="chevron-back" {...previousProps} />
+          ) : (
+            <Button {...previousProps} />
+          ))}
         <Button
           label={nextLabel ?? t('common.next')}
           disabled={isNextDisabled}
           isLoading={isLoading}
           onPress={onNext}
-          className="min-w-40 grow md:grow-0"
+          className="min-w-40 shrink grow md:grow-0"
         />
       </View>
     </View>

@@ -1,1 +1,3 @@
-export { EventDetailsScreen as default } from '@/components/meetForm/EventDetailsScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('EventDetailsScreen');

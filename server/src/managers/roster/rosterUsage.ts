@@ -7,10 +7,6 @@ export async function assertUnused(
   competitionId: string,
   athleteOrTeamId: string,
 ): Promise<void> {
-  // The row lock makes a concurrent score either visible below or fail on its foreign key.
-  await transaction.query('SELECT FROM entrants WHERE athlete_id = $1 OR team_id = $1 FOR UPDATE', [
-    athleteOrTeamId,
-  ]);
   const usage = await transaction.queryFirst(
     `SELECT 1 FROM disciplines
      WHERE competition_id = $1

@@ -4,6 +4,7 @@ import type { Transaction } from '../../database/database';
 import { ApiError, requireFound } from '../../errors';
 import { announceRosterChange, type RosterScope } from './rosterChanges';
 import { getTeam } from './rosterQueries';
+import { addSubstituteEntrants, removeSubstituteEntrants } from './substituteEntrants';
 import { assertAthletesEntered } from './teams';
 
 /** An athlete who held two positions in one round would be counted twice. */
@@ -43,6 +44,7 @@ export async function substituteMember(
     'INSERT INTO team_members (team_id, athlete_id, position, first_round) VALUES ($1, $2, $3, $4)',
     [teamId, substituteId, member.position, fromRound],
   );
+  await addSubstituteEntrants(transaction, teamId, { athleteId, substituteId, fromRound });
   announceRosterChange(transaction, competition);
   return getTeam(transaction, competition.id, teamId);
 }
@@ -75,6 +77,7 @@ export async function undoSubstitution(
     'UPDATE team_members SET last_round = NULL WHERE team_id = $1 AND athlete_id = $2 AND first_round = $3',
     [teamId, replacedMember.id, replacedMember.firstRound],
   );
+  await removeSubstituteEntrants(transaction, teamId, { substituteId, fromRound: substitute.firstRound });
   announceRosterChange(transaction, competition);
   return getTeam(transaction, competition.id, teamId);
 }

@@ -1,1 +1,3 @@
-export { OrganiseLayout as default } from '@/components/organise/OrganiseLayout';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('OrganiseLayout');

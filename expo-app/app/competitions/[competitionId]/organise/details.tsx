@@ -1,1 +1,3 @@
-export { CompetitionDetailsScreen as default } from '@/components/meetForm/CompetitionDetailsScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('CompetitionDetailsScreen');

@@ -1,1 +1,3 @@
-export { OrganiseScreen as default } from '@/components/organise/OrganiseScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('OrganiseScreen');

@@ -1,1 +1,3 @@
-export { AthleteFormScreen as default } from '@/components/roster/AthleteFormScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('AthleteFormScreen');

@@ -1,1 +1,3 @@
-export { EntryImportScreen as default } from '@/components/entryImport/EntryImportScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('EntryImportScreen');

@@ -1,1 +1,3 @@
-export { RosterScreen as default } from '@/components/roster/RosterScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('RosterScreen');

@@ -1,1 +1,3 @@
-export { TeamFormScreen as default } from '@/components/roster/TeamFormScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('TeamFormScreen');
