@@ -16,6 +16,8 @@ export function startMetro(metroPort: number, serverPort: number): ChildProcess 
     env: {
       ...process.env,
       BROWSER: 'none',
+      // Otherwise the first visit to Organise, and each language, waits for a bundle of its own.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_OFFLINE: '1',
       EXPO_UNSTABLE_HEADLESS: '1',

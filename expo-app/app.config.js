@@ -78,7 +78,7 @@ module.exports = ({ projectRoot }) => {
     },
     web: { output: 'single', favicon: getImagePath('favicon.png'), themeColor: tokens.dark.surface },
     plugins: [
-      ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         { image: getImagePath('splash.png'), imageWidth: 200, backgroundColor: BACKGROUND_COLOR },

@@ -5,7 +5,6 @@ import { socketPushGateway } from '@/services/push/socketPushGateway';
 import { createSocketIoSocket } from '@/services/realtime/socketIoSocket';
 import { registerServiceWorker } from '@/services/serviceWorker';
 import { createApp } from './createApp';
-import { routeContext } from './routeContext';
 
 function getServerUrl(): string {
   if (Platform.OS === 'web') return window.location.origin;
@@ -15,13 +14,10 @@ function getServerUrl(): string {
 }
 
 registerRootComponent(
-  createApp(
-    {
-      serverUrl: getServerUrl(),
-      createSocket: createSocketIoSocket,
-      pushGateway: socketPushGateway,
-    },
-    routeContext,
-  ),
+  createApp({
+    serverUrl: getServerUrl(),
+    createSocket: createSocketIoSocket,
+    pushGateway: socketPushGateway,
+  }),
 );
 registerServiceWorker();

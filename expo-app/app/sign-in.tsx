@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '@/components/access/SignInScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('SignInScreen');

@@ -1,3 +1,4 @@
-import type Ionicons from '@expo/vector-icons/Ionicons';
+import type glyphs from '@/assets/fonts/ionicons.json';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** The app ships only the Ionicons that it uses. After writing another name, run `npm run icons` in expo-app. */
+export type IconName = keyof typeof glyphs;

@@ -5,7 +5,6 @@ import { Platform } from 'react-native';
 import { createApp } from '@/createApp';
 import { socketPushGateway } from '@/services/push/socketPushGateway';
 import { createSocketIoSocket } from '@/services/realtime/socketIoSocket';
-import { routeContext } from './routeContext';
 
 /** A phone reaches the development server on the host that serves its bundle. */
 function getServerUrl(): string {
@@ -15,12 +14,9 @@ function getServerUrl(): string {
 }
 
 registerRootComponent(
-  createApp(
-    {
-      serverUrl: getServerUrl(),
-      createSocket: createSocketIoSocket,
-      pushGateway: socketPushGateway,
-    },
-    routeContext,
-  ),
+  createApp({
+    serverUrl: getServerUrl(),
+    createSocket: createSocketIoSocket,
+    pushGateway: socketPushGateway,
+  }),
 );

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { TFunction } from 'i18next';
 import { useEffect, useRef } from 'react';
@@ -19,7 +19,8 @@ export function confirmDiscard(t: TFunction): Promise<boolean> {
 /** Asks before the screen is left while `hasChanges`. Call `allowLeaving` before navigating after a save. */
 export function useUnsavedChangesGuard(hasChanges: boolean): { allowLeaving: () => void } {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // A screen's own `dispatch` adds its key as `source`, for which a parent stack refuses the action.
+  const navigation = useNavigationContainerRef();
   const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {

@@ -1,42 +1,23 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { generateSW } = require('workbox-build');
 
-// Expo names a route's script after its file. These open offline without having been visited.
-const PRECACHED_SCRIPT_NAMES = [
-  '__*',
-  '_layout',
-  'index',
-  'search',
-  'settings',
-  'my-event',
-  'manifest',
-  'results',
-  'teams',
-  'documents',
-  'photos',
-  'notices',
-  'schedule',
-  'weather',
-  'channels',
-  'today',
-  'sports',
-  'medals',
-  'pass',
-  '?teamId?',
-  '?entrantId?',
-  '?channelId?',
-];
 const MAX_RUNTIME_ENTRY_COUNT = 150;
+
+/** The scripts and style sheets that index.html loads. */
+function listEntryFiles(outputDirectory) {
+  return readFileSync(path.join(outputDirectory, 'index.html'), 'utf8').match(/_expo\/static\/[^"]+/g);
+}
 
 async function buildServiceWorker(outputDirectory) {
   await generateSW({
     swDest: path.join(outputDirectory, 'sw.js'),
     globDirectory: outputDirectory,
+    // What every follower needs. Other scripts and fonts are cached when they are first used.
     globPatterns: [
       'index.html',
-      '_expo/static/css/*.css',
-      `_expo/static/js/web/{${PRECACHED_SCRIPT_NAMES.join()}}-${'[0-9a-f]'.repeat(32)}.js`,
-      'assets/**/*-latin-[0-9]*.woff2',
+      ...listEntryFiles(outputDirectory),
+      'assets/**/{inter-latin-wght,orbitron}-*.woff2',
       'assets/**/*.ttf',
     ],
     // Lets the precache reuse what the page has just downloaded.

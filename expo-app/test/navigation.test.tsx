@@ -4,6 +4,7 @@ import { CompetitionLayout } from '@/components/competition/CompetitionLayout';
 import { CompetitionRedirect } from '@/components/competition/CompetitionRedirect';
 import { HubLayout } from '@/components/competition/HubLayout';
 import { RootLayout } from '@/components/navigation/RootLayout';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
@@ -21,7 +22,7 @@ function EmptyScreen() {
 
 function ChangedForm() {
   useUnsavedChangesGuard(true);
-  return null;
+  return <Screen title="Form" backHref="/" />;
 }
 
 function TeamNames() {
@@ -93,6 +94,16 @@ test.each([
   await advanceTime(0);
 
   expect(view.getPathname()).toBe(expectedPath);
+});
+
+test('Discard leaves a changed form that was opened by a deep link', async () => {
+  const { view } = await renderRoutes(routes, `${PATH}/form`, { competition: buildCompetition() });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+  await advanceTime(0);
+
+  expect(view.getPathname()).toBe('/');
 });
 
 test('Retry recovers a screen that a damaged cache entry made throw', async () => {

@@ -1,1 +1,3 @@
-export { AdministrationLayout as default } from '@/components/administration/AdministrationLayout';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('AdministrationLayout');

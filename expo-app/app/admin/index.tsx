@@ -1,1 +1,3 @@
-export { AdministrationScreen as default } from '@/components/administration/AdministrationScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('AdministrationScreen');

@@ -2,6 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { IconName } from '@/constants/icons';
+import { useLayout } from '@/hooks/useLayout';
 import { useColors } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -42,7 +43,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const { classes, tone } = VARIANTS[variant];
-  const sizeClasses = size === 'large' ? 'min-h-14 px-5' : 'min-h-11 px-4';
+  const { isLargeText } = useLayout();
+  const sizeClasses = `${size === 'large' ? 'min-h-14' : 'min-h-11'} ${isLargeText ? 'px-2' : 'px-4'}`;
 
   function handlePress(): void {
     onPress?.();
@@ -58,7 +60,7 @@ export function Button({
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-xl border py-2 ${sizeClasses} ${classes} ${className}`}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[tone]} />}
-      {icon && !isLoading && <Icon name={icon} size={18} tone={tone} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} size={18} tone={tone} />}
       <Text
         variant={size === 'large' ? 'heading' : 'body'}
         weight="bold"

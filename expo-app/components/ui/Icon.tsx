@@ -1,9 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import glyphs from '@/assets/fonts/ionicons.json';
+import iconFont from '@/assets/fonts/ionicons.ttf';
 import type { IconName } from '@/constants/icons';
 import { useLayout } from '@/hooks/useLayout';
 import { useColors, type ColorName } from '@/hooks/useTheme';
+
+const Ionicons = createIconSet(glyphs, 'IoniconsSubset', iconFont);
 
 const MAX_ICON_SCALE = 1.6;
 const DIRECTIONAL_ICON_PATTERN =

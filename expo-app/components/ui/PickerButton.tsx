@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/constants/icons';
+import { useLayout } from '@/hooks/useLayout';
 import { Field, getInputClasses, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -24,6 +25,7 @@ export function PickerButton({
   ...fieldProps
 }: PickerButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const text = valueText || (placeholder ?? t('common.choose'));
   return (
     <Field {...fieldProps}>
@@ -37,7 +39,7 @@ export function PickerButton({
         <Text tone={valueText ? 'foreground' : 'muted'} className="min-w-0 flex-1">
           {text}
         </Text>
-        <Icon name={icon} size={18} tone="muted" />
+        {!isLargeText && <Icon name={icon} size={18} tone="muted" />}
       </Touchable>
     </Field>
   );

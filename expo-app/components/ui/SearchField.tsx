@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
@@ -12,14 +13,22 @@ interface SearchFieldProps extends TextFieldProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ className, ...props }: SearchFieldProps): ReactElement {
+export function SearchField({
+  className,
+  label,
+  placeholder = label,
+  ...props
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  // A placeholder cannot wrap, so in large text the icon alone marks the field.
+  const { isLargeText } = useLayout();
   return (
     <View className={className}>
       <TextField
+        label={label}
         isLabelHidden
         role="searchbox"
-        placeholder={props.label}
+        placeholder={isLargeText ? undefined : placeholder}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,1 +1,3 @@
-export { AdministratorStaffScreen as default } from '@/components/staff/StaffScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('AdministratorStaffScreen');

@@ -1,1 +1,3 @@
-export { UploadScreen as default } from '@/components/photos/UploadScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('UploadScreen');

@@ -1,1 +1,3 @@
-export { ActivityFormScreen as default } from '@/components/schedule/ActivityFormScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('ActivityFormScreen');

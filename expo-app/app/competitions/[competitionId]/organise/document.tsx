@@ -1,1 +1,3 @@
-export { DocumentFormScreen as default } from '@/components/documents/DocumentFormScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('DocumentFormScreen');

@@ -1,1 +1,3 @@
-export { InvitationsScreen as default } from '@/components/invitations/InvitationsScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('InvitationsScreen');

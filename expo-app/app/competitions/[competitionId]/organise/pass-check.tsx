@@ -1,1 +1,3 @@
-export { PassCheckScreen as default } from '@/components/access/PassCheckScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('PassCheckScreen');

@@ -1,1 +1,3 @@
-export { ReviewScreen as default } from '@/components/photos/ReviewScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('ReviewScreen');

@@ -1,1 +1,3 @@
-export { WindDeskScreen as default } from '@/components/weather/WindDeskScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('WindDeskScreen');

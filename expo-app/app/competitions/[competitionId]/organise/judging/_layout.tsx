@@ -1,1 +1,3 @@
-export { JudgingLayout as default } from '@/components/judging/JudgingLayout';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('JudgingLayout');

@@ -1,1 +1,3 @@
-export { DisciplineListScreen as default } from '@/components/judging/DisciplineListScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('DisciplineListScreen');

@@ -1,1 +1,3 @@
-export { NewDisciplineScreen as default } from '@/components/judging/setup/NewDisciplineScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('NewDisciplineScreen');

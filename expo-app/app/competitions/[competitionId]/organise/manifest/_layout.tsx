@@ -1,1 +1,3 @@
-export { DeskLayout as default } from '@/components/manifest/desk/DeskLayout';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('DeskLayout');

@@ -1,1 +1,3 @@
-export { AircraftScreen as default } from '@/components/manifest/desk/AircraftScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('AircraftScreen');

@@ -1,1 +1,3 @@
-export { DeskScreen as default } from '@/components/manifest/desk/DeskScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('DeskScreen');

@@ -1,1 +1,3 @@
-export { LoadEditorScreen as default } from '@/components/manifest/desk/LoadEditorScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('LoadEditorScreen');

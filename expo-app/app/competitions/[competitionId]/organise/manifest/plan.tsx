@@ -1,1 +1,3 @@
-export { PlanRoundScreen as default } from '@/components/manifest/desk/PlanRoundScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('PlanRoundScreen');

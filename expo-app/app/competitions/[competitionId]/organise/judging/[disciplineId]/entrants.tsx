@@ -1,1 +1,3 @@
-export { EntrantsScreen as default } from '@/components/judging/setup/EntrantsScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('EntrantsScreen');

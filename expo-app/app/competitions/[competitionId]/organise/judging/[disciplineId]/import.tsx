@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/components/judging/ImportScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('ImportScreen');

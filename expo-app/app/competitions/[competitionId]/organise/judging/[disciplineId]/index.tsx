@@ -1,1 +1,3 @@
-export { DisciplineScreen as default } from '@/components/judging/DisciplineScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('DisciplineScreen');

@@ -1,1 +1,3 @@
-export { ScoreDeskScreen as default } from '@/components/judging/desk/ScoreDeskScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('ScoreDeskScreen');

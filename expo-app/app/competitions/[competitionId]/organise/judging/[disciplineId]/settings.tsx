@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/judging/setup/SettingsScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('DisciplineSettingsScreen');

@@ -1,1 +1,3 @@
-export { TiesScreen as default } from '@/components/judging/TiesScreen';
+import { createStaffRoute } from '@/components/navigation/createStaffRoute';
+
+export default createStaffRoute('TiesScreen');
