@@ -1,12 +1,13 @@
 import { ACTIVITY_TYPES } from '@loadcall/shared/constants/activity';
 import { activityFieldsSchema, type Activity } from '@loadcall/shared/models/activity';
-import { idSchema, instantSchema } from '@loadcall/shared/models/fields';
+import { instantSchema } from '@loadcall/shared/models/fields';
 import { getDurationMs } from '@loadcall/shared/schedule/drafts';
 import { getVenueDate } from '@loadcall/shared/time/venueTime';
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { FormChoiceChips, FormSelect, FormSwitch, FormTextField } from '@/components/ui/form/FormFields';
 import { FormVenueDateTime } from '@/components/ui/form/FormVenueDateTime';
 import { useZodForm } from '@/components/ui/form/useZodForm';
@@ -20,7 +21,7 @@ import { useCompetition } from '@/hooks/useRecords';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { showToast } from '@/store/toastStore';
 
-const draftSchema = activityFieldsSchema.extend({ sportId: idSchema.nullable() });
+const draftSchema = activityFieldsSchema.extend({ sportId: z.string().nullable() });
 
 function isInstant(value: string): boolean {
   return instantSchema.safeParse(value).success;
