@@ -1,6 +1,7 @@
-import type { PassSync } from '@loadcall/shared/models/pass';
+import type { EventPass, PassSync } from '@loadcall/shared/models/pass';
 import { useConnectionStore } from '@/store/connectionStore';
-import { listRecentPassPayloads, removePasses, savePass } from '@/store/passStore';
+import { addStar } from '@/store/followStore';
+import { listRecentPassPayloads, removePasses, savePass, usePassStore } from '@/store/passStore';
 import { useViewerStore } from '@/store/viewerStore';
 import { api } from './api';
 import { addRightsReductionListener } from './rights';
@@ -8,6 +9,16 @@ import { addRightsReductionListener } from './rights';
 function listPersonalParticipantIds(): string[] {
   const { participations } = useViewerStore.getState();
   return participations.filter(({ athleteId }) => athleteId).map(({ participantId }) => participantId);
+}
+
+/** Also stars the teams that the holder has joined since the pass was stored. */
+function updatePass(pass: EventPass): void {
+  const storedPass = usePassStore.getState().passes.find(({ qrPayload }) => qrPayload === pass.qrPayload);
+  const [sport] = pass.sports;
+  savePass(pass);
+  if (!storedPass || !sport) return;
+  const newTeamIds = pass.teamIds.filter((teamId) => !storedPass.teamIds.includes(teamId));
+  for (const teamId of newTeamIds) addStar(sport.id, teamId);
 }
 
 /** Updates the stored passes. A pass is removed only when the server names it as revoked. */
@@ -20,7 +31,7 @@ export async function syncPasses(): Promise<void> {
   removePasses(sync.revokedPayloads);
   // The device's data can have been erased while the request was in flight.
   const participantIds = listPersonalParticipantIds();
-  sync.passes.filter(({ participantId }) => participantIds.includes(participantId)).forEach(savePass);
+  sync.passes.filter(({ participantId }) => participantIds.includes(participantId)).forEach(updatePass);
 }
 
 /** Syncs now, after an outage, and after the device loses a right. Returns a function that stops it. */

@@ -26,7 +26,7 @@ const PRINT_STYLE = `
   .signatures { display: flex; gap: 12mm; margin-block-start: 20mm; break-inside: avoid; }
   .signatures > * { flex: 1; padding-block-start: 1.5mm; border-block-start: 0.2mm solid black; }
   .code { font: 700 15pt ui-monospace, monospace; letter-spacing: 0.06em; white-space: nowrap; }
-  .poster { padding-block-start: 10mm; font-size: 16pt; text-align: center; }
+  .poster { padding: 10mm 10mm 0; font-size: 16pt; text-align: center; }
   .poster h1 { font-size: 36pt; }
   .poster svg { width: 120mm; margin: 4mm auto; }
   .poster .code { font-size: 44pt; }

@@ -1,6 +1,6 @@
 import { parseInvitationLink } from '@loadcall/shared/access/invitationLink';
 import { normalizeCode } from '@loadcall/shared/text/normalize';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
@@ -15,6 +15,7 @@ import { hasErrorCode } from '@/services/requestError';
 import { useLockoutStore } from '@/store/lockoutStore';
 import { joinDetails } from '@/utils/bidi';
 import { getErrorMessage } from '@/utils/errorMessage';
+import { clearUrlFragment } from '@/utils/urlFragment';
 import { FormIntro } from './FormIntro';
 import { CODE_INPUT_PROPS } from './inputProps';
 import { QrScanner } from './QrScanner';
@@ -29,14 +30,13 @@ export function UnlockScreen(): ReactElement {
   const remainingLockout = useRemainingTime(useLockoutStore((state) => state.lockedUntilMs));
   const isLockedOut = remainingLockout !== null;
   const { mutate: redeemCode, isPending } = useUnlock((error) => {
+    // With a wrong code left in the address, every reload would cost another attempt.
+    if (hasErrorCode(error, 'invalid_code')) clearUrlFragment();
     if (!hasErrorCode(error, 'device_locked')) setErrorMessage(getErrorMessage(t, error));
   });
 
   useEffect(() => {
-    if (!linkedCode) return;
-    // With the code left in the address, every reload would cost another attempt.
-    router.setParams({ '#': '' });
-    redeemCode(linkedCode);
+    if (linkedCode) redeemCode(linkedCode);
   }, [linkedCode, redeemCode]);
 
   function submitCode(text: string): void {

@@ -6,13 +6,12 @@ import type { Transaction } from '../database/database';
 import { RIGHTS_TAG } from '../database/readCache';
 import { ApiError, requireFound } from '../errors';
 import { generateCode } from '../services/tokens';
-import { listPersonalInvitations } from './invitations';
-import type { StaffGrant } from './policies';
+import { listPersonalInvitations, type CodeScope } from './invitations';
 
 const MAX_SHARED_CODE_COUNT = 1000;
 
 /** Serializes code changes within an event, whose sports share personal codes. */
-async function lockCodes(transaction: Transaction, { competition }: StaffGrant): Promise<void> {
+async function lockCodes(transaction: Transaction, { competition }: CodeScope): Promise<void> {
   await transaction.query("SELECT pg_advisory_xact_lock(hashtextextended('codes:' || $1, 0))", [
     competition.eventId ?? competition.id,
   ]);
@@ -20,22 +19,22 @@ async function lockCodes(transaction: Transaction, { competition }: StaffGrant):
 
 function changeCodes<Result>(
   context: ServerContext,
-  grant: StaffGrant,
+  scope: CodeScope,
   work: (transaction: Transaction, now: Date) => Promise<Result>,
 ): Promise<Result> {
   return context.database.runTransaction(async (transaction) => {
-    await lockCodes(transaction, grant);
-    transaction.announceChange(buildTopic('organise', grant.competition.id));
+    await lockCodes(transaction, scope);
+    transaction.announceChange(buildTopic('organise', scope.competition.id));
     return work(transaction, context.clock.now());
   });
 }
 
 async function assertCanManageCode(
   transaction: Transaction,
-  grant: StaffGrant,
+  scope: CodeScope,
   athleteId: string,
 ): Promise<void> {
-  const [invitation] = await listPersonalInvitations(transaction, grant, athleteId);
+  const [invitation] = await listPersonalInvitations(transaction, scope, athleteId);
   if (!requireFound(invitation, 'Athlete').canManage) {
     throw new ApiError(
       'code_opens_other_sport',
@@ -44,19 +43,19 @@ async function assertCanManageCode(
   }
 }
 
-export function issueSharedCode(context: ServerContext, grant: StaffGrant): Promise<InvitationCode> {
-  return changeCodes(context, grant, async (transaction, now) => {
+export function issueSharedCode(context: ServerContext, scope: CodeScope): Promise<InvitationCode> {
+  return changeCodes(context, scope, async (transaction, now) => {
     const { codeCount } = await transaction.queryOne<{ codeCount: number }>(
       `SELECT count(*) AS "codeCount" FROM invitation_codes
        WHERE competition_id = $1 AND revoked_at IS NULL`,
-      [grant.competition.id],
+      [scope.competition.id],
     );
     if (codeCount >= MAX_SHARED_CODE_COUNT) {
       throw new ApiError('too_many_codes', `A competition has at most ${MAX_SHARED_CODE_COUNT} shared codes`);
     }
     return transaction.queryOne<InvitationCode>(
       'INSERT INTO invitation_codes (competition_id, code, created_at) VALUES ($1, $2, $3) RETURNING id, code',
-      [grant.competition.id, generateCode(), now],
+      [scope.competition.id, generateCode(), now],
     );
   });
 }
@@ -64,11 +63,11 @@ export function issueSharedCode(context: ServerContext, grant: StaffGrant): Prom
 /** Revokes the athlete's active code, if there is one. */
 export function issuePersonalCode(
   context: ServerContext,
-  grant: StaffGrant,
+  scope: CodeScope,
   athleteId: string,
 ): Promise<InvitationCode> {
-  return changeCodes(context, grant, async (transaction, now) => {
-    await assertCanManageCode(transaction, grant, athleteId);
+  return changeCodes(context, scope, async (transaction, now) => {
+    await assertCanManageCode(transaction, scope, athleteId);
     const revokedCode = await transaction.queryFirst(
       'UPDATE invitation_codes SET revoked_at = $2 WHERE athlete_id = $1 AND revoked_at IS NULL RETURNING id',
       [athleteId, now],
@@ -84,10 +83,10 @@ export function issuePersonalCode(
 /** Skips withdrawn athletes, and those whose code was revoked on purpose. */
 export function issueMissingPersonalCodes(
   context: ServerContext,
-  grant: StaffGrant,
+  scope: CodeScope,
 ): Promise<{ issuedCount: number }> {
-  return changeCodes(context, grant, async (transaction, now) => {
-    const athleteIds = (await listPersonalInvitations(transaction, grant))
+  return changeCodes(context, scope, async (transaction, now) => {
+    const athleteIds = (await listPersonalInvitations(transaction, scope))
       .filter(isCodeMissing)
       .map(({ athleteId }) => athleteId);
     await transaction.query(
@@ -100,15 +99,15 @@ export function issueMissingPersonalCodes(
 }
 
 /** Ends all access that the code gave, and invalidates its pass. */
-export function revokeCode(context: ServerContext, grant: StaffGrant, codeId: string): Promise<void> {
-  return changeCodes(context, grant, async (transaction, now) => {
+export function revokeCode(context: ServerContext, scope: CodeScope, codeId: string): Promise<void> {
+  return changeCodes(context, scope, async (transaction, now) => {
     const code = await transaction.queryFirst<{ athleteId: string | null }>(
       `SELECT athlete_id AS "athleteId" FROM invitation_codes
        WHERE id = $1 AND (competition_id = $2 OR athlete_id IS NOT NULL)`,
-      [codeId, grant.competition.id],
+      [codeId, scope.competition.id],
     );
     const { athleteId } = requireFound(code, 'Code');
-    if (athleteId) await assertCanManageCode(transaction, grant, athleteId);
+    if (athleteId) await assertCanManageCode(transaction, scope, athleteId);
     await transaction.query(
       'UPDATE invitation_codes SET revoked_at = $2 WHERE id = $1 AND revoked_at IS NULL',
       [codeId, now],

@@ -1,6 +1,11 @@
 import type { Invitations, PersonalInvitation, SharedCode } from '@loadcall/shared/models/access';
 import type { Queryable } from '../database/database';
-import type { StaffGrant } from './policies';
+import type { PolicyRequest, CompetitionGrant } from './policies';
+import { canControlAthlete } from './roster/athleteControl';
+
+export type CodeScope = Pick<CompetitionGrant & PolicyRequest, 'competition' | 'viewer'>;
+
+type InvitationRow = Omit<PersonalInvitation, 'canManage'> & { sportIds: string[] };
 
 const DEVICE_COUNT =
   '(SELECT count(DISTINCT device_id) FROM participants WHERE invitation_code_id = codes.id)';
@@ -11,17 +16,13 @@ const DEVICE_COUNT =
  */
 export async function listPersonalInvitations(
   database: Queryable,
-  { competition, account }: StaffGrant,
+  { competition, viewer }: CodeScope,
   athleteId: string | null = null,
 ): Promise<PersonalInvitation[]> {
-  const organisedIds = account.roles
-    .filter(({ role }) => role === 'organiser')
-    .map(({ competitionId }) => competitionId);
-  const invitations = await database.query<PersonalInvitation>(
+  const rows = await database.query<InvitationRow>(
     `SELECT athletes.id AS "athleteId", name, bib, delegation, entries.withdrawn,
             ${DEVICE_COUNT} AS "deviceCount",
-            (SELECT bool_and(sports.competition_id = ANY($2)) FROM entries sports
-             WHERE sports.athlete_id = athletes.id) AS "canManage",
+            ARRAY(SELECT competition_id FROM entries WHERE athlete_id = athletes.id) AS "sportIds",
             CASE WHEN EXISTS (SELECT FROM participants WHERE invitation_code_id = codes.id) THEN 'redeemed'
                  WHEN codes.id IS NOT NULL THEN 'issued'
                  WHEN EXISTS (SELECT FROM invitation_codes WHERE athlete_id = athletes.id) THEN 'revoked'
@@ -31,20 +32,21 @@ export async function listPersonalInvitations(
      FROM entries
      JOIN athletes ON athletes.id = entries.athlete_id
      LEFT JOIN invitation_codes codes ON codes.athlete_id = athletes.id AND codes.revoked_at IS NULL
-     WHERE entries.competition_id = $1 AND ($3::uuid IS NULL OR entries.athlete_id = $3)
+     WHERE entries.competition_id = $1 AND ($2::uuid IS NULL OR entries.athlete_id = $2)
      ORDER BY delegation, name, athletes.id`,
-    [competition.id, organisedIds, athleteId],
+    [competition.id, athleteId],
   );
-  return invitations.map((invitation) =>
-    invitation.canManage ? invitation : { ...invitation, activeCode: null },
-  );
+  return rows.map(({ sportIds, activeCode, ...invitation }) => {
+    const canManage = canControlAthlete(viewer, { sportIds });
+    return { ...invitation, canManage, activeCode: canManage ? activeCode : null };
+  });
 }
 
-export async function getInvitations(database: Queryable, grant: StaffGrant): Promise<Invitations> {
+export async function getInvitations(database: Queryable, scope: CodeScope): Promise<Invitations> {
   const sharedCodes = await database.query<SharedCode>(
     `SELECT id, code, ${DEVICE_COUNT} AS "deviceCount" FROM invitation_codes codes
      WHERE competition_id = $1 AND revoked_at IS NULL ORDER BY created_at, id`,
-    [grant.competition.id],
+    [scope.competition.id],
   );
-  return { sharedCodes, personalInvitations: await listPersonalInvitations(database, grant) };
+  return { sharedCodes, personalInvitations: await listPersonalInvitations(database, scope) };
 }

@@ -28,10 +28,10 @@ export const accessRoutes: Route[] = [
     method: 'get',
     path: '/competitions/:competitionId/invitations',
     policy: requireOrganiser,
-    handle: ({ context, response, ...grant }) => {
+    handle: ({ context, response, competition, viewer }) => {
       // Codes are credentials, so they must not outlive the session in a browser's HTTP cache.
       response.setHeader('Cache-Control', 'private, no-store');
-      return getInvitations(context.database, grant);
+      return getInvitations(context.database, { competition, viewer });
     },
   }),
   defineRoute({
@@ -39,21 +39,24 @@ export const accessRoutes: Route[] = [
     path: '/competitions/:competitionId/codes',
     policy: requireOrganiser,
     status: 201,
-    handle({ context, request, ...grant }) {
+    handle({ context, request, competition, viewer }) {
       const { athleteId } = codeInputSchema.parse(request.body);
-      return athleteId ? issuePersonalCode(context, grant, athleteId) : issueSharedCode(context, grant);
+      return athleteId
+        ? issuePersonalCode(context, { competition, viewer }, athleteId)
+        : issueSharedCode(context, { competition, viewer });
     },
   }),
   defineRoute({
     method: 'post',
     path: '/competitions/:competitionId/codes/personal',
     policy: requireOrganiser,
-    handle: ({ context, ...grant }) => issueMissingPersonalCodes(context, grant),
+    handle: ({ context, competition, viewer }) => issueMissingPersonalCodes(context, { competition, viewer }),
   }),
   defineRoute({
     method: 'delete',
     path: '/competitions/:competitionId/codes/:codeId',
     policy: requireOrganiser,
-    handle: ({ context, params, ...grant }) => revokeCode(context, grant, parseIdParam(params, 'codeId')),
+    handle: ({ context, params, competition, viewer }) =>
+      revokeCode(context, { competition, viewer }, parseIdParam(params, 'codeId')),
   }),
 ];
