@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+import { createCompetition, createStaff } from '../test/factories';
+import { seedCredentials } from './deviceState';
+import { expect, test } from './fixtures';
+
+const EMAIL = 'ana@example.org';
+
+async function enterSignInCode(page: Page, code: string) {
+  await page.getByRole('textbox', { name: 'Sign-in code' }).fill(code);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+function readStorage(page: Page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+test('a mailed code signs in after a refused one', async ({ page, server }) => {
+  const { competition, path } = await createCompetition(server);
+  await createStaff(server, competition.id, 'organiser', EMAIL);
+  await page.goto(`/sign-in?next=${path}/organise/staff`);
+  await page.getByLabel('Email').fill(EMAIL);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect.poll(() => server.sentMails).toHaveLength(1);
+  await enterSignInCode(page, 'WRONGCODE1');
+  await expect(page.getByText('That code is wrong or has expired.')).toBeVisible();
+
+  await enterSignInCode(page, server.sentMails[0].text.match(/^[A-Z0-9]{10}$/m)[0]);
+  await expect(page.getByRole('button', { name: `Remove ${EMAIL}` })).toBeVisible();
+});
+
+test('signing out ends the session and drops cached codes', async ({ page, server }) => {
+  const { organiser, path } = await createCompetition(server);
+  const { code } = await organiser.post(`${path}/codes`);
+  await seedCredentials(page, organiser);
+  await page.goto(`${path}/organise/invitations`);
+  await expect.poll(() => readStorage(page)).toContain(code);
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(() => readStorage(page)).not.toContain(code);
+  await expect.poll(async () => (await organiser.send('GET', `${path}/staff`)).status).toBe(401);
+});
+
+test.describe('without a mail server', () => {
+  test.use({ serverOptions: { services: { mailer: null } } });
+
+  test('an administrator appoints an organiser and issues their sign-in code', async ({
+    page,
+    server,
+    openDevice,
+  }) => {
+    const { organiser: administrator } = await createCompetition(server, { listed: false });
+    await seedCredentials(page, administrator);
+    await page.goto('/admin');
+    await page.getByRole('button', { name: 'Staff: Sierra Open' }).click();
+    await page.getByLabel('Email').fill(EMAIL);
+    await page.getByRole('radio', { name: 'Organiser' }).click();
+    await page.getByRole('button', { name: 'Add to staff' }).click();
+    await expect(page.getByRole('button', { name: `Remove ${EMAIL}` })).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Issue sign-in code' }).click();
+    await page.getByLabel('Email').fill(EMAIL);
+    await page.getByRole('button', { name: 'Issue code' }).click();
+    const code = await page.getByText(/^\w{5}-\w{5}$/).innerText();
+
+    const organiserPage = await openDevice();
+    await organiserPage.goto('/sign-in');
+    await expect(organiserPage.getByText('Ask an administrator')).toBeVisible();
+    await organiserPage.getByLabel('Email').fill(EMAIL);
+    await enterSignInCode(organiserPage, code);
+    await expect(organiserPage.getByText('Sierra Open')).toBeVisible();
+  });
+});
