@@ -15,6 +15,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useScoreDrafts } from '@/hooks/results/useScoreDrafts';
 import { useStandingsView } from '@/hooks/results/useStandingsView';
+import { confirmDiscard } from '@/hooks/useUnsavedChangesGuard';
+import { removeDraft, type ScoreDraft } from '@/store/scoreDraftStore';
 import { getJudgingHref, getJudgingListHref, getResultsHref } from '@/utils/results/links';
 import { DisciplinePage } from './DisciplinePage';
 import { StateActions } from './StateActions';
@@ -89,11 +91,26 @@ function PageLinks({ sheet: { discipline, entrants } }: { sheet: ScoreSheet }): 
   );
 }
 
+function UnsavedScoresBanner({ drafts }: { drafts: ScoreDraft[] }): ReactElement {
+  const { t } = useTranslation();
+
+  async function discardDrafts(): Promise<void> {
+    if (await confirmDiscard(t)) drafts.forEach(removeDraft);
+  }
+
+  return (
+    <Banner
+      message={t('judging.unsavedCount', { count: drafts.length })}
+      action={{ label: t('common.discard'), onPress: discardDrafts }}
+    />
+  );
+}
+
 function DisciplineOverview({ sheet }: { sheet: ScoreSheet }): ReactElement {
   const { t } = useTranslation();
   const { discipline } = sheet;
   const view = useStandingsView(sheet);
-  const draftCount = useScoreDrafts(discipline.id).length;
+  const drafts = useScoreDrafts(discipline.id, ...discipline.sourceIds);
   return (
     <Screen
       title={discipline.name}
@@ -101,14 +118,14 @@ function DisciplineOverview({ sheet }: { sheet: ScoreSheet }): ReactElement {
       backHref={getJudgingListHref(discipline.competitionId)}
       width="narrow"
     >
-      {draftCount > 0 && <Banner message={t('judging.unsavedCount', { count: draftCount })} />}
+      {drafts.length > 0 && <UnsavedScoresBanner drafts={drafts} />}
       <Card className="gap-4">
         <StatusLine view={view} />
         {view.openRound?.entrantCount ? <OpenRoundProgress sheet={sheet} openRound={view.openRound} /> : null}
         <MainAction sheet={sheet} />
       </Card>
       <PageLinks sheet={sheet} />
-      <StateActions discipline={discipline} hasUnsavedScores={draftCount > 0} />
+      <StateActions discipline={discipline} hasUnsavedScores={drafts.length > 0} />
       <RulesCard view={view} />
       <ExportButtons view={view} />
       <CorrectionList sheet={sheet} />

@@ -9,10 +9,14 @@ import { Text } from '@/components/ui/Text';
 import { useDisciplineRanks } from '@/hooks/results/useResultsQuery';
 import { useScoreSheet } from '@/hooks/results/useScoreSheet';
 import { useStandingsView } from '@/hooks/results/useStandingsView';
+import { useLayout } from '@/hooks/useLayout';
 import { useSectionAccess } from '@/hooks/useSectionQuery';
 import { buildRowView, describeRow } from '@/utils/results/standingsView';
 import { RankBadge } from './RankBadge';
 import { StatusLine } from './StatusLine';
+
+// Paging through a whole field would keep the leaders off the board for minutes.
+const MAX_LISTED_COUNT = 10;
 
 interface BoardStandingsProps {
   competition: Competition;
@@ -29,6 +33,7 @@ interface BoardPage {
 
 function BoardTable({ sheet, page }: { sheet: ScoreSheet; page: BoardPage }): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const view = useStandingsView(sheet);
   return (
     <Card isPadded={false}>
@@ -49,7 +54,7 @@ function BoardTable({ sheet, page }: { sheet: ScoreSheet; page: BoardPage }): Re
             className="min-h-14 flex-row flex-wrap items-center gap-x-4 border-t border-border px-4 py-1"
           >
             <RankBadge rank={row.rank} hasMedalColor={view.hasMedals} size={40} />
-            <Text variant="title" className="min-w-32 flex-1">
+            <Text variant="title" numberOfLines={isLargeText ? undefined : 1} className="min-w-32 flex-1">
               {name}
             </Text>
             <Text variant="number" size={26}>
@@ -84,11 +89,14 @@ export function BoardStandings({
   const pageSize = Math.max(1, rowCount);
   const pages = disciplines.flatMap(({ disciplineId, ranksByEntrantId }) => {
     const rankedCount = Object.values(ranksByEntrantId).filter((rank) => rank !== null).length;
-    return Array.from({ length: Math.ceil(rankedCount / pageSize) }, (_, index) => ({
-      disciplineId,
-      startIndex: index * pageSize,
-      endIndex: (index + 1) * pageSize,
-    }));
+    return Array.from(
+      { length: Math.ceil(Math.min(rankedCount, MAX_LISTED_COUNT) / pageSize) },
+      (_, index) => ({
+        disciplineId,
+        startIndex: index * pageSize,
+        endIndex: (index + 1) * pageSize,
+      }),
+    );
   });
   const page = pages[pageIndex % pages.length];
   return page && !isLocked ? <LoadedBoardTable competition={competition} page={page} /> : null;

@@ -13,9 +13,9 @@ import {
   type ScoreDraft,
 } from '@/store/scoreDraftStore';
 
-export function useScoreDrafts(disciplineId: string): ScoreDraft[] {
+export function useScoreDrafts(...disciplineIds: string[]): ScoreDraft[] {
   return useScoreDraftStore(
-    useShallow(({ drafts }) => drafts.filter((draft) => draft.disciplineId === disciplineId)),
+    useShallow(({ drafts }) => drafts.filter((draft) => disciplineIds.includes(draft.disciplineId))),
   );
 }
 

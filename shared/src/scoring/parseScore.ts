@@ -11,7 +11,7 @@ const TIME_PATTERN = /^(\d+(?::[0-5]\d){0,2})(?:\.(\d*))?$/;
 export type ParsedCell = { cell: Cell; problem?: undefined } | { problem: ScoreProblem };
 
 function normalizeScoreText(text: string): string {
-  return normalizeDigits(text).trim().toUpperCase().replace(/[,٫]/, '.');
+  return normalizeDigits(text.normalize('NFKC')).trim().toUpperCase().replace(/[,٫]/, '.');
 }
 
 /** Splits a number or an h:mm:ss time into its whole part and its significant decimal digits. */

@@ -1,22 +1,20 @@
 import type { Entrant } from '@loadcall/shared/models/results';
-import { getCell } from '@loadcall/shared/scoring/cells';
 import { getRoundKey } from '@loadcall/shared/scoring/rounds';
-import type { ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import type { ScoreDesk } from '@/hooks/results/useScoreDesk';
-import { joinDetails } from '@/utils/bidi';
-import { describeIdentity, getRoundLabel } from '@/utils/results/labels';
+import { getRoundLabel } from '@/utils/results/labels';
 import { DeskAlerts } from './DeskAlerts';
 import { EntrantMenu } from './EntrantMenu';
-import { GridCell } from './GridCell';
+import type { CellSelector } from './GridCell';
+import { GridRow, NAME_WIDTH } from './GridRow';
 import { useScrollToIndex } from './useScrollToIndex';
 
 const TOOLBAR_MARKS = ['RJ', 'DNS', 'DNF'] as const;
-const NAME_WIDTH = 208;
 const MIN_COLUMN_WIDTH = 52;
 const PAGE_PADDING = 24;
 
@@ -44,43 +42,14 @@ function GridToolbar({ desk, entrant }: { desk: ScoreDesk; entrant: Entrant }): 
   );
 }
 
-function GridRow({
-  desk,
-  entrant,
-  index,
-}: {
-  desk: ScoreDesk;
-  entrant: Entrant;
-  index: number;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { selection, entries } = desk;
-  return (
-    <View className="flex-row items-center gap-1 pb-1">
-      <View style={{ width: NAME_WIDTH }}>
-        <Text weight="bold" tone={entrant.id === selection.entrantId ? 'accent' : 'foreground'}>
-          {entrant.name}
-        </Text>
-        <Text variant="small" tone="muted">
-          {joinDetails(describeIdentity(t, entrant), entrant.disqualified && t('results.marks.DSQ'))}
-        </Text>
-      </View>
-      {desk.rounds.map((round) => {
-        // The selected round also shows who is cut or withdrawn.
-        const entry =
-          !round.isJumpOff && getRoundKey(round) === getRoundKey(selection) ? entries[index] : undefined;
-        return (
-          <View key={getRoundKey(round)} className="flex-1">
-            <GridCell
-              desk={desk}
-              entrant={entrant}
-              round={round}
-              cell={getCell(entrant, round) ?? entry?.cell ?? null}
-            />
-          </View>
-        );
-      })}
-    </View>
+function useStableCellSelector(desk: ScoreDesk): CellSelector {
+  const deskRef = useRef(desk);
+  useLayoutEffect(() => {
+    deskRef.current = desk;
+  });
+  return useCallback(
+    (entrantId, round) => deskRef.current.selectCell(deskRef.current.getAddress(entrantId, round)),
+    [],
   );
 }
 
@@ -89,6 +58,8 @@ export function GridDesk({ desk }: { desk: ScoreDesk }): ReactElement {
   const { t } = useTranslation();
   const { view, rounds, selection, selectedEntrant } = desk;
   const { entrants } = view.sheet;
+  const columns = rounds.map((round) => ({ round, roundLabel: getRoundLabel(t, view.sheet, round) }));
+  const selectCell = useStableCellSelector(desk);
   const scrollProps = useScrollToIndex<Entrant>(entrants.findIndex(({ id }) => id === selection.entrantId));
   return (
     <>
@@ -117,7 +88,9 @@ export function GridDesk({ desk }: { desk: ScoreDesk }): ReactElement {
           {...scrollProps}
           data={entrants}
           keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => <GridRow desk={desk} entrant={item} index={index} />}
+          renderItem={({ item, index }) => (
+            <GridRow desk={desk} columns={columns} onSelect={selectCell} entrant={item} index={index} />
+          )}
           hasGaps={false}
           contentContainerStyle={{ paddingHorizontal: PAGE_PADDING, paddingBottom: PAGE_PADDING }}
         />

@@ -6,16 +6,18 @@ import { Card } from '@/components/ui/Card';
 import { Flash } from '@/components/ui/motion/Flash';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/useLayout';
 import { buildRowView, describeCell, type StandingsView } from '@/utils/results/standingsView';
 
 export function EntrantRounds({ view, row }: { view: StandingsView; row: StandingsRow }): ReactElement {
   const { t } = useTranslation();
+  const tileWidthClasses = useLayout().isLargeText ? 'min-w-[50%]' : 'min-w-[25%] md:min-w-[12.5%]';
   return (
     <>
       <SectionLabel label={t('results.rounds')} />
       <View className="-m-1 flex-row flex-wrap">
         {buildRowView(t, view, row).cells.map((cell) => (
-          <View key={cell.column.key} className="min-w-[25%] max-w-full p-1 md:min-w-[12.5%]">
+          <View key={cell.column.key} className={`max-w-full p-1 ${tileWidthClasses}`}>
             <Card
               isPadded={false}
               label={describeCell(t, view, cell)}
