@@ -8,10 +8,8 @@ import { isTransientError } from '@/services/requestError';
 import { useSavedDocumentStore } from '@/store/savedDocumentStore';
 import { useSectionQuery } from './useSectionQuery';
 
-type DocumentsQuery = UseQueryResult<CompetitionDocument[]>;
-
 /** Lists the saved documents when the server does not answer and the cached list has been evicted. */
-export function useDocuments(competition: Competition): DocumentsQuery {
+export function useDocuments(competition: Competition): UseQueryResult<CompetitionDocument[]> {
   const query = useSectionQuery<CompetitionDocument[]>(competition, 'documents');
   const savedDocuments = useSavedDocumentStore((state) => state.documents).filter(
     ({ competitionId }) => competitionId === competition.id,
@@ -21,9 +19,9 @@ export function useDocuments(competition: Competition): DocumentsQuery {
   }, [competition.id, query.data]);
 
   const [lastSaved] = savedDocuments;
-  if (query.data || !lastSaved || !isTransientError(query.error)) return query;
-  const data: CompetitionDocument[] = savedDocuments;
-  return { ...query, data, dataUpdatedAt: lastSaved.savedAtMs } as DocumentsQuery;
+  if (!query.isLoadingError || !isTransientError(query.error) || !lastSaved) return query;
+  const dataUpdatedAt = lastSaved.savedAtMs;
+  return { ...query, data: savedDocuments, dataUpdatedAt, isLoadingError: false, isRefetchError: true };
 }
 
 interface DocumentFile {

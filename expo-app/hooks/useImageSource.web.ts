@@ -5,15 +5,19 @@ import type { ImageSource } from './useImageSource';
 export function useImageSource(url: string, onError: () => void): ImageSource | null {
   const [loaded, setLoaded] = useState<{ url: string; uri: string } | null>(null);
   useEffect(() => {
-    let isCurrent = true;
+    const controller = new AbortController();
+    const { signal } = controller;
     let uri = '';
-    loadImageBytes(url).then((bytes) => {
-      if (!isCurrent) return;
+    function showImage(bytes: ArrayBuffer): void {
       uri = URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
       setLoaded({ url, uri });
-    }, onError);
+    }
+    loadImageBytes(url, signal).then(
+      (bytes) => signal.aborted || showImage(bytes),
+      () => signal.aborted || onError(),
+    );
     return () => {
-      isCurrent = false;
+      controller.abort();
       URL.revokeObjectURL(uri);
       setLoaded(null);
     };

@@ -11,6 +11,7 @@ export interface PhotoUpload {
   status: 'draft' | 'waiting' | 'uploading' | 'failed';
   progress: number;
   error: unknown;
+  failureCount: number;
 }
 
 /** The photos that were chosen and are not on the server yet. */

@@ -78,7 +78,7 @@ function buildTargetScene(caption: string, colors: string[], degrees: number): S
   return { caption, background: '', foreground: drawLandingTarget() + canopy };
 }
 
-export const PUBLISHED_SCENES = [
+export const PUBLISHED_SCENES: Scene[] = [
   buildSkyScene('Mass drop at the opening ceremony', SKIES.sunset, drawMassDrop(SKIES.sunset)),
   buildSkyScene('Spain bring the flag colours in', SKIES.noon, drawCloseUp(SPAIN, -14)),
   {

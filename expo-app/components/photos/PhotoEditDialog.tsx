@@ -21,12 +21,12 @@ export function PhotoEditDialog({ photo, onClose }: { photo: Photo; onClose: () 
     goBack(`/competitions/${competitionId}/photos`);
   }
 
-  const captionUpdate = usePhotoUpdate(competitionId, onClose);
+  const update = usePhotoUpdate(competitionId, onClose);
   const republishing = usePhotoUpdate(competitionId);
   const unpublishing = usePhotoUpdate(competitionId, () => {
     const action = {
       label: t('common.undo'),
-      onPress: () => republishing.mutate({ id, state: photo.state }),
+      onPress: () => republishing.mutate({ id, state: 'published' }),
     };
     showToast({ tone: 'info', message: t('photos.unpublished'), action });
     returnToGrid();
@@ -54,8 +54,8 @@ export function PhotoEditDialog({ photo, onClose }: { photo: Photo; onClose: () 
       actions={
         <Button
           label={t('common.save')}
-          isLoading={captionUpdate.isPending}
-          onPress={() => captionUpdate.mutate({ id, caption })}
+          isLoading={update.isPending}
+          onPress={() => update.mutate({ id, caption })}
         />
       }
     >
@@ -65,13 +65,23 @@ export function PhotoEditDialog({ photo, onClose }: { photo: Photo; onClose: () 
         onChangeText={setCaption}
         maxLength={MAX_CAPTION_LENGTH}
       />
-      <Button
-        variant="secondary"
-        icon="eye-off"
-        label={t('photos.unpublish')}
-        isLoading={unpublishing.isPending}
-        onPress={() => unpublishing.mutate({ id, state: 'rejected' })}
-      />
+      {photo.state === 'published' ? (
+        <Button
+          variant="secondary"
+          icon="eye-off"
+          label={t('photos.unpublish')}
+          isLoading={unpublishing.isPending}
+          onPress={() => unpublishing.mutate({ id, caption, state: 'rejected' })}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="eye"
+          label={t('documents.publish')}
+          disabled={update.isPending}
+          onPress={() => update.mutate({ id, caption, state: 'published' })}
+        />
+      )}
       <Button
         variant="danger"
         icon="trash-outline"

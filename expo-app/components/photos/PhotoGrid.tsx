@@ -35,7 +35,7 @@ function PhotoRow({ row, columnCount }: { row: GridRow; columnCount: number }): 
   return (
     <>
       {row.isFirstOfDay && (
-        <View className="py-2">
+        <View className="pb-2 pt-3">
           <SectionLabel label={formatDay(row.date, 'long')} />
         </View>
       )}

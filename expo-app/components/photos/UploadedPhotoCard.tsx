@@ -28,6 +28,7 @@ export function UploadedPhotoCard({ photo }: { photo: Photo }): ReactElement {
   return (
     <Card
       isPadded={false}
+      href={`/competitions/${photo.competitionId}/photos/${photo.id}`}
       label={joinDetails(title, stateLabel, time)}
       className={`gap-3 p-3 ${isLargeText ? '' : 'flex-row items-center'}`}
     >

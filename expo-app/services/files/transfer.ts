@@ -44,7 +44,7 @@ export function uploadForm<Data>(
 }
 
 /** The `retry` option of a mutation that transfers a file. */
-export function shouldRetryTransfer(retryCount: number, error: unknown): boolean {
+export function shouldRetryTransfer(retryCount: number, error: Error): boolean {
   return retryCount < MAX_RETRY_COUNT && isTransientError(error);
 }
 

@@ -23,6 +23,7 @@ export async function pickPhotos(competitionId: string): Promise<PhotoUpload[]> 
       caption: '',
       status,
       progress: 0,
+      failureCount: 0,
       error,
     };
   });

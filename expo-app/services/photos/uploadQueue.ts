@@ -12,6 +12,8 @@ import { addRightsReductionListener } from '../rights';
 import { resizePhoto } from './resizePhoto';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
+// A proxy that refuses large bodies looks like a lost connection, and must not cause an endless loop.
+const MAX_AUTOMATIC_RESUME_COUNT = 3;
 
 function listUploads(): PhotoUpload[] {
   return usePhotoUploadStore.getState().uploads;
@@ -47,7 +49,7 @@ async function sendNextPhoto(): Promise<void> {
     await sendPhoto(upload);
     removeUpload(upload.id);
   } catch (error) {
-    updateUpload(upload.id, { status: 'failed', error });
+    updateUpload(upload.id, { status: 'failed', error, failureCount: upload.failureCount + 1 });
   }
   void sendNextPhoto();
 }
@@ -62,10 +64,14 @@ export function canRetryUpload({ error }: PhotoUpload): boolean {
   return isTransientError(error) || hasErrorCode(error, 'storage_failed', 'media_limit_reached');
 }
 
+function shouldResumeUpload({ error, failureCount }: PhotoUpload): boolean {
+  return hasErrorCode(error, 'offline', 'unavailable') && failureCount <= MAX_AUTOMATIC_RESUME_COUNT;
+}
+
 // This module loads with the upload screen, and its queue lasts as long as the app.
 useConnectionStore.subscribe(({ isOnline }, previousState) => {
   if (!isOnline || previousState.isOnline) return;
-  enqueueUploads(listUploads().filter(({ error }) => hasErrorCode(error, 'offline', 'unavailable')));
+  enqueueUploads(listUploads().filter(shouldResumeUpload));
 });
 
 addRightsReductionListener(() => {
