@@ -2,8 +2,6 @@ import { MEDAL_KINDS } from '@loadcall/shared/event/medals';
 import type { DelegationEntrant, Medal } from '@loadcall/shared/models/eventViews';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findSportTag } from '@/components/schedule/tags';
-import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { useEvent } from '@/hooks/useEvent';
 import { getClassLabel } from '@/utils/athleteText';
@@ -17,14 +15,18 @@ export function DelegationMedalRow({ medal }: { medal: Medal }): ReactElement | 
   const { sports } = useEvent();
   const { sportId, disciplineId, disciplineName, className, entrant } = medal;
   const kind = MEDAL_KINDS[entrant.rank - 1];
-  const sportTag = findSportTag(t, sports, sportId);
+  const sportName = sports.find(({ id }) => id === sportId)?.name;
   if (!kind) return null;
   return (
     <ListRow
       leading={<MedalDisc kind={kind} size={20} />}
       title={getPersonName(t, entrant.name)}
-      subtitle={joinDetails(t(`medals.${kind}`), disciplineName, className && getClassLabel(t, className))}
-      trailing={sportTag && <Chip {...sportTag} className="shrink" />}
+      subtitle={joinDetails(
+        t(`medals.${kind}`),
+        sportName,
+        disciplineName,
+        className && getClassLabel(t, className),
+      )}
       href={getEntrantHref({ competitionId: sportId, id: disciplineId }, entrant.id, className)}
     />
   );
@@ -32,13 +34,13 @@ export function DelegationMedalRow({ medal }: { medal: Medal }): ReactElement | 
 
 export function DelegationEntrantRow({ entrant }: { entrant: DelegationEntrant }): ReactElement {
   const { t } = useTranslation();
-  const rankTexts = entrant.disciplines.map(({ name, rank }) =>
-    rank === null ? name : t('medals.disciplineRank', { discipline: name, rank }),
+  const rankLines = entrant.disciplines.map(({ name, className, rank }) =>
+    joinDetails(name, className && getClassLabel(t, className), rank !== null && t('medals.rank', { rank })),
   );
   return (
     <ListRow
       title={getPersonName(t, entrant.name)}
-      subtitle={joinDetails(...rankTexts)}
+      subtitle={rankLines.join('\n')}
       href={`/competitions/${entrant.sportId}/entrants/${entrant.id}`}
     />
   );

@@ -21,28 +21,28 @@ export function EventHeader({ tabs }: { tabs: ReactNode }): ReactElement {
   const { isWide, isLargeText } = useLayout();
   const event = useEvent();
   const nowMs = useNow(MINUTE_MS);
-  const canEdit = useViewerStore(
-    (viewer) => viewer.account?.isAdministrator || isEventOrganiser(viewer, event.sportIds),
-  );
+  const viewer = useViewerStore();
   const { id, name, zone } = event;
   const progress = getDayProgress(event, getVenueDate(nowMs, zone), zone);
   const dayText = progress
     ? t('event.dayOf', { number: progress.dayNumber, total: progress.dayCount })
     : formatDateRange(event, zone);
+  // A participant's code already keeps the event on Home.
+  const isParticipant = viewer.participations.some(({ eventId }) => eventId === id);
+  const canEdit = viewer.account?.isAdministrator || isEventOrganiser(viewer, event.sportIds);
+  const actions = (
+    <>
+      {!isParticipant && <FollowButton kind="event" id={id} name={name} isCompact={!isWide || isLargeText} />}
+      {canEdit && <IconButton icon="create-outline" label={t('common.edit')} href={`/events/${id}/edit`} />}
+    </>
+  );
   return (
     <ScreenHeader
       title={name}
       subtitle={joinDetails(dayText, formatZonedTime(nowMs, zone))}
       backHref="/"
       status={<StatusChip range={event} maxScale={MAX_HEADER_TEXT_SCALE} />}
-      actions={
-        <>
-          <FollowButton kind="event" id={id} name={name} isCompact={!isWide || isLargeText} />
-          {canEdit && (
-            <IconButton icon="create-outline" label={t('common.edit')} href={`/events/${id}/edit`} />
-          )}
-        </>
-      }
+      actions={(!isParticipant || canEdit) && actions}
       tabs={tabs}
     />
   );

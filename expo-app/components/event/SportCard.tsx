@@ -44,7 +44,9 @@ export function SportCard({
           <IconTile {...style} />
           <View className="max-w-full shrink grow">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-              <Text variant="heading">{sport.name}</Text>
+              <Text variant={isLargeText ? 'body' : 'heading'} weight="bold">
+                {sport.name}
+              </Text>
               <StatusChip range={sport} />
             </View>
             {sport.discipline ? (

@@ -7,12 +7,14 @@ import { SPORT_STYLES } from '@/constants/sports';
 import { ALL_SPORTS_FILTER, JOINED_SPORTS_FILTER } from '@/hooks/event/useEventSchedule';
 import { useJoinedSports } from '@/hooks/event/useJoinedSports';
 import { useEvent } from '@/hooks/useEvent';
+import { useLayout } from '@/hooks/useLayout';
 
 // More chips than this take over two rows on a phone.
 const MAX_CHIP_COUNT = 6;
 
 export function SportFilter({ value }: { value: string }): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const { sports } = useEvent();
   const { joinedSports } = useJoinedSports();
   const options = [
@@ -26,7 +28,7 @@ export function SportFilter({ value }: { value: string }): ReactElement {
     value,
     onChange: (sport: string) => router.setParams({ sport }),
   };
-  return options.length > MAX_CHIP_COUNT ? (
+  return isLargeText || options.length > MAX_CHIP_COUNT ? (
     <Select isLabelHidden className="min-w-64" {...props} />
   ) : (
     <ChoiceChips {...props} />

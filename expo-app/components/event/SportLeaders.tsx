@@ -1,4 +1,5 @@
-import type { SportOverview } from '@loadcall/shared/models/eventViews';
+import { listLeads, type Lead } from '@loadcall/shared/event/leaders';
+import type { DisciplineSummary } from '@loadcall/shared/models/results';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,19 +8,18 @@ import { Flash } from '@/components/ui/motion/Flash';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLayout } from '@/hooks/useLayout';
+import { getClassLabel } from '@/utils/athleteText';
 import { joinDetails } from '@/utils/bidi';
 import { describeCountedRounds, getPersonName } from '@/utils/results/labels';
 import { getResultsHref } from '@/utils/results/links';
 
-const MAX_DISCIPLINE_COUNT = 3;
+const MAX_LEAD_COUNT = 4;
 const MAX_NAMED_LEADER_COUNT = 2;
 
-type DisciplineOverview = SportOverview['disciplines'][number];
-
-function LeaderRow({ discipline }: { discipline: DisciplineOverview }): ReactElement {
+function LeaderRow({ lead: { discipline, className, leaders } }: { lead: Lead }): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
-  const { id, name, state, leaders, countedRounds, roundCount } = discipline;
+  const { id, name, state, countedRounds, roundCount } = discipline;
   const isOfficial = state === 'official';
   const leaderText =
     leaders.length > MAX_NAMED_LEADER_COUNT
@@ -29,9 +29,10 @@ function LeaderRow({ discipline }: { discipline: DisciplineOverview }): ReactEle
   const stateText = isUnderWay
     ? describeCountedRounds(t, countedRounds, roundCount)
     : t(`results.states.${state}`);
+  const classQuery = className ? `&class=${encodeURIComponent(className)}` : '';
   return (
     <Touchable
-      href={getResultsHref(discipline)}
+      href={`${getResultsHref(discipline)}${classQuery}`}
       className={`min-h-11 gap-x-3 px-4 py-2 web:hover:bg-raised/40 ${isLargeText ? 'items-start' : 'flex-row items-center'}`}
     >
       <View className="w-10 items-center">
@@ -49,7 +50,7 @@ function LeaderRow({ discipline }: { discipline: DisciplineOverview }): ReactEle
           </Text>
         </View>
         <Text variant="caption" tone="muted">
-          {joinDetails(name, stateText)}
+          {joinDetails(name, className && getClassLabel(t, className), stateText)}
         </Text>
       </View>
       <Flash itemId={id} value={leaderText} />
@@ -57,16 +58,13 @@ function LeaderRow({ discipline }: { discipline: DisciplineOverview }): ReactEle
   );
 }
 
-/** The leaders of the first few disciplines, those under way before the official ones. */
-export function SportLeaders({ disciplines }: { disciplines: DisciplineOverview[] }): ReactElement | null {
-  const rankedDisciplines = disciplines
-    .filter(({ leaders }) => leaders.length > 0)
-    .sort((first, second) => Number(first.state === 'official') - Number(second.state === 'official'));
-  if (rankedDisciplines.length === 0) return null;
+export function SportLeaders({ disciplines }: { disciplines: DisciplineSummary[] }): ReactElement | null {
+  const leads = listLeads(disciplines).slice(0, MAX_LEAD_COUNT);
+  if (leads.length === 0) return null;
   return (
     <View className="border-t border-border py-1">
-      {rankedDisciplines.slice(0, MAX_DISCIPLINE_COUNT).map((discipline) => (
-        <LeaderRow key={discipline.id} discipline={discipline} />
+      {leads.map((lead) => (
+        <LeaderRow key={`${lead.discipline.id} ${lead.className}`} lead={lead} />
       ))}
     </View>
   );

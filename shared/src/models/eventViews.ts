@@ -27,7 +27,7 @@ export interface SportOverview {
   sportId: string;
   /** What is running and the next few, so that a cached overview stays right as time passes. */
   activities: Activity[];
-  disciplines: Omit<DisciplineSummary, 'podiums'>[];
+  disciplines: DisciplineSummary[];
 }
 
 export interface Medal {
@@ -58,9 +58,17 @@ export interface MedalTable {
   disciplineCount: number;
 }
 
+export interface DisciplineRank {
+  id: string;
+  name: string;
+  className: string | null;
+  rank: number | null;
+}
+
 export interface DelegationEntrant extends Identity {
   sportId: string;
-  disciplines: { id: string; name: string; rank: number | null }[];
+  /** One for each class of each discipline in which the entrant competes for medals. */
+  disciplines: DisciplineRank[];
 }
 
 export interface DelegationDetails extends MedalTableRow {

@@ -1,6 +1,12 @@
 import { isSameDelegation, listMedals } from '@loadcall/shared/event/medals';
-import type { DelegationDetails, DelegationEntrant } from '@loadcall/shared/models/eventViews';
+import type {
+  DelegationDetails,
+  DelegationEntrant,
+  DisciplineRank,
+} from '@loadcall/shared/models/eventViews';
 import type { ScoreSheet } from '@loadcall/shared/models/results';
+import { awardsMedals, listClasses } from '@loadcall/shared/scoring/classes';
+import { computeStandings } from '@loadcall/shared/scoring/standings';
 import { collectRanks } from '@loadcall/shared/scoring/summary';
 import { requireFound } from '../../errors';
 import { maskSheet } from '../results/identities';
@@ -10,20 +16,35 @@ import { buildResultKey, getResultVisibility, listEventSummaries } from './event
 import { getMedalTable } from './medalTable';
 import type { EventViewRequest } from './programme';
 
-/** One item for each team or athlete in each sport, with their present rank in each of its disciplines. */
+/** Returns a lookup of an entrant's ranks in the standings of `sheet` that award medals. */
+function createRankLookup(sheet: ScoreSheet): (entrantId: string) => DisciplineRank[] {
+  const { id, name } = sheet.discipline;
+  const rankings = [null, ...listClasses(sheet.entrants)]
+    .filter((className) => awardsMedals(sheet, className))
+    .map((className) => ({ className, ...collectRanks(sheet, computeStandings(sheet, className)) }));
+  return (entrantId) => {
+    const ranks = rankings
+      .filter(({ ranksByEntrantId }) => entrantId in ranksByEntrantId)
+      .map(({ className, ranksByEntrantId }) => ({
+        id,
+        name,
+        className,
+        rank: ranksByEntrantId[entrantId] ?? null,
+      }));
+    return ranks.length > 0 ? ranks : [{ id, name, className: null, rank: null }];
+  };
+}
+
+/** One item for each team or athlete in each sport. */
 function collectEntrants(sheets: ScoreSheet[]): DelegationEntrant[] {
   const entrantsByKey = new Map<string, DelegationEntrant>();
   for (const sheet of sheets) {
     const sportId = sheet.discipline.competitionId;
-    const { disciplineId, disciplineName, ranksByEntrantId } = collectRanks(sheet);
+    const listRanks = createRankLookup(sheet);
     for (const { id, name, bib, delegation } of sheet.entrants) {
       const key = `${sportId}:${id}`;
       const entrant = entrantsByKey.get(key) ?? { id, name, bib, delegation, sportId, disciplines: [] };
-      entrant.disciplines.push({
-        id: disciplineId,
-        name: disciplineName,
-        rank: ranksByEntrantId[id] ?? null,
-      });
+      entrant.disciplines.push(...listRanks(id));
       entrantsByKey.set(key, entrant);
     }
   }

@@ -16,8 +16,6 @@ export async function loadOverview(request: EventViewRequest): Promise<SportOver
   return [...activitiesBySportId].map(([sportId, activities]) => ({
     sportId,
     activities: listUpNext(activities, context.clock.now().getTime(), UPCOMING_ACTIVITY_COUNT),
-    disciplines: summaries
-      .filter(({ competitionId }) => competitionId === sportId)
-      .map(({ podiums, ...discipline }) => discipline),
+    disciplines: summaries.filter(({ competitionId }) => competitionId === sportId),
   }));
 }
