@@ -1,5 +1,6 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { AppState } from 'react-native';
@@ -10,7 +11,7 @@ import { NextCallCard } from '@/components/manifest/NextCallCard';
 import { CompetitionContext } from '@/hooks/useRecords';
 import { addStar } from '@/store/followStore';
 import { describeLoad } from '@/utils/loadText';
-import { buildLoad, buildManifest } from '../../test/manifestBuilders';
+import { buildGuestSlots, buildLoad, buildManifest } from '../../test/manifestBuilders';
 import { buildCompetition } from './support/records';
 import { advanceTime, renderRoutes, renderScreen } from './support/renderApp';
 
@@ -51,6 +52,13 @@ function countRequests(api, expectedRoute) {
   return api.requests.filter(({ route }) => route === expectedRoute).length;
 }
 
+/** Changes load 2 in the manifest's next revision. */
+async function emitLoadChange(socket, manifest, changes) {
+  const load = { ...manifest.loads[1], ...changes, version: 2 };
+  await socket.emitEvent('load', { revision: manifest.revision + 1, updatedAt: getTimestampIn(0), load });
+  await advanceTime(10);
+}
+
 async function changeAppState(state) {
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
 }
@@ -61,11 +69,33 @@ describe('the manifest', () => {
     await screen.findByRole('button', { name: /^Load 1, CASA 212, Planned/ });
     describeLoad.mockClear();
 
-    const load = { ...manifest.loads[1], aircraft: 'Porter', version: 2 };
-    await socket.emitEvent('load', { revision: manifest.revision + 1, updatedAt: getTimestampIn(0), load });
-    await advanceTime(10);
+    await emitLoadChange(socket, manifest, { aircraft: 'Porter' });
 
     expect(new Set(describeLoad.mock.calls.map(([, { number }]) => number))).toEqual(new Set([2]));
+  });
+
+  test('a change of one load needs no request', async () => {
+    const { manifest, api, socket } = await renderManifest();
+    const initialRequestCount = api.requests.length;
+
+    await emitLoadChange(socket, manifest, { status: 'boarding' });
+
+    expect(screen.getByRole('button', { name: /^Load 2, CASA 212, Boarding/ })).toBeOnTheScreen();
+    expect(api.requests).toHaveLength(initialRequestCount);
+  });
+
+  test('the device keeps the open loads of a manifest that is too large to store', async () => {
+    const slots = buildGuestSlots(200);
+    const landedLoads = Array.from({ length: 300 }, (_, index) =>
+      buildLoad(index + 1, { status: 'landed', slots }),
+    );
+    const responses = { [MANIFEST_ROUTE]: buildManifest({ loads: [...landedLoads, buildLoad(301)] }) };
+    await renderScreen(<ManifestScreen />, { competition: buildCompetition(), responses });
+
+    await advanceTime(1000);
+
+    const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(storedEntries.some(([, value]) => value.includes('load-301'))).toBe(true);
   });
 
   test('a slow response does not undo an event that overtook it', async () => {
@@ -73,11 +103,10 @@ describe('the manifest', () => {
     api.responses[MANIFEST_ROUTE] = () => new Promise((resolve) => setTimeout(resolve, 2000, manifest));
     await socket.emitEvent('changed', { topic: `manifest:${competitionId}` });
 
-    const load = { ...manifest.loads[0], status: 'boarding', version: 2 };
-    await socket.emitEvent('load', { revision: manifest.revision + 1, updatedAt: getTimestampIn(0), load });
+    await emitLoadChange(socket, manifest, { status: 'boarding' });
     await advanceTime(3000);
 
-    expect(screen.getByRole('button', { name: /^Load 1, CASA 212, Boarding/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Load 2, CASA 212, Boarding/ })).toBeOnTheScreen();
   });
 
   test('it is polled every 30 s while stale, and not before', async () => {

@@ -23,6 +23,7 @@ export interface LiveManifest {
   /** Undefined until it is loaded, and while the section is locked or closed. */
   manifest: Manifest | undefined;
   isClosed: boolean;
+  isLinkDown: boolean;
   isStale: boolean;
   /** False while stale, and while an outdated cached copy awaits the first response. */
   isFresh: boolean;
@@ -72,5 +73,5 @@ export function useManifest(competition: Competition, isEnabled = true): LiveMan
     notifyOnChangeProps: [],
   });
 
-  return { query, manifest, isClosed, isStale, isFresh: !!manifest && !isOutdated };
+  return { query, manifest, isClosed, isLinkDown, isStale, isFresh: !!manifest && !isOutdated };
 }
