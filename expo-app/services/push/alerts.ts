@@ -11,6 +11,15 @@ export interface Alert extends Omit<LocalNotification, 'category'> {
   isOnScreen?: boolean;
 }
 
+/** Resolves with false when the permission is missing or the system rejects the notification. */
+async function tryShowNotification(notification: LocalNotification): Promise<boolean> {
+  if (!(await localNotifier.hasPermission())) return false;
+  return localNotifier.showNotification(notification).then(
+    () => true,
+    () => false,
+  );
+}
+
 /** Shows each alert id once: as a notification, or as a toast when the system does not show it. */
 export async function showAlert(t: TFunction, { kind, isOnScreen, ...content }: Alert): Promise<void> {
   const { disabledKinds, handledIds } = useAlertStore.getState();
@@ -18,17 +27,15 @@ export async function showAlert(t: TFunction, { kind, isOnScreen, ...content }: 
   markAlertHandled(content.id);
   if (disabledKinds.includes(kind)) return;
 
-  function showInApp(): void {
-    if (isOnScreen) return;
-    showToast({
-      tone: kind === 'call' || kind === 'hold' ? 'warning' : 'info',
-      message: `${content.title}\n${content.body}`,
-      action: { label: t('alerts.open'), onPress: () => router.navigate(content.path) },
-    });
-  }
-  if (!(await localNotifier.hasPermission())) return showInApp();
   const category = { id: kind, name: t(`alerts.kinds.${kind}`) };
-  await localNotifier.showNotification({ ...content, category }).catch(showInApp);
+  const isNotified = await tryShowNotification({ ...content, category });
+  // A call always gets the toast too, because Do Not Disturb hides notifications without an error.
+  if (kind !== 'call' && (isNotified || isOnScreen)) return;
+  showToast({
+    tone: kind === 'call' || kind === 'hold' ? 'warning' : 'info',
+    message: `${content.title}\n${content.body}`,
+    action: { label: t('alerts.open'), onPress: () => router.navigate(content.path) },
+  });
 }
 
 /** Call this when the user has done something that leads to alerts. Later requests start from Settings. */
