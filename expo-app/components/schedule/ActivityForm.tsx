@@ -20,6 +20,7 @@ import { useSaveActivity, type ActivityDraft } from '@/hooks/schedule/useSaveAct
 import { useCompetition } from '@/hooks/useRecords';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { showToast } from '@/store/toastStore';
+import { joinDetails } from '@/utils/bidi';
 
 const draftSchema = activityFieldsSchema.extend({ sportId: z.string().nullable() });
 
@@ -46,10 +47,9 @@ export function ActivityForm({ draft, editedActivity }: ActivityFormProps): Reac
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
   const save = useSaveActivity(editedActivity, ({ sportId, startsAt }) => {
     allowLeaving();
-    showToast({ tone: 'success', message: t('common.saved') });
-    router.dismissTo(
-      `/competitions/${sportId ?? competitionId}/schedule?day=${getVenueDate(startsAt, zone)}`,
-    );
+    const sportName = organisedSports.find(({ id }) => id === sportId)?.name;
+    showToast({ tone: 'success', message: joinDetails(t('common.saved'), sportName) });
+    router.dismissTo(`/competitions/${competitionId}/schedule?day=${getVenueDate(startsAt, zone)}`);
   });
 
   /** The end moves with the start, as in a calendar. */
