@@ -11,19 +11,14 @@ import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { useCompetition } from '@/hooks/useRecords';
 import { useEventAthletes, useRosterMutation } from '@/hooks/useRoster';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { api } from '@/services/api';
-import { hasErrorCode } from '@/services/requestError';
-import { showToast } from '@/store/toastStore';
 import { getAthleteName, getClassLabel } from '@/utils/athleteText';
-import { selectChangedFields } from '@/utils/changedFields';
-import { getErrorMessage } from '@/utils/errorMessage';
-import { goBack } from '@/utils/navigation';
 import { athleteFormSchema, buildAthleteValues } from './athleteFormValues';
 import { AthletePickerButton } from './AthletePickerButton';
 import { AthleteRow } from './AthleteRow';
 import { EntryActions } from './EntryActions';
 import { SuggestionField } from './SuggestionField';
+import { useEntrySaving } from './useEntrySaving';
 
 /** Adds an athlete, or edits `athlete`. */
 export function AthleteForm({
@@ -41,27 +36,16 @@ export function AthleteForm({
     athleteFormSchema,
     buildAthleteValues(initialAthlete),
   );
-  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
   const athletesPath = `/competitions/${competition.id}/athletes`;
   const backHref = `/competitions/${competition.id}/organise/roster`;
 
-  function leaveScreen(): void {
-    allowLeaving();
-    goBack(backHref);
-    showToast({ tone: 'success', message: t('common.saved') });
-  }
-
-  const saving = useRosterMutation(competition, {
-    mutationFn: (input: AthleteInput) =>
-      athlete
-        ? api.patch(`${athletesPath}/${athlete.id}`, selectChangedFields(input, initialAthlete))
-        : api.post(athletesPath, input),
-    onSuccess: leaveScreen,
-    onError(error) {
-      const message = getErrorMessage(t, error);
-      if (hasErrorCode(error, 'bib_taken')) setError('bib', { message }, { shouldFocus: true });
-      else showToast({ tone: 'danger', message });
-    },
+  const { saveEntry, isSaving, leaveScreen } = useEntrySaving({
+    collectionPath: athletesPath,
+    initialEntry: initialAthlete,
+    hasChanges: formState.isDirty,
+    backHref,
+    fieldErrorCode: 'bib_taken',
+    onFieldError: (message) => setError('bib', { message }, { shouldFocus: true }),
   });
   const entering = useRosterMutation(competition, {
     mutationFn: (athleteId: string) => api.post(athletesPath, { athleteId }),
@@ -75,13 +59,7 @@ export function AthleteForm({
       backHref={backHref}
       status={athlete?.withdrawn && <Chip tone="warning" label={t('roster.withdrawn')} />}
       width="narrow"
-      footer={
-        <SaveBar
-          isVisible={formState.isDirty}
-          isSaving={saving.isPending}
-          onSave={handleSubmit((input) => saving.mutate(input))}
-        />
-      }
+      footer={<SaveBar isVisible={formState.isDirty} isSaving={isSaving} onSave={handleSubmit(saveEntry)} />}
     >
       {!athlete && candidates.length > 0 && (
         <AthletePickerButton

@@ -12,19 +12,12 @@ import { useZodForm } from '@/components/ui/form/useZodForm';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { useCompetition } from '@/hooks/useRecords';
-import { useRosterMutation } from '@/hooks/useRoster';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { api } from '@/services/api';
-import { hasErrorCode } from '@/services/requestError';
-import { showToast } from '@/store/toastStore';
-import { selectChangedFields } from '@/utils/changedFields';
-import { getErrorMessage } from '@/utils/errorMessage';
-import { goBack } from '@/utils/navigation';
 import { EntryActions } from './EntryActions';
 import { MemberEditor } from './MemberEditor';
 import { SubstitutedMembers } from './SubstitutedMembers';
 import { SubstitutionDialog } from './SubstitutionDialog';
 import { SuggestionField } from './SuggestionField';
+import { useEntrySaving } from './useEntrySaving';
 
 interface TeamFormProps {
   /** Undefined for a new team. */
@@ -50,28 +43,17 @@ export function TeamForm({ team, athletes, categories }: TeamFormProps): ReactEl
   const { control, formState, handleSubmit, setError } = useZodForm(teamInputSchema, initialInput);
   const { field: membersField, fieldState: membersState } = useController({ control, name: 'athleteIds' });
   const delegation = useWatch({ control, name: 'delegation' });
-  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
   const [isSubstituting, setIsSubstituting] = useState(false);
   const teamsPath = `/competitions/${competition.id}/teams`;
   const backHref = `/competitions/${competition.id}/organise/roster?view=teams`;
 
-  function leaveScreen(): void {
-    allowLeaving();
-    goBack(backHref);
-    showToast({ tone: 'success', message: t('common.saved') });
-  }
-
-  const saving = useRosterMutation(competition, {
-    mutationFn: (input: TeamInput) =>
-      team
-        ? api.patch(`${teamsPath}/${team.id}`, selectChangedFields(input, initialInput))
-        : api.post(teamsPath, input),
-    onSuccess: leaveScreen,
-    onError(error) {
-      const message = getErrorMessage(t, error);
-      if (hasErrorCode(error, 'team_name_taken')) setError('name', { message }, { shouldFocus: true });
-      else showToast({ tone: 'danger', message });
-    },
+  const { saveEntry, isSaving, leaveScreen } = useEntrySaving({
+    collectionPath: teamsPath,
+    initialEntry: team && { ...initialInput, id: team.id },
+    hasChanges: formState.isDirty,
+    backHref,
+    fieldErrorCode: 'team_name_taken',
+    onFieldError: (message) => setError('name', { message }, { shouldFocus: true }),
   });
 
   return (
@@ -81,13 +63,7 @@ export function TeamForm({ team, athletes, categories }: TeamFormProps): ReactEl
       backHref={backHref}
       status={team?.withdrawn && <Chip tone="warning" label={t('roster.withdrawn')} />}
       width="narrow"
-      footer={
-        <SaveBar
-          isVisible={formState.isDirty}
-          isSaving={saving.isPending}
-          onSave={handleSubmit((input) => saving.mutate(input))}
-        />
-      }
+      footer={<SaveBar isVisible={formState.isDirty} isSaving={isSaving} onSave={handleSubmit(saveEntry)} />}
     >
       <Section label={t('meetForm.steps.about')}>
         <FormTextField

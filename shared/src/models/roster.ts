@@ -7,12 +7,12 @@ import {
   MAX_SUBSTITUTION_ROUND,
   MAX_TEAM_SIZE,
 } from '../constants/roster';
-import { normalizeDigits } from '../text/normalize';
+import { parseBib } from '../roster/rosterKeys';
 import { idSchema, nameSchema } from './fields';
 
 const bibSchema = z
   .union([z.string().trim().max(MAX_BIB_LENGTH), z.int32().nonnegative(), z.null()])
-  .transform((bib) => normalizeDigits(String(bib ?? '')) || null);
+  .transform((bib) => parseBib(String(bib ?? '')));
 
 const delegationSchema = z
   .string()

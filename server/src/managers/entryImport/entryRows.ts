@@ -8,7 +8,8 @@ import type { Competition } from '@loadcall/shared/models/competition';
 import type { EntryRowError } from '@loadcall/shared/models/entryImport';
 import type { AthleteInput, Team } from '@loadcall/shared/models/roster';
 import { isStandardClass, mergeClasses, parseClasses, splitList } from '@loadcall/shared/roster/classes';
-import { foldText, normalizeDigits } from '@loadcall/shared/text/normalize';
+import { parseBib } from '@loadcall/shared/roster/rosterKeys';
+import { foldText } from '@loadcall/shared/text/normalize';
 import type { SheetRow } from '../../services/sheetReader';
 import type { ColumnFields } from './entryColumns';
 import { buildRowError } from './entryRowErrors';
@@ -53,15 +54,6 @@ function parseSportIds(cell: string, { competition, sports }: ImportTarget): str
   if (names.length === 0) return [competition.id];
   const sportIds = names.map((name) => findSportId(name, sports));
   return sportIds.every((id) => id !== undefined) ? [...new Set(sportIds)] : null;
-}
-
-/** Removes a leading "#", and the decimals and grouping that a spreadsheet adds to a whole number. */
-function parseBib(cell: string): string | null {
-  const bib = normalizeDigits(cell.normalize('NFKC'))
-    .replace(/^[#'] ?/, '')
-    .replace(/(?<=\d)[.,]0{1,2}$/, '')
-    .replace(/^(\d{1,3})[., '’](\d{3})$/, '$1$2');
-  return bib || null;
 }
 
 function isTotalRow({ cells }: SheetRow): boolean {
