@@ -9,6 +9,7 @@ export const PAGE_STYLES = `
 }
 .pdf-page { position: relative; margin-bottom: 8px; overflow: hidden; border-radius: 4px; background: white; }
 .pdf-page canvas { position: absolute; width: 100%; height: 100%; }
+.hiddenCanvasElement { display: none; }
 .pdf-text { position: absolute; inset: 0; line-height: 1; transform-origin: 0 0; text-size-adjust: none; }
 .pdf-text[data-main-rotation='90'] { transform: rotate(90deg) translateY(-100%); }
 .pdf-text[data-main-rotation='180'] { transform: rotate(180deg) translate(-100%, -100%); }

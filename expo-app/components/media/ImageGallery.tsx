@@ -1,5 +1,5 @@
 import type { ImageSize } from '@loadcall/shared/media/photoSize';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
@@ -12,16 +12,17 @@ export function ImageGallery({ images, index, onIndexChange }: GalleryProps): Re
   const { isRtl } = useLayout();
   const [size, setSize] = useState<ImageSize>({ width: 0, height: 0 });
   const galleryRef = useRef<GalleryRefType>(null);
-  const shownIndexRef = useRef(index);
+  // Gallery keeps the first `onIndexChange` that it gets, so it gets a state setter, which never goes stale.
+  const [shownIndex, setShownIndex] = useState(index);
 
-  useEffect(() => {
-    if (shownIndexRef.current !== index) galleryRef.current?.setIndex(index);
-  }, [index]);
-
-  function handleIndexChange(shownIndex: number): void {
-    shownIndexRef.current = shownIndex;
-    onIndexChange?.(shownIndex);
-  }
+  const reportShownIndex = useEffectEvent(() => {
+    if (shownIndex !== index) onIndexChange?.(shownIndex);
+  });
+  const showRequestedIndex = useEffectEvent(() => {
+    if (shownIndex !== index) galleryRef.current?.setIndex(index);
+  });
+  useEffect(() => reportShownIndex(), [shownIndex]);
+  useEffect(() => showRequestedIndex(), [index]);
 
   return (
     <GestureHandlerRootView onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
@@ -35,7 +36,7 @@ export function ImageGallery({ images, index, onIndexChange }: GalleryProps): Re
             {image.content}
           </View>
         )}
-        onIndexChange={handleIndexChange}
+        onIndexChange={setShownIndex}
         maxScale={MAX_ZOOM}
         rtl={isRtl}
         windowSize={3}

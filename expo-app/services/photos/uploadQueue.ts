@@ -1,6 +1,7 @@
 import { findRole } from '@loadcall/shared/access/viewer';
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
 import { MutationObserver } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { useConnectionStore } from '@/store/connectionStore';
 import { removeUpload, updateUpload, usePhotoUploadStore, type PhotoUpload } from '@/store/photoUploadStore';
 import { useViewerStore } from '@/store/viewerStore';
@@ -79,3 +80,10 @@ addRightsReductionListener(() => {
     if (!findRole(useViewerStore.getState(), competitionId)) removeUpload(id);
   }
 });
+
+if (Platform.OS === 'web') {
+  window.addEventListener('beforeunload', (event) => {
+    if (listUploads().some((upload) => upload.status !== 'failed' || canRetryUpload(upload)))
+      event.preventDefault();
+  });
+}
