@@ -1,4 +1,4 @@
 import type glyphs from '@/assets/fonts/ionicons.json';
 
-/** The app ships only the Ionicons that it uses. After writing another name, run `npm run icons` in expo-app. */
+/** The app ships only the Ionicons that it uses. After writing another name, run `npm run assets` in expo-app. */
 export type IconName = keyof typeof glyphs;

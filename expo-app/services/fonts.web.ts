@@ -10,9 +10,12 @@ import arabic500 from '@fontsource/noto-sans-arabic/files/noto-sans-arabic-arabi
 import arabic700 from '@fontsource/noto-sans-arabic/files/noto-sans-arabic-arabic-700-normal.woff2';
 import orbitron700 from '@fontsource/orbitron/files/orbitron-latin-700-normal.woff2';
 import { Asset } from 'expo-asset';
+import european from '@/assets/fonts/inter-european.woff2';
 
+// Where ranges overlap, the browser tries the later face first.
 const FONT_FACES = [
   { family: 'Inter', file: latinExt, weight: '400 700', unicodeRange: interRanges['latin-ext'] },
+  { family: 'Inter', file: european, weight: '400 700', unicodeRange: 'U+0100-017F,U+0218-021B' },
   { family: 'Inter', file: cyrillic, weight: '400 700', unicodeRange: interRanges.cyrillic },
   { family: 'Inter', file: greek, weight: '400 700', unicodeRange: interRanges.greek },
   { family: 'Inter', file: latin, weight: '400 700', unicodeRange: interRanges.latin },

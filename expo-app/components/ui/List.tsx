@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { IsInsideBodyContext, useBodyPadding, type BodyWidth } from './bodyLayout';
+import { ListCell } from './ListCell';
 import { SCROLL_REGION_TAB_INDEX } from './ScrollBody';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -40,6 +41,7 @@ export function List<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         tabIndex={SCROLL_REGION_TAB_INDEX}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={hasGaps ? Gap : undefined}
         ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : undefined}
         ListFooterComponent={footer ? <View className="gap-3 pt-3">{footer}</View> : undefined}

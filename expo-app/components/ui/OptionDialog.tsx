@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
+import { ListCell } from './ListCell';
 import type { Option } from './option';
 import { SearchField } from './SearchField';
 import { Text } from './Text';
@@ -84,6 +85,7 @@ export function OptionDialog<Value>({
         ) : (
           <FlashList
             data={matches}
+            CellRendererComponent={ListCell}
             keyExtractor={(option) => String(option.value)}
             renderItem={({ item }) => renderOption(item)}
             keyboardShouldPersistTaps="handled"

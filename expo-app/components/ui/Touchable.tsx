@@ -12,7 +12,7 @@ export interface TouchableProps extends PressableProps {
 
 /** The base of every control: it has a role and shows that it is pressed or disabled. */
 export function Touchable({ label, href, className = '', ...props }: TouchableProps): ReactElement {
-  const stateClasses = props.disabled ? 'opacity-50' : 'active:opacity-60';
+  const stateClasses = `active:opacity-60 ${props.disabled ? 'opacity-50' : ''}`;
   const pressable = (
     <Pressable
       role={href ? 'link' : 'button'}
