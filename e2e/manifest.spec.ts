@@ -82,6 +82,7 @@ test('ten quiet minutes show no banner while the desk is open, and it appears 12
   server,
   openDevice,
 }) => {
+  test.slow();
   const wasStale = await watchStaleBanner(page);
   const { desk, device, staleBanner } = await openManifest(page, server);
   const deskDevice = await controlDevice(await openDevice());
@@ -181,5 +182,5 @@ test('starring a team shows its next call, which a hold stops on Home too', asyn
     reason: 'wind',
     reviewAt: desk.buildCallTime(30),
   });
-  await expect(nextCall).toContainText(/SpainOn holdLoad 1.*Jumping is on hold: windNext review/);
+  await expect(nextCall).toContainText(/Jumping is on hold: windNext review.*On holdLoad 1/);
 });

@@ -18,7 +18,6 @@ const DEMO_AIRCRAFT: [key: DemoCompetitionKey, name: string, capacity: number][]
   ['alpine', 'Cessna 182', 4],
 ];
 const CANCELLED_LOAD_INDEX = 2;
-const FIRST_CALL_MINUTE_OF_DAY = 8 * 60;
 
 function setRound(groups: JumpGroup[], round: number): JumpGroup[] {
   return groups.map((group) => ({ ...group, slots: group.slots.map((slot) => ({ ...slot, round })) }));
@@ -60,18 +59,9 @@ export async function seedManifest({ context, organiser, competitions }: DemoMee
   for (const [key, name, capacity] of DEMO_AIRCRAFT)
     await createAircraft(context, competitions[key], { name, capacity });
 
-  for (const competition of [competitions.parachuting, competitions.adriatic, competitions.gulf]) {
+  for (const competition of [competitions.parachuting, competitions.adriatic]) {
     const desk = { organiser, path: `/competitions/${competition.id}` };
     const [current, following] = await organiser.get<PendingRound[]>(`${desk.path}/still-to-jump`);
-    if (competition.status === 'upcoming') {
-      if (current)
-        await planPendingRound(
-          desk,
-          current,
-          addMinutes(Date.parse(competition.startsAt), FIRST_CALL_MINUTE_OF_DAY),
-        );
-      continue;
-    }
     if (current) {
       const firstCallTime = addMinutes(Date.now(), -CALL_INTERVAL_MINUTES);
       await seedFlownLoads(desk, current, (following ?? current).groups, Date.parse(firstCallTime));

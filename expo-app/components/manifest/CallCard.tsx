@@ -45,6 +45,7 @@ export function CallCard({ competition, call, countdownMode, href, children }: C
         </Text>
         <Chip tone="info" icon="star" label={formatJumperName(t, call.starredName)} />
       </View>
+      {children}
       <View className={`min-h-[50px] gap-x-4 ${isLargeText ? '' : 'flex-row items-center'}`}>
         <CallCountdown load={load} mode={countdownMode} />
         <View className={isLargeText ? '' : 'flex-1'}>
@@ -68,7 +69,6 @@ export function CallCard({ competition, call, countdownMode, href, children }: C
           )}
         </View>
       </View>
-      {children}
       <Flash value={`${load.id} ${load.version}`} />
     </Card>
   );

@@ -35,13 +35,13 @@ export function LoadLinkCard({ competition, selectLoad, title }: LoadLinkCardPro
           {title}
         </Text>
       ) : null}
+      <CardWarnings liveManifest={liveManifest} zone={zone} />
       <LoadHeading
         load={load}
         zone={zone}
         countdownMode={getCountdownMode(liveManifest)}
         subtitle={subtitle}
       />
-      <CardWarnings liveManifest={liveManifest} zone={zone} />
     </Card>
   );
 }
