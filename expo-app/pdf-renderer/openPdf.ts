@@ -33,6 +33,8 @@ export async function openPdf(container: HTMLElement, bytes: ArrayBuffer): Promi
 
   async function showPage(element: HTMLElement): Promise<void> {
     const width = element.clientWidth;
+    // The screen is hidden behind another one.
+    if (width === 0) return;
     try {
       const page = await pdf.getPage(pageElements.indexOf(element) + 1);
       setPageShape(element, page);

@@ -1,5 +1,6 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
 import { shareAsync } from 'expo-sharing';
 import { DocumentScreen } from '@/components/documents/DocumentScreen';
 import { DocumentsScreen } from '@/components/documents/DocumentsScreen';
@@ -13,10 +14,10 @@ import { advanceTime, renderRoutes, renderScreen } from './support/renderApp';
 
 jest.mock('expo-file-system', () => require('./support/fakeFileSystem'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-asset', () => ({
-  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///app/page.html' }) }) },
-}));
 jest.mock('react-native-webview', () => require('./support/fakeWebView'));
+jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementation(async function (this: Asset) {
+  return Object.assign(this, { downloaded: true, localUri: 'file:///app/page.html' });
+});
 
 const RENDERER_PAGE = '<script>renderer</script>';
 const PDF_BYTES = Buffer.from('%PDF-1.7');
