@@ -110,3 +110,16 @@ test('an organiser scans a pass and sees its holder', async ({ page, server, set
 
   await expect(page.getByRole('alert')).toHaveText(/Valid pass.*Lucía Ortega.*Athlete/);
 });
+
+test('Scan code leads to a typed code when the scanner cannot be downloaded', async ({ page, server }) => {
+  const { code } = await createReservedResults(server);
+  await page.goto('/');
+  await page.route('**/*.js', (route) => route.abort());
+  await page.getByRole('button', { name: 'Scan code' }).last().click();
+  await expect(page.getByText('No connection to the server')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Type the code instead' }).click();
+  await page.getByRole('radio', { name: 'Sierra Open' }).click();
+  await enterCode(page, code);
+  await expect(getUnlockedResultsTab(page)).toBeVisible();
+});

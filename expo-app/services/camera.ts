@@ -1,1 +1,5 @@
-export { Camera, CameraView } from 'expo-camera';
+import * as expoCamera from 'expo-camera';
+
+export function loadCamera(): Promise<typeof expoCamera> {
+  return Promise.resolve(expoCamera);
+}

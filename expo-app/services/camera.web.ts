@@ -1,10 +1,18 @@
 import { Asset } from 'expo-asset';
+import type * as expoCamera from 'expo-camera';
 import readerWasm from 'zxing-wasm/reader/zxing_reader.wasm';
 
-// By default the QR reader downloads its WebAssembly from a CDN.
-// expo-camera imports the reader on demand, and a static import here would move it into the first load.
-void import('barcode-detector').then(({ prepareZXingModule }) =>
-  prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(readerWasm).uri } }),
-);
+/** Downloads the camera and the QR reader, which are not part of the first load. */
+export async function loadCamera(): Promise<typeof expoCamera> {
+  const [camera, { prepareZXingModule }] = await Promise.all([
+    import('expo-camera'),
+    import('barcode-detector'),
+  ]);
+  // By default the QR reader downloads its WebAssembly from a CDN.
+  prepareZXingModule({ overrides: { locateFile: getReaderUrl } });
+  return camera;
+}
 
-export { Camera, CameraView } from 'expo-camera';
+function getReaderUrl(): string {
+  return Asset.fromModule(readerWasm).uri;
+}

@@ -166,7 +166,7 @@ describe("an organiser of only one of an athlete's sports", async () => {
 
   test('cannot reissue the code', async () => {
     const response = await organiser.send('POST', `${sports[0].path}/codes`, { athleteId });
-    expect(response).toMatchObject({ status: 403, body: { error: { code: 'code_opens_other_sport' } } });
+    expect(response).toMatchObject({ status: 403, body: { error: { code: 'athlete_in_other_sport' } } });
   });
 
   test('cannot revoke the code', async () => {

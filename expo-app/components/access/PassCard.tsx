@@ -21,24 +21,23 @@ export function PassCard({ pass }: { pass: EventPass }): ReactElement {
   useMaximumBrightness();
   return (
     <Card variant="highlight" isPadded={false} className="w-full max-w-[420px] self-center">
-      <View className="gap-3 p-4">
-        <SectionLabel label={pass.eventName} tone="accent" />
-        <PassHolderDetails holder={pass} />
-        {pass.eventId !== null && (
-          <View className="flex-row flex-wrap gap-2">
-            {pass.sports.map(({ id, name, sport }) => (
-              <Chip key={id} label={name} {...SPORT_STYLES[sport]} />
-            ))}
-          </View>
-        )}
-      </View>
-      <View className="items-center gap-4 border-t border-border p-4">
+      <View className="items-center p-4">
         <QrCode
           value={pass.qrPayload}
           size={Math.min(MAX_QR_SIZE, contentWidth - HORIZONTAL_INSET)}
           label={t('pass.qrLabel')}
         />
-        <Chip tone="success" icon="checkmark-circle" label={t('pass.offline')} />
+      </View>
+      <View className="gap-3 border-t border-border p-4">
+        <SectionLabel label={pass.eventName} tone="accent" />
+        <PassHolderDetails holder={pass} />
+        <View className="flex-row flex-wrap gap-2">
+          {pass.eventId !== null &&
+            pass.sports.map(({ id, name, sport }) => (
+              <Chip key={id} label={name} tone={SPORT_STYLES[sport].tone} />
+            ))}
+          <Chip icon="checkmark-circle" label={t('pass.offline')} />
+        </View>
       </View>
     </Card>
   );

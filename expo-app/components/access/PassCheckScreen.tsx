@@ -30,7 +30,6 @@ function PassCheckResult({ result, sportName }: { result: PassCheck; sportName: 
           {title}
         </Text>
       </View>
-      {result.valid ? <PassHolderDetails holder={result} /> : <Text>{t('passCheck.invalidReason')}</Text>}
       {result.valid && !result.isEntered && (
         <Chip
           tone="warning"
@@ -39,6 +38,7 @@ function PassCheckResult({ result, sportName }: { result: PassCheck; sportName: 
           className="self-start"
         />
       )}
+      {result.valid ? <PassHolderDetails holder={result} /> : <Text>{t('passCheck.invalidReason')}</Text>}
     </Card>
   );
 }

@@ -1,14 +1,73 @@
-import { lazy, Suspense, type ReactElement } from 'react';
-import type { ScannerProps } from './CameraScanner';
+import { useMutation } from '@tanstack/react-query';
+import type { CameraView } from 'expo-camera';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useDistinctScans } from '@/hooks/useDistinctScans';
+import { loadCamera } from '@/services/camera';
 import { Viewfinder } from './Viewfinder';
 
-const CameraScanner = lazy(() => import('./CameraScanner'));
+interface QrScannerProps {
+  hint: string;
+  onScan: (payload: string) => void;
+}
 
-/** Loads the camera and the QR reader on demand, which keeps them out of the web app's first load. */
-export function QrScanner(props: ScannerProps): ReactElement {
+interface CameraAccess {
+  CameraView: typeof CameraView;
+  granted: boolean;
+  canAskAgain: boolean;
+}
+
+async function requestCameraAccess(): Promise<CameraAccess> {
+  const { Camera, CameraView } = await loadCamera();
+  return { CameraView, ...(await Camera.requestCameraPermissionsAsync()) };
+}
+
+function openSettingsIfBlocked({ granted, canAskAgain }: CameraAccess): void {
+  if (!granted && !canAskAgain) void Linking.openSettings();
+}
+
+export function QrScanner({ hint, onScan }: QrScannerProps): ReactElement {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const handleScan = useDistinctScans(onScan);
+  const [hasMountError, setHasMountError] = useState(false);
+  const { mutate: requestAccess, data: access, isError } = useMutation({ mutationFn: requestCameraAccess });
+
+  useEffect(() => requestAccess(), [requestAccess]);
+
+  function retryAccess(): void {
+    setHasMountError(false);
+    requestAccess(undefined, { onSuccess: openSettingsIfBlocked });
+  }
+
+  if (isError)
+    return (
+      <Banner message={t('errors.offline')} action={{ label: t('common.retry'), onPress: retryAccess }} />
+    );
+  if (hasMountError || access?.granted === false) {
+    return (
+      <View className="gap-3">
+        <Banner icon="camera-outline" message={t('scanner.unavailable')} />
+        <Button variant="secondary" label={t('scanner.allow')} onPress={retryAccess} />
+      </View>
+    );
+  }
   return (
-    <Suspense fallback={<Viewfinder hint={props.hint} />}>
-      <CameraScanner {...props} />
-    </Suspense>
+    <Viewfinder hint={hint}>
+      {access && isFocused && (
+        <access.CameraView
+          testID="camera"
+          style={StyleSheet.absoluteFill}
+          facing="back"
+          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+          onBarcodeScanned={handleScan}
+          onMountError={() => setHasMountError(true)}
+        />
+      )}
+    </Viewfinder>
   );
 }

@@ -18,10 +18,10 @@ export function Viewfinder({ hint, children }: { hint: string; children?: ReactN
         accessible
         role="img"
         aria-label={t('scanner.viewfinder')}
-        className="aspect-square w-full max-w-[400px] overflow-hidden rounded-xl border border-border bg-surface"
+        className="aspect-[4/3] w-full max-w-[480px] items-center justify-center overflow-hidden rounded-xl border border-border bg-surface"
       >
         {children}
-        <View className="absolute inset-10">
+        <View className="aspect-square h-3/4">
           {CORNER_CLASSES.map((classes) => (
             <View key={classes} className={`absolute h-10 w-10 border-accent ${classes}`} />
           ))}

@@ -36,7 +36,7 @@ export function PersonalCodeDialog({ invitation, onPrint, onClose }: PersonalCod
           </Text>
         )}
       </View>
-      {!canManage && <Banner tone="info" message={t('errors.code_opens_other_sport')} isAnnounced={false} />}
+      {!canManage && <Banner tone="info" message={t('errors.athlete_in_other_sport')} isAnnounced={false} />}
       {canManage && !activeCode && (
         <Button
           label={t('invitations.issue')}

@@ -37,7 +37,7 @@ async function assertCanManageCode(
   const [invitation] = await listPersonalInvitations(transaction, scope, athleteId);
   if (!requireFound(invitation, 'Athlete').canManage) {
     throw new ApiError(
-      'code_opens_other_sport',
+      'athlete_in_other_sport',
       'The organiser role in every sport of the athlete is required',
     );
   }

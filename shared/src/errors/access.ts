@@ -1,6 +1,5 @@
 export const ACCESS_ERROR_STATUSES = {
   invalid_code: 403,
-  code_opens_other_sport: 403,
   unknown_account: 404,
   last_organiser: 409,
   too_many_codes: 409,
