@@ -16,7 +16,7 @@ import {
   getRoundKey,
   listRoundAddresses,
 } from '@loadcall/shared/scoring/rounds';
-import { computeStandings } from '@loadcall/shared/scoring/standings';
+import { computeStandingsWithHistory } from '@loadcall/shared/scoring/standings';
 import { getStage } from '@loadcall/shared/scoring/totals';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../format';
@@ -64,7 +64,7 @@ export function buildStandingsView(
   className: string | null,
 ): StandingsView {
   const { discipline } = sheet;
-  const standings = computeStandings(sheet, className);
+  const standings = computeStandingsWithHistory(sheet, className);
   const bestScores = listBestScores(standings, discipline);
   const jumpOffCount = countJumpOffs(standings.rows.map(({ entrant }) => entrant));
   const columns = listRoundAddresses(getRoundCount(discipline), jumpOffCount).map((address) => ({

@@ -62,7 +62,7 @@ export interface StandingsRow {
   cells: Cell[];
   /** The numeric value of each cell, in rounds that do not count yet too. */
   scores: (number | null)[];
-  /** The rank after each counted round. */
+  /** The rank after each counted round. Only `computeStandingsWithHistory` fills it. */
   rankHistory: (number | null)[];
   cutAfterRound: number | null;
   /** Null unless another entrant has the same stage and total. */

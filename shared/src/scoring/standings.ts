@@ -68,15 +68,9 @@ export function computeStandings(sheet: ScoreSheet, className: string | null = n
   const { rows, countedRounds, openRound } = resolveRounds(listScoredEntrants(sheet, className), discipline);
   const eligibleRows = rows.filter(({ entrant }) => !entrant.disqualified);
 
-  // The columns of an overall discipline are not a sequence, so it has no earlier ranks.
-  const firstRankedRound = discipline.preset === 'overall' ? discipline.rounds : 1;
-  for (let round = firstRankedRound; round <= countedRounds; round += 1) {
-    const isLatest = round === countedRounds;
-    for (const row of rows) row.rankHistory.push(null);
-    for (const { row, rank, tieOutcome } of rankAfterRound(sheet, eligibleRows, round, isLatest)) {
-      row.rankHistory[round - firstRankedRound] = rank;
-      if (isLatest) Object.assign(row, { rank, tieOutcome });
-    }
+  for (const { row, rank, tieOutcome } of rankAfterRound(sheet, eligibleRows, countedRounds, true)) {
+    row.rank = rank;
+    row.tieOutcome = tieOutcome;
   }
 
   const isOfficial = discipline.state === 'official';
@@ -86,4 +80,22 @@ export function computeStandings(sheet: ScoreSheet, className: string | null = n
     if (isOfficial) discardUnfinishedRounds(row, countedRounds);
   }
   return { countedRounds, openRound: isOfficial ? null : openRound, rows: rows.sort(compareRows) };
+}
+
+/** The same standings with each row's `rankHistory`, which costs one more ranking per round. */
+export function computeStandingsWithHistory(sheet: ScoreSheet, className: string | null = null): Standings {
+  const standings = computeStandings(sheet, className);
+  const { rows, countedRounds } = standings;
+  // The columns of an overall discipline are not a sequence.
+  if (countedRounds === 0 || sheet.discipline.preset === 'overall') return standings;
+
+  const eligibleRows = rows.filter(({ entrant }) => !entrant.disqualified);
+  const earlierRanks = Array.from(
+    { length: countedRounds - 1 },
+    (_, index) =>
+      new Map(rankAfterRound(sheet, eligibleRows, index + 1, false).map(({ row, rank }) => [row, rank])),
+  );
+  for (const row of rows)
+    row.rankHistory = [...earlierRanks.map((ranks) => ranks.get(row) ?? null), row.rank];
+  return standings;
 }
