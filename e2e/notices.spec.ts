@@ -40,8 +40,7 @@ test('acceptance check 9: a priority notice for participants is pinned for them 
     await readerPage.getByText('No notices yet').waitFor();
   }
 
-  await page.goto(`${path}/notices`);
-  await page.getByRole('button', { name: 'New notice' }).click();
+  await page.goto(`${path}/organise/notice`);
   await page.getByRole('textbox', { name: 'Title' }).fill('Landing area moved');
   await page.getByRole('textbox', { name: 'Body' }).fill('Use the north field.');
   await page.getByRole('switch', { name: 'Priority' }).click();
