@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@loadcall/shared/constants/durations';
 import { createCompetition } from '../test/factories';
-import { seedFollows } from './deviceState';
+import { seedCredentials, seedFollows } from './deviceState';
 import { expect, test, WIDE_VIEWPORT } from './fixtures';
 
 test('acceptance check 1: a fresh install shows "Follow a competition" with Search and Scan code', async ({
@@ -91,6 +91,19 @@ test("the browser's Back skips the hub tabs and restores the hidden Home", async
   await page.goBack();
 
   await expect(card).toBeVisible();
+});
+
+test("the browser's Back asks before it discards typed text", async ({ page, server }) => {
+  const { organiser, path } = await createCompetition(server);
+  await seedCredentials(page, organiser);
+  await page.goto(`${path}/organise`);
+  await page.getByText('New notice').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Landing area moved');
+
+  await page.evaluate(() => history.back());
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+
+  await expect(page).toHaveURL(`${path}/organise`);
 });
 
 for (const locale of ['en-GB', 'ar-QA']) {

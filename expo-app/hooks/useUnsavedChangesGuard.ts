@@ -1,10 +1,11 @@
 import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { TFunction } from 'i18next';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { confirmAction } from '@/store/confirmStore';
+import { guardBrowserNavigation } from '@/utils/browserNavigationGuard';
 
 export function confirmDiscard(t: TFunction): Promise<boolean> {
   return confirmAction({
@@ -23,18 +24,21 @@ export function useUnsavedChangesGuard(hasChanges: boolean): { allowLeaving: () 
   const navigation = useNavigationContainerRef();
   const isLeavingAllowedRef = useRef(false);
 
+  const confirmLeaving = useCallback(async () => {
+    isLeavingAllowedRef.current ||= await confirmDiscard(t);
+    return isLeavingAllowedRef.current;
+  }, [t]);
+
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isLeavingAllowedRef.current || (await confirmDiscard(t))) navigation.dispatch(data.action);
+    if (await confirmLeaving()) navigation.dispatch(data.action);
   });
 
   useEffect(() => {
     if (!hasChanges) return undefined;
     isLeavingAllowedRef.current = false;
     if (Platform.OS !== 'web') return undefined;
-    const preventUnload = (event: BeforeUnloadEvent): void => event.preventDefault();
-    window.addEventListener('beforeunload', preventUnload);
-    return () => window.removeEventListener('beforeunload', preventUnload);
-  }, [hasChanges]);
+    return guardBrowserNavigation(() => isLeavingAllowedRef.current, confirmLeaving);
+  }, [hasChanges, confirmLeaving]);
 
   function allowLeaving(): void {
     isLeavingAllowedRef.current = true;

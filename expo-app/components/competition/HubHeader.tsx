@@ -30,6 +30,9 @@ export function HubHeader({ section }: { section: Section | undefined }): ReactE
   const { id, name, eventId, eventName, venueName, zone } = competition;
   const path = `/competitions/${id}`;
   const isCompact = !isWide || isLargeText;
+  const isOrganiser = findRole(viewer, id) === 'organiser';
+  // A narrow header has room for one name, and beside Organise only for a short one.
+  const placeNames = isCompact ? [(!isOrganiser && eventName) || venueName] : [eventName, venueName];
   const unreadCounts: Partial<Record<Section, number>> = {
     notices: useUnreadNoticeCount(competition),
     channels: useUnreadThreadCount(competition),
@@ -56,13 +59,13 @@ export function HubHeader({ section }: { section: Section | undefined }): ReactE
   return (
     <ScreenHeader
       title={name}
-      subtitle={joinDetails(eventName, (!eventName || !isCompact) && venueName, formatZonedTime(nowMs, zone))}
+      subtitle={joinDetails(...placeNames, formatZonedTime(nowMs, zone))}
       backHref={eventId ? `/events/${eventId}` : '/'}
       status={<StatusChip range={competition} maxScale={MAX_HEADER_TEXT_SCALE} />}
       actions={
         <>
           <FollowButton kind="competition" id={id} name={name} isCompact={isCompact} />
-          {findRole(viewer, id) === 'organiser' && organiseButton}
+          {isOrganiser && organiseButton}
         </>
       }
       tabs={<Tabs label={t('hub.sections')} options={tabs} value={section} onChange={openSection} />}

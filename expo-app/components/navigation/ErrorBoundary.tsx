@@ -25,7 +25,12 @@ function ErrorScreen({ error, onReset }: { error: Error; onReset: () => void }):
     onReset();
   }
 
-  const action = { label: t('common.retry'), icon: 'refresh', onPress: retryScreen } as const;
+  const action = {
+    label: t('common.retry'),
+    icon: 'refresh',
+    isLoading: isRetrying,
+    onPress: retryScreen,
+  } as const;
   return isScriptLoadError(error) ? (
     <EmptyState
       icon="cloud-offline"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { TONE_CLASSES, type Tone } from '@/constants/tones';
 import { useColors } from '@/hooks/useTheme';
+import { getAccessibilityProps } from './accessibilityProps';
 import { Touchable } from './Touchable';
 
 const GRADIENT_PROPERTY = Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage';
@@ -43,5 +44,5 @@ export function Card({
     ...props,
   };
   if (href || onPress) return <Touchable href={href} onPress={onPress} label={label} {...cardProps} />;
-  return <View {...(label ? { accessible: true, role: 'group', 'aria-label': label } : {})} {...cardProps} />;
+  return <View {...getAccessibilityProps('group', label)} {...cardProps} />;
 }

@@ -6,6 +6,7 @@ import iconFont from '@/assets/fonts/ionicons.ttf';
 import type { IconName } from '@/constants/icons';
 import { useLayout } from '@/hooks/useLayout';
 import { useColors, type ColorName } from '@/hooks/useTheme';
+import { getAccessibilityProps } from './accessibilityProps';
 
 const Ionicons = createIconSet(glyphs, 'IoniconsSubset', iconFont);
 
@@ -28,7 +29,7 @@ export function Icon({ name, size = 20, tone = 'foreground', label }: IconProps)
   const isMirrored = isRtl && DIRECTIONAL_ICON_PATTERN.test(name);
   return (
     <View
-      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      {...getAccessibilityProps('img', label, { 'aria-hidden': true })}
       className="items-center justify-center"
       style={[{ width: scaledSize, height: scaledSize }, isMirrored && { transform: [{ scaleX: -1 }] }]}
     >

@@ -24,7 +24,7 @@ export function ListCell({
   ...props
 }: ViewProps & { index: number; ref: Ref<View | null> }): ReactElement {
   const viewRef = useRef<View>(null);
-  useImperativeHandle(ref, () => viewRef.current, []);
+  useImperativeHandle<View | null, View | null>(ref, () => viewRef.current, []);
   useLayoutEffect(() => {
     const container = viewRef.current instanceof HTMLElement && viewRef.current.parentElement;
     if (container) sortCells(container);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TONE_CLASSES, type Tone } from '@/constants/tones';
+import { getAccessibilityProps } from './accessibilityProps';
 
 const MAX_SEGMENT_COUNT = 20;
 
@@ -22,16 +23,10 @@ export function ProgressSegments({
   const filledCount = Math.floor((value * segmentCount) / total);
   return (
     <View
-      {...(label
-        ? {
-            accessible: true,
-            role: 'progressbar',
-            'aria-label': label,
-            'aria-valuemin': 0,
-            'aria-valuemax': total,
-            'aria-valuenow': value,
-          }
-        : { 'aria-hidden': true })}
+      {...getAccessibilityProps('progressbar', label, { 'aria-hidden': true })}
+      aria-valuemin={0}
+      aria-valuemax={total}
+      aria-valuenow={value}
       className="flex-row gap-1"
     >
       {Array.from({ length: segmentCount }, (_, index) => (
