@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/organise/Section';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
+import { MAX_HEADER_TEXT_SCALE } from '@/components/ui/ScreenHeader';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useCompetition } from '@/hooks/useRecords';
 import { AboutFields, AccessFields, VenueFields } from './CompetitionFields';
@@ -23,7 +24,7 @@ export function CompetitionDetailsScreen(): ReactElement {
       title={t('organise.links.details')}
       subtitle={competition.name}
       backHref={`${path}/organise`}
-      status={<StatusChip range={competition} />}
+      status={<StatusChip range={competition} maxScale={MAX_HEADER_TEXT_SCALE} />}
       width="narrow"
       footer={<SaveBar {...saveBarProps} />}
     >

@@ -6,6 +6,7 @@ import { OrganiserRequired } from '@/components/organise/OrganiserRequired';
 import { Section } from '@/components/organise/Section';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
+import { MAX_HEADER_TEXT_SCALE } from '@/components/ui/ScreenHeader';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useCanEditEvent } from '@/hooks/useCanEditEvent';
 import { useEvent } from '@/hooks/useEvent';
@@ -25,7 +26,7 @@ function EventDetailsForm({ event }: { event: MultiSportEvent }): ReactElement {
       title={t('organise.links.event')}
       subtitle={event.name}
       backHref={path}
-      status={<StatusChip range={event} />}
+      status={<StatusChip range={event} maxScale={MAX_HEADER_TEXT_SCALE} />}
       width="narrow"
       footer={<SaveBar {...saveBarProps} />}
     >

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { MAX_HEADER_TEXT_SCALE } from '@/components/ui/ScreenHeader';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useStatus } from '@/hooks/useClock';
 import { useLayout } from '@/hooks/useLayout';
@@ -32,7 +33,7 @@ export function OrganiseScreen(): ReactElement {
       title={t('common.organise')}
       subtitle={joinDetails(competition.name, competition.eventName)}
       backHref={`/competitions/${competition.id}`}
-      status={<StatusChip range={competition} />}
+      status={<StatusChip range={competition} maxScale={MAX_HEADER_TEXT_SCALE} />}
       width={hasSidePanel ? 'full' : 'regular'}
       onRefresh={query.refetch}
     >

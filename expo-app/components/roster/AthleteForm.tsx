@@ -1,5 +1,5 @@
 import { MAX_BIB_LENGTH, STANDARD_CLASSES } from '@loadcall/shared/constants/roster';
-import type { Athlete, AthleteInput } from '@loadcall/shared/models/roster';
+import type { Athlete } from '@loadcall/shared/models/roster';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
