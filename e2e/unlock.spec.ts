@@ -92,7 +92,15 @@ test('a scanned link to another origin is not requested', async ({ page, server,
   expect([...requestedOrigins]).toEqual([server.url]);
 });
 
-test('a code in a link is submitted and removed from the address', async ({ page, server }) => {
+test('a valid link opens the competition at an address without the code', async ({ page, server }) => {
+  const { path, code } = await createReservedResults(server);
+  await page.goto(`${path}/unlock#${code}`);
+
+  await expect(page.getByText('Lucía Ortega')).toBeVisible();
+  await expect(page).toHaveURL(`${path}/results`);
+});
+
+test('a wrong code in a link is submitted and removed from the address', async ({ page, server }) => {
   const { path } = await createCompetition(server);
   await page.goto(`${path}/unlock#WRONGCODE1`);
 

@@ -132,11 +132,17 @@ describe('a personal code', () => {
   });
 });
 
-test('Scan code opens Unlock of the competition in the link', async () => {
-  const { view } = await renderScreen(<ScanScreen />, { competition });
+test('Scan code sends a wrong code once, also when it comes back into view', async () => {
+  const { api } = await renderScreen(<ScanScreen />, {
+    competition,
+    responses: { [ACCESS_ROUTE]: WRONG_CODE_RESPONSE },
+  });
+  await scanPayload(LINK);
+  await advanceTime(5000);
   await scanPayload(LINK);
 
-  expect(view.getPathname()).toBe(`/competitions/${competition.id}/unlock`);
+  expect(countRequests(api, ACCESS_ROUTE)).toBe(1);
+  expect(screen.getByText('Code not valid for this competition')).toBeOnTheScreen();
 });
 
 describe('pass check', () => {

@@ -1,4 +1,4 @@
-import { buildInvitationPath, parseInvitationLink } from '@loadcall/shared/access/invitationLink';
+import { parseInvitationLink } from '@loadcall/shared/access/invitationLink';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,34 +6,34 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { queryClient } from '@/services/queryClient';
-import { buildCompetitionQuery } from '@/services/records';
+import { useRemainingTime } from '@/hooks/useRemainingTime';
+import { useUnlock } from '@/hooks/useUnlock';
 import { hasErrorCode } from '@/services/requestError';
+import { useLockoutStore } from '@/store/lockoutStore';
 import { getErrorMessage } from '@/utils/errorMessage';
 import { CompetitionPicker } from './CompetitionPicker';
+import { LockoutNotice } from './LockoutNotice';
 import { QrScanner } from './QrScanner';
 
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  // A link from another site names a competition that this server does not have.
-  const { mutate: loadCompetition, isPending } = useServerMutation({
-    mutationFn: (competitionId: string) => queryClient.ensureQueryData(buildCompetitionQuery(competitionId)),
-    onError: (error) =>
-      setErrorMessage(
-        hasErrorCode(error, 'not_found') ? t('scanner.notInvitation') : getErrorMessage(t, error),
-      ),
+  const remainingLockout = useRemainingTime(useLockoutStore((state) => state.lockedUntilMs));
+  // Redeemed here and not through Unlock's link, because the router would keep the code in later addresses.
+  const unlock = useUnlock((error) => {
+    if (hasErrorCode(error, 'not_found')) setErrorMessage(t('scanner.notInvitation'));
+    else if (!hasErrorCode(error, 'device_locked')) setErrorMessage(getErrorMessage(t, error));
   });
 
   function handleScan(payload: string): void {
     const invitation = parseInvitationLink(payload);
-    setErrorMessage(invitation ? null : t('scanner.notInvitation'));
-    if (!invitation) return;
-    loadCompetition(invitation.competitionId, {
-      onSuccess: () => router.replace(buildInvitationPath(invitation)),
-    });
+    if (!invitation) return setErrorMessage(t('scanner.notInvitation'));
+    // A wrong code that comes back into view must not cost another attempt.
+    const isRefused =
+      unlock.variables?.code === invitation.code && hasErrorCode(unlock.error, 'invalid_code');
+    setErrorMessage(isRefused ? t('errors.invalid_code') : null);
+    if (!isRefused && !unlock.isPending) unlock.mutate(invitation);
   }
 
   function openUnlock(competitionId: string): void {
@@ -43,8 +43,12 @@ export function ScanScreen(): ReactElement {
 
   return (
     <Screen title={t('common.scanCode')} backHref="/" width="narrow">
-      <QrScanner hint={isPending ? t('common.loading') : t('scanner.invitationHint')} onScan={handleScan} />
+      <QrScanner
+        hint={unlock.isPending ? t('common.loading') : t('scanner.invitationHint')}
+        onScan={handleScan}
+      />
       {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
+      {remainingLockout !== null && <LockoutNotice remainingTime={remainingLockout} />}
       <Button
         variant="secondary"
         size="large"

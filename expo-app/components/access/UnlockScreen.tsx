@@ -3,7 +3,6 @@ import { normalizeCode } from '@loadcall/shared/text/normalize';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -18,6 +17,7 @@ import { getErrorMessage } from '@/utils/errorMessage';
 import { clearUrlFragment } from '@/utils/urlFragment';
 import { FormIntro } from './FormIntro';
 import { CODE_INPUT_PROPS } from './inputProps';
+import { LockoutNotice } from './LockoutNotice';
 import { QrScanner } from './QrScanner';
 
 export function UnlockScreen(): ReactElement {
@@ -36,14 +36,14 @@ export function UnlockScreen(): ReactElement {
   });
 
   useEffect(() => {
-    if (linkedCode) redeemCode(linkedCode);
-  }, [linkedCode, redeemCode]);
+    if (linkedCode) redeemCode({ competitionId: competition.id, code: linkedCode });
+  }, [competition.id, linkedCode, redeemCode]);
 
   function submitCode(text: string): void {
     if (isPending || isLockedOut) return;
     const code = normalizeCode(text);
     setErrorMessage(code ? null : t('form.required'));
-    if (code) redeemCode(code);
+    if (code) redeemCode({ competitionId: competition.id, code });
   }
 
   function handleScan(payload: string): void {
@@ -77,14 +77,7 @@ export function UnlockScreen(): ReactElement {
         onChangeText={setTypedCode}
         onSubmitEditing={() => submitCode(typedCode)}
       />
-      {isLockedOut && (
-        <>
-          <Banner icon="time" message={t('errors.device_locked')} />
-          <Text role="timer" variant="heading" align="center" isTabular>
-            {t('unlock.lockedOut', { time: remainingLockout })}
-          </Text>
-        </>
-      )}
+      {isLockedOut && <LockoutNotice remainingTime={remainingLockout} />}
       <Button
         size="large"
         label={t('common.unlock')}
