@@ -181,6 +181,19 @@ describe('medals', () => {
     });
   });
 
+  test('an entrant is ranked in the class that awards their medal', async () => {
+    const { organiser, path, shooting } = await createGames();
+    const discipline = { name: 'Final', preset: 'points', rounds: 1, hasCombinedMedals: false };
+    const { id } = await organiser.post(`${shooting.path}/disciplines`, discipline);
+    const sheet = 'name,delegation,class,r1\nLuka Kos,Slovenia,men,9\nAna Ruiz,Spain,women,5';
+    await organiser.post(
+      `${shooting.path}/disciplines/${id}/scores/import`,
+      new Blob([sheet], { type: 'text/csv' }),
+    );
+    const { entrants } = await follower.get(`${path}/delegations/Spain`);
+    expect(entrants).toMatchObject([{ disciplines: [{ className: 'women', rank: 1 }] }]);
+  });
+
   test('an unknown delegation is not found', async () => {
     const { path } = await createGames();
     expect((await follower.send('GET', `${path}/delegations/Atlantis`)).status).toBe(404);

@@ -16,6 +16,7 @@ import { useEventView } from '@/hooks/event/useEventView';
 import { useEvent } from '@/hooks/useEvent';
 import { DelegationEntrantRow, DelegationMedalRow } from './DelegationRows';
 import { describeMedalCounts, MedalFigures } from './MedalFigures';
+import { ReservedSports } from './ReservedSports';
 
 interface Section {
   label: string;
@@ -68,6 +69,7 @@ function DelegationList({
           <MedalFigures counts={details} />
         </Card>
       }
+      footer={<ReservedSports sports={sports} section="results" label={t('medals.notCounted')} />}
       onRefresh={onRefresh}
     />
   );

@@ -60,8 +60,12 @@ export function MedalsScreen(): ReactElement {
             </>
           )}
           hasGaps={false}
-          header={table.rows.length > 0 && <OfficialProgress table={table} />}
-          footer={<ReservedSports sports={sports} section="results" label={t('medals.notCounted')} />}
+          header={
+            <>
+              <ReservedSports sports={sports} section="results" label={t('medals.notCounted')} />
+              {table.rows.length > 0 && <OfficialProgress table={table} />}
+            </>
+          }
           empty={emptyState}
           onRefresh={query.refetch}
         />

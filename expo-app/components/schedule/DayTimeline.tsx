@@ -1,9 +1,8 @@
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
 import type { Activity } from '@loadcall/shared/models/activity';
-import { filterByDate, getDayRange } from '@loadcall/shared/schedule/days';
+import { filterByDate } from '@loadcall/shared/schedule/days';
 import { groupByHour, type HourRow } from '@loadcall/shared/schedule/hourRows';
 import { getStatus } from '@loadcall/shared/time/status';
-import { getZoneLabel, type VenueZone } from '@loadcall/shared/time/venueTime';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +11,10 @@ import { useBodyPadding } from '@/components/ui/bodyLayout';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
-import { SectionLabel } from '@/components/ui/SectionLabel';
-import { Text } from '@/components/ui/Text';
 import type { ScheduleDay } from '@/hooks/schedule/useScheduleDay';
 import { useNow } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
+import { DayHeading } from './DayHeading';
 import { DayPicker } from './DayPicker';
 import { useSchedulePresentation } from './scheduleContext';
 import { ActivityRow, NowLine } from './TimelineRow';
@@ -52,12 +49,6 @@ function insertNowLine(rows: HourRow[], nowMs: number): TimelineItem[] {
   return [...rows.slice(0, startedCount), 'now', ...rows.slice(startedCount)];
 }
 
-/** "CEST", or "CET/CEST" on the day of a clock change. */
-function getDayZoneLabel(date: string, zone: VenueZone): string {
-  const { startsAt, endsAt } = getDayRange(date, zone);
-  return [...new Set([getZoneLabel(startsAt, zone), getZoneLabel(Date.parse(endsAt) - 1, zone)])].join('/');
-}
-
 export function DayTimeline({
   activities,
   day,
@@ -67,7 +58,6 @@ export function DayTimeline({
   onRefresh,
 }: DayTimelineProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
   const { hasSidePanel } = useLayout();
   const { paddingHorizontal } = useBodyPadding('full');
   const { zone } = useSchedulePresentation();
@@ -108,14 +98,7 @@ export function DayTimeline({
         <DayPicker {...day} />
         {controls}
       </View>
-      <SectionLabel
-        label={formatDay(day.date, 'long')}
-        trailing={
-          <Text variant="caption" tone="muted">
-            {t('schedule.timesIn', { zone: getDayZoneLabel(day.date, zone) })}
-          </Text>
-        }
-      />
+      <DayHeading date={day.date} zone={zone} />
       {columns?.pager}
       {isCollapsed && (
         <Button

@@ -13,7 +13,7 @@ import { loadOverview } from '../managers/eventViews/overview';
 import { listOpenSportIds, listProgramme } from '../managers/eventViews/programme';
 import { allowEventViewer, type EventGrant } from '../managers/policies';
 
-// Most people join one or two sports. Larger selections are too many and too big to keep in memory.
+// Most people join one or two sports, or all. The other selections are too many to keep in memory.
 const MAX_CACHED_FEED_SPORT_COUNT = 2;
 
 function parseFeedSelection({ request, viewer, event }: RouteRequest & EventGrant): FeedSelection {
@@ -28,7 +28,10 @@ export const eventViewRoutes: Route[] = [
     policy: allowEventViewer,
     handle(request) {
       const selection = parseFeedSelection(request);
-      if (selection.sportIds.length > MAX_CACHED_FEED_SPORT_COUNT) return loadFeed(request, selection);
+      const sportCount = selection.sportIds.length;
+      const isCommonSelection =
+        sportCount <= MAX_CACHED_FEED_SPORT_COUNT || sportCount === request.event.sports.length;
+      if (!isCommonSelection) return loadFeed(request, selection);
       const tags = [buildTopic('event', request.event.id)];
       return getCachedJson(request.context, buildFeedKey(request, selection), tags, () =>
         loadFeed(request, selection),
