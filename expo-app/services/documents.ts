@@ -1,7 +1,12 @@
 import { getAudience } from '@loadcall/shared/access/viewer';
 import { DOCUMENT_TYPES } from '@loadcall/shared/media/documentTypes';
 import type { CompetitionDocument } from '@loadcall/shared/models/document';
-import { addSavedDocument, removeSavedDocuments, useSavedDocumentStore } from '@/store/savedDocumentStore';
+import {
+  addSavedDocument,
+  removeSavedDocuments,
+  updateSavedDocuments,
+  useSavedDocumentStore,
+} from '@/store/savedDocumentStore';
 import { useViewerStore } from '@/store/viewerStore';
 import { findStoredDocument, storeDocument } from './files/documentStorage';
 import { readFileBytes } from './files/fileContent';
@@ -54,6 +59,7 @@ export function syncSavedDocuments(competitionId: string, listedDocuments: Compe
         saved.competitionId === competitionId && !listedDocuments.some(({ url }) => url === saved.url),
     );
   removeSavedDocuments((saved) => outdatedDocuments.includes(saved));
+  updateSavedDocuments(listedDocuments);
   const replacements = listedDocuments.filter((listed) =>
     outdatedDocuments.some(({ id }) => id === listed.id),
   );

@@ -23,3 +23,13 @@ export function addSavedDocument(document: CompetitionDocument): void {
     documents: [{ ...document, savedAtMs: Date.now() }, ...documents.filter(({ id }) => id !== document.id)],
   }));
 }
+
+/** Copies the current title and reservation to the entries whose file is unchanged. */
+export function updateSavedDocuments(currentDocuments: CompetitionDocument[]): void {
+  useSavedDocumentStore.setState(({ documents }) => ({
+    documents: documents.map((saved) => ({
+      ...saved,
+      ...currentDocuments.find(({ url }) => url === saved.url),
+    })),
+  }));
+}

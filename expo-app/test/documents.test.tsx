@@ -1,11 +1,12 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import { shareAsync } from 'expo-sharing';
 import { DocumentScreen } from '@/components/documents/DocumentScreen';
 import { DocumentsScreen } from '@/components/documents/DocumentsScreen';
 import { CompetitionContext } from '@/hooks/useRecords';
 import { sanitizeFileName } from '@/services/files/sharedFile';
+import { cacheCompetition } from '@/services/records';
 import { addSavedDocument } from '@/store/savedDocumentStore';
 import { bytesByUri } from './support/fakeFileSystem';
 import { postMessage } from './support/fakeWebView';
@@ -123,6 +124,19 @@ test('a saved document that is no longer listed is deleted', async () => {
   saveDocument();
   await renderScreen(<DocumentsScreen />, { competition, responses: { [`GET ${listPath}`]: [] } });
   expect(listSavedUris()).toEqual([]);
+});
+
+test.each([
+  ['documents', []],
+  ['results', [SAVED_URI]],
+])("reserving %s leaves a follower's files as %j", async (section, expectedUris) => {
+  saveDocument();
+  await renderScreen(<DocumentsScreen />, { competition, responses });
+  cacheCompetition(competition);
+
+  await act(async () => cacheCompetition({ ...competition, reservedSections: [section] }));
+
+  expect(listSavedUris()).toEqual(expectedUris);
 });
 
 test.each([

@@ -1,6 +1,8 @@
 import { getAudience } from '@loadcall/shared/access/viewer';
+import type { Competition } from '@loadcall/shared/models/competition';
 import { removeSavedDocuments, useSavedDocumentStore, type SavedDocument } from '@/store/savedDocumentStore';
 import { useViewerStore } from '@/store/viewerStore';
+import { buildQueryKey, queryClient } from '../queryClient';
 import { addRightsReductionListener } from '../rights';
 import { deleteStoredDocument } from './documentStorage';
 import { clearImageCache } from './imageCache';
@@ -16,14 +18,17 @@ export function clearFileCache(): Promise<void> {
   return deleteFiles(() => true);
 }
 
-function isOnlyFollowed({ competitionId }: SavedDocument): boolean {
-  return getAudience(useViewerStore.getState(), competitionId) === 'follower';
+/** Without its competition's record, a follower's document counts as reserved. */
+function isAccessLost({ competitionId, reserved }: SavedDocument): boolean {
+  if (getAudience(useViewerStore.getState(), competitionId) !== 'follower') return false;
+  const competition = queryClient.getQueryData<Competition>(buildQueryKey(`/competitions/${competitionId}`));
+  return reserved || !competition || competition.reservedSections.includes('documents');
 }
 
 /** Keeps the stored files to those that the device may open. Returns a function that stops it. */
 export function startFileCache(): () => void {
   const stopFunctions = [
-    addRightsReductionListener(() => void deleteFiles(isOnlyFollowed)),
+    addRightsReductionListener(() => void deleteFiles(isAccessLost)),
     useSavedDocumentStore.subscribe(({ documents }, previousState) => {
       const savedUrls = new Set(documents.map(({ url }) => url));
       for (const { url } of previousState.documents) {
