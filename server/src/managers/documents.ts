@@ -1,5 +1,4 @@
 import type { Audience } from '@loadcall/shared/access/viewer';
-import { MAX_DOCUMENT_COUNT } from '@loadcall/shared/media/limits';
 import type { CompetitionDocument, DocumentChanges, DocumentInput } from '@loadcall/shared/models/document';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import type { ServerContext } from '../context';
@@ -7,6 +6,7 @@ import type { Transaction } from '../database/database';
 import { ApiError, requireFound } from '../errors';
 import { prepareDocumentFile } from '../services/documentFiles';
 import { deleteMediaFiles, storeMediaFiles } from '../services/mediaFiles';
+import { assertMediaCountInLimit } from './mediaLimits';
 
 const DOCUMENT_COLUMNS = `id, competition_id AS "competitionId", title, reserved, file_id AS "fileId",
   mime_type AS "mimeType", byte_count AS "byteCount", published_at AS "publishedAt"`;
@@ -59,18 +59,6 @@ export async function getDocumentByFileId(
   return toDocument(row);
 }
 
-async function assertDocumentCountInLimit(transaction: Transaction, competitionId: string): Promise<void> {
-  const { documentCount } = await transaction.queryOne<{ documentCount: number }>(
-    'SELECT count(*) AS "documentCount" FROM documents WHERE competition_id = $1',
-    [competitionId],
-  );
-  if (documentCount > MAX_DOCUMENT_COUNT) {
-    throw new ApiError('media_limit_reached', `A competition holds at most ${MAX_DOCUMENT_COUNT} documents`, {
-      maxCount: MAX_DOCUMENT_COUNT,
-    });
-  }
-}
-
 /** A repeated `clientId` returns the first document. */
 export async function createDocument(
   context: ServerContext,
@@ -98,7 +86,7 @@ export async function createDocument(
           context.clock.now(),
         ],
       );
-      await assertDocumentCountInLimit(transaction, competitionId);
+      await assertMediaCountInLimit(transaction, competitionId, 'documents');
       transaction.announceChange(buildTopic('documents', competitionId));
       return savedRow;
     }),

@@ -1,30 +1,18 @@
 import { randomUUID, subtle } from 'node:crypto';
-import { MAX_PHOTO_COUNT } from '@loadcall/shared/media/limits';
 import type { Photo, PhotoChanges } from '@loadcall/shared/models/photo';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/database';
-import { ApiError, requireFound } from '../errors';
+import { requireFound } from '../errors';
 import { processPhoto } from '../services/images';
 import { deleteMediaFiles, storeMediaFiles } from '../services/mediaFiles';
+import { assertMediaCountInLimit } from './mediaLimits';
 import { getPhotoFileName, PHOTO_COLUMNS, PHOTO_VARIANTS, toPhoto, type PhotoRow } from './photos';
 import type { StaffGrant } from './policies';
 
 function deletePhotoFiles(context: ServerContext, competitionId: string, photoId: string): Promise<void> {
   const fileNames = PHOTO_VARIANTS.map((variant) => getPhotoFileName(photoId, variant));
   return deleteMediaFiles(context, competitionId, fileNames);
-}
-
-async function assertPhotoCountInLimit(transaction: Transaction, competitionId: string): Promise<void> {
-  const { photoCount } = await transaction.queryOne<{ photoCount: number }>(
-    'SELECT count(*) AS "photoCount" FROM photos WHERE competition_id = $1',
-    [competitionId],
-  );
-  if (photoCount > MAX_PHOTO_COUNT) {
-    throw new ApiError('media_limit_reached', `A competition holds at most ${MAX_PHOTO_COUNT} photos`, {
-      maxCount: MAX_PHOTO_COUNT,
-    });
-  }
 }
 
 /**
@@ -68,7 +56,7 @@ export async function createPhoto(
           context.clock.now(),
         ],
       );
-      await assertPhotoCountInLimit(transaction, competition.id);
+      await assertMediaCountInLimit(transaction, competition.id, 'photos');
       transaction.announceChange(buildTopic(state === 'published' ? 'photos' : 'organise', competition.id));
       return savedRow;
     }),
