@@ -1,10 +1,10 @@
 import type { Competition } from '@loadcall/shared/models/competition';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
-import { buildVenueZone } from '@loadcall/shared/time/buildVenueZone';
 import { getStatus } from '@loadcall/shared/time/status';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/database';
 import { requireFound } from '../errors';
+import { getVenueZone } from '../services/venueZones';
 
 /** Cached records hold no status, because it changes with the clock. */
 export type StoredCompetition = Omit<Competition, 'status'>;
@@ -24,7 +24,7 @@ export async function queryCompetitions(
      FROM competitions WHERE ${condition} ORDER BY created_at, id`,
     values,
   );
-  return rows.map((row) => ({ ...row, zone: buildVenueZone(row.timeZone, row) }));
+  return rows.map((row) => ({ ...row, zone: getVenueZone(row) }));
 }
 
 export function addCompetitionStatus(competition: StoredCompetition, now: Date): Competition {

@@ -1,11 +1,11 @@
 import { findParticipation, findRole, type Viewer } from '@loadcall/shared/access/viewer';
 import type { MultiSportEvent } from '@loadcall/shared/models/event';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
-import { buildVenueZone } from '@loadcall/shared/time/buildVenueZone';
 import { getStatus } from '@loadcall/shared/time/status';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/database';
 import { requireFound } from '../errors';
+import { getVenueZone } from '../services/venueZones';
 import { addCompetitionStatus, queryCompetitions, type StoredCompetition } from './competitions';
 
 export interface StoredEvent extends Omit<MultiSportEvent, 'status' | 'sports' | 'sportIds'> {
@@ -26,7 +26,7 @@ export async function queryEvents(
   const sports = await queryCompetitions(database, 'event_id = ANY($1)', [rows.map(({ id }) => id)]);
   return rows.map((row) => ({
     ...row,
-    zone: buildVenueZone(row.timeZone, row),
+    zone: getVenueZone(row),
     sports: sports.filter(({ eventId }) => eventId === row.id),
   }));
 }
