@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { CompetitionLayout } from '@/components/competition/CompetitionLayout';
 import { CompetitionRedirect } from '@/components/competition/CompetitionRedirect';
 import { HubLayout } from '@/components/competition/HubLayout';
@@ -59,6 +60,17 @@ test('a locked tab opens Unlock', async () => {
   fireEvent.press(screen.getByRole('tab', { name: 'Results, Reserved for participants' }));
 
   expect(view.getPathnameWithParams()).toBe(`${PATH}/unlock?section=results`);
+});
+
+test('a tab replaces the open screens, and Back from it leads to Home', async () => {
+  const { view } = await renderRoutes(routes, `${PATH}/results`, { competition: buildCompetition() });
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await advanceTime(0);
+  expect(view.getPathname()).toBe('/settings');
+
+  act(() => router.back());
+  expect(view.getPathname()).toBe('/');
 });
 
 test('Back after a deep link leads to Home', async () => {

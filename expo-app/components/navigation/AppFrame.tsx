@@ -35,8 +35,10 @@ export function AppFrame({ state, navigation, children }: AppFrameProps): ReactE
       name,
       key: state.routes.find((route) => route.name === name)?.key,
     }));
+    // A partial state would be overwritten by the nested stacks as they unmount.
+    const action = CommonActions.reset({ ...state, index: routes.length - 1, routes });
     // `target` matters when a nested form's guard dispatches the action again.
-    navigation.dispatch({ ...CommonActions.reset({ index: routes.length - 1, routes }), target: state.key });
+    navigation.dispatch({ ...action, target: state.key });
   }
 
   return (
