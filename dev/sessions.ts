@@ -1,7 +1,7 @@
 import type { ServerContext } from '../server/src/context';
 import { requireFound } from '../server/src/errors';
-import { findAccountByEmail } from '../server/src/managers/accounts';
-import { createSession } from '../server/src/managers/sessions';
+import { findAccountByEmail } from '../server/src/managers/accounts/accounts';
+import { createSession } from '../server/src/managers/accounts/sessions';
 import { ApiClient } from './apiClient';
 
 /** Returns a client that is signed in to an existing account, without a sign-in code. */

@@ -5,7 +5,7 @@ import type { Competition, CompetitionInput } from '@loadcall/shared/models/comp
 import type { EventInput, MultiSportEvent } from '@loadcall/shared/models/event';
 import { ApiClient } from '../dev/apiClient';
 import { createSignedInClient } from '../dev/sessions';
-import { addAdministrator, assignRole } from '../server/src/managers/accounts';
+import { addAdministrator, assignRole } from '../server/src/managers/accounts/accounts';
 import type { TestServer } from './testServer';
 
 function buildLiveRange(server: TestServer) {

@@ -2,8 +2,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@loadcall/shared/constants/durations
 import type { Competition } from '@loadcall/shared/models/competition';
 import writeExcelFile from 'write-excel-file/node';
 import type { ServerContext } from '../../server/src/context';
-import { createDocument } from '../../server/src/managers/documents';
-import { addWindReading } from '../../server/src/managers/weather';
+import { createDocument } from '../../server/src/managers/media/documents';
+import { addWindReading } from '../../server/src/managers/weather/weather';
 import type { ApiClient } from '../apiClient';
 import { buildUploadForm } from '../uploadForm';
 import { buildPdf, type PdfContent } from './documents/pdf';

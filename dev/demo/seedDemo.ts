@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../server/src/context';
 import type { Database } from '../../server/src/database/database';
-import { addAdministrator, assignRole } from '../../server/src/managers/accounts';
+import { addAdministrator, assignRole } from '../../server/src/managers/accounts/accounts';
 import type { ApiClient } from '../apiClient';
 import { createSignedInClient } from '../sessions';
 import { seedAccess } from './access';

@@ -6,8 +6,8 @@ import { createPool } from './database/pool';
 import { runEntryPoint } from './entryPoint';
 import { StartupError } from './errors';
 import { createLogger } from './logger';
-import { addAdministrator } from './managers/accounts';
-import { issueSignInCode } from './managers/signIn';
+import { addAdministrator } from './managers/accounts/accounts';
+import { issueSignInCode } from './managers/accounts/signIn';
 import { parseSettings } from './settings';
 
 await runEntryPoint(async () => {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { buildActivityInput, createActivity } from '../../test/activityFactories';
 import { createCompetition, createEvent, createStaff } from '../../test/factories';
-import { MAX_ACTIVITY_COUNT } from '../src/managers/activityEditing';
+import { MAX_ACTIVITY_COUNT } from '../src/managers/schedule/activityEditing';
 import { startSharedServer } from './sharedServer';
 
 const server = await startSharedServer();

@@ -4,7 +4,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../../dev/apiClient';
 import { createCompetition, createEvent, redeemCode } from '../../test/factories';
 import { submitCode } from '../../test/invitations';
-import { FAILURES_PER_IP_ADDRESS } from '../src/managers/redemptions';
+import { FAILURES_PER_IP_ADDRESS } from '../src/managers/access/redemptions';
 import { hashToken } from '../src/services/tokens';
 import { startSharedServer } from './sharedServer';
 

@@ -4,7 +4,7 @@ import express, { type Request, type Response, type Router } from 'express';
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors';
 import { allowAnyone } from '../managers/policies';
-import { resolveViewer } from '../managers/viewers';
+import { resolveViewer } from '../managers/access/viewers';
 import { readCredentials } from './credentials';
 import type { Route } from './route';
 import { SerializedJson } from './serializedJson';

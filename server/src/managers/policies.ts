@@ -16,8 +16,8 @@ import type { MultiSportEvent } from '@loadcall/shared/models/event';
 import { idSchema } from '@loadcall/shared/models/fields';
 import type { ServerContext } from '../context';
 import { ApiError, requireFound } from '../errors';
-import { getCompetition } from './competitions';
-import { getEvent, hideUnlistedSports } from './events';
+import { getCompetition } from './competitions/competitions';
+import { getEvent, hideUnlistedSports } from './competitions/events';
 
 export interface PolicyRequest {
   context: ServerContext;

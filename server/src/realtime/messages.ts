@@ -2,12 +2,12 @@ import { messageInputSchema } from '@loadcall/shared/models/channel';
 import { idSchema } from '@loadcall/shared/models/fields';
 import { alertReplaySchema } from '@loadcall/shared/models/push';
 import { z } from 'zod';
-import { listAlertsSince } from '../managers/alerts';
-import { getChannel } from '../managers/channels';
-import { getCompetition } from '../managers/competitions';
-import { sendMessage } from '../managers/messages';
-import { requireChannelMember, requireThreadMembership } from '../managers/messagingPolicies';
-import { resolveViewer } from '../managers/viewers';
+import { listAlertsSince } from '../managers/alerts/alerts';
+import { getChannel } from '../managers/channels/channels';
+import { getCompetition } from '../managers/competitions/competitions';
+import { sendMessage } from '../managers/channels/messages';
+import { requireChannelMember, requireThreadMembership } from '../managers/channels/channelPolicies';
+import { resolveViewer } from '../managers/access/viewers';
 import type { SocketRequestHandler } from './socketRequests';
 
 const channelReferenceSchema = z.object({ channelId: idSchema });

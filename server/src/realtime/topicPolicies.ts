@@ -13,7 +13,7 @@ import {
   type Policy,
   type PolicyRequest,
 } from '../managers/policies';
-import { resolveViewer } from '../managers/viewers';
+import { resolveViewer } from '../managers/access/viewers';
 
 const TOPIC_PATTERN = /^(?:([a-z]+)|(thread):[0-9a-f-]{36}):[0-9a-f-]{36}$/;
 

@@ -6,10 +6,10 @@ import {
   issuePersonalCode,
   issueSharedCode,
   revokeCode,
-} from '../managers/invitationCodes';
-import { getInvitations } from '../managers/invitations';
+} from '../managers/access/invitationCodes';
+import { getInvitations } from '../managers/access/invitations';
 import { allowCompetitionViewer, parseIdParam, requireOrganiser } from '../managers/policies';
-import { redeemCode } from '../managers/redemptions';
+import { redeemCode } from '../managers/access/redemptions';
 
 export const accessRoutes: Route[] = [
   defineRoute({

@@ -7,7 +7,7 @@ import { buildTopic } from '@loadcall/shared/protocol/topics';
 import { sendCalendar } from '../http/calendarResponse';
 import { defineRoute, type Route } from '../http/route';
 import { getCachedJson } from '../http/serializedJson';
-import { listCompetitionActivities } from '../managers/activities';
+import { listCompetitionActivities } from '../managers/schedule/activities';
 import {
   buildCompetitionScope,
   buildEventScope,
@@ -16,7 +16,7 @@ import {
   deleteActivity,
   updateActivity,
   type ActivityScope,
-} from '../managers/activityEditing';
+} from '../managers/schedule/activityEditing';
 import {
   parseIdParam,
   requireEventOrganiser,

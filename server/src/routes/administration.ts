@@ -1,6 +1,6 @@
 import { emailInputSchema } from '@loadcall/shared/models/staff';
 import { defineRoute, type Route } from '../http/route';
-import { getFullCatalog, issueStaffSignInCode } from '../managers/administration';
+import { getFullCatalog, issueStaffSignInCode } from '../managers/accounts/administration';
 import { requireAdministrator } from '../managers/policies';
 
 export const administrationRoutes: Route[] = [

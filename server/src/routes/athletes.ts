@@ -3,7 +3,7 @@ import { athleteChangesSchema, athleteEntrySchema, athleteInputSchema } from '@l
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import { defineRoute, type Route } from '../http/route';
 import { getCachedJson } from '../http/serializedJson';
-import { importEntries } from '../managers/entryImport/importEntries';
+import { importEntries } from '../managers/roster/import/importEntries';
 import { parseIdParam, requireOrganiser, requireSection } from '../managers/policies';
 import { anonymiseAthlete } from '../managers/roster/anonymisation';
 import { getEventAthletes } from '../managers/roster/athleteControl';

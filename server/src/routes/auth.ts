@@ -2,8 +2,8 @@ import { signInCodeRequestSchema, signInSchema } from '@loadcall/shared/models/a
 import { readCredentials } from '../http/credentials';
 import { defineRoute, type Route } from '../http/route';
 import { allowAnyone, requireAccount } from '../managers/policies';
-import { deleteSession } from '../managers/sessions';
-import { mailSignInCode, signIn } from '../managers/signIn';
+import { deleteSession } from '../managers/accounts/sessions';
+import { mailSignInCode, signIn } from '../managers/accounts/signIn';
 
 export const authRoutes: Route[] = [
   defineRoute({

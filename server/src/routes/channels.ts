@@ -4,16 +4,16 @@ import {
   messagePageQuerySchema,
 } from '@loadcall/shared/models/channel';
 import { defineRoute, type Route } from '../http/route';
-import { createChannel, deleteChannel, listChannels, renameChannel } from '../managers/channels';
-import { listMessages, sendMessage } from '../managers/messages';
+import { createChannel, deleteChannel, listChannels, renameChannel } from '../managers/channels/channels';
+import { listMessages, sendMessage } from '../managers/channels/messages';
 import {
   requireChannelMember,
   requireChannelOrganiser,
   requireParticipant,
   requireThreadMembership,
-} from '../managers/messagingPolicies';
+} from '../managers/channels/channelPolicies';
 import { requireOrganiser, requireSection } from '../managers/policies';
-import { listInboxThreads, listOwnThreads } from '../managers/threads';
+import { listInboxThreads, listOwnThreads } from '../managers/channels/threads';
 
 export const channelRoutes: Route[] = [
   defineRoute({

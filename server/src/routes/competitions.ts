@@ -1,8 +1,12 @@
 import { competitionChangesSchema, competitionInputSchema } from '@loadcall/shared/models/competition';
 import { deletionSchema } from '@loadcall/shared/models/organise';
 import { defineRoute, type Route } from '../http/route';
-import { closeCompetition, createCompetition, updateCompetition } from '../managers/competitionSetup';
-import { deleteCompetition } from '../managers/deletion';
+import {
+  closeCompetition,
+  createCompetition,
+  updateCompetition,
+} from '../managers/competitions/competitionSetup';
+import { deleteCompetition } from '../managers/competitions/deletion';
 import { allowCompetitionViewer, requireAdministrator, requireOrganiser } from '../managers/policies';
 
 export const competitionRoutes: Route[] = [

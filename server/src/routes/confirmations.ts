@@ -1,8 +1,12 @@
 import { noticeReadInputSchema } from '@loadcall/shared/models/notice';
 import { defineRoute, type Route } from '../http/route';
-import { confirmNotice, listConfirmationSummaries, listUnconfirmedAthletes } from '../managers/confirmations';
-import { requireParticipant } from '../managers/messagingPolicies';
-import { getNotice } from '../managers/notices';
+import {
+  confirmNotice,
+  listConfirmationSummaries,
+  listUnconfirmedAthletes,
+} from '../managers/notices/confirmations';
+import { requireParticipant } from '../managers/channels/channelPolicies';
+import { getNotice } from '../managers/notices/notices';
 import { parseIdParam, requireOrganiser } from '../managers/policies';
 
 export const confirmationRoutes: Route[] = [

@@ -1,6 +1,6 @@
 import { deviceSchema } from '@loadcall/shared/models/push';
 import { defineRoute, type Route } from '../http/route';
-import { registerDevice } from '../managers/devices';
+import { registerDevice } from '../managers/alerts/devices';
 import { allowAnyone } from '../managers/policies';
 
 export const deviceRoutes: Route[] = [

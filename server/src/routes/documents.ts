@@ -10,7 +10,7 @@ import {
   getDocumentByFileId,
   listDocuments,
   updateDocument,
-} from '../managers/documents';
+} from '../managers/media/documents';
 import { parseIdParam, requireOrganiser, requireSection } from '../managers/policies';
 import { getMediaDirectory } from '../services/mediaFiles';
 

@@ -5,7 +5,7 @@ import { filterBySports } from '@loadcall/shared/schedule/sportFilter';
 import { sendCalendar } from '../http/calendarResponse';
 import { defineRoute, type Route, type RouteRequest } from '../http/route';
 import { getCachedJson } from '../http/serializedJson';
-import { buildProgrammeTag } from '../managers/activities';
+import { buildProgrammeTag } from '../managers/schedule/activities';
 import { loadDelegation } from '../managers/eventViews/delegation';
 import { buildFeedKey, loadFeed, type FeedSelection } from '../managers/eventViews/feed';
 import { getMedalTable } from '../managers/eventViews/medalTable';

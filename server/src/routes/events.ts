@@ -1,8 +1,8 @@
 import { eventChangesSchema, eventInputSchema } from '@loadcall/shared/models/event';
 import { deletionSchema } from '@loadcall/shared/models/organise';
 import { defineRoute, type Route } from '../http/route';
-import { deleteEvent } from '../managers/deletion';
-import { closeEvent, createEvent, updateEvent } from '../managers/eventSetup';
+import { deleteEvent } from '../managers/competitions/deletion';
+import { closeEvent, createEvent, updateEvent } from '../managers/competitions/eventSetup';
 import {
   allowEventViewer,
   requireAdministrator,

@@ -6,8 +6,13 @@ import {
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import { defineRoute, type Route } from '../http/route';
 import { getCachedJson } from '../http/serializedJson';
-import { publishNotice, updateNotice, withdrawNotice, type NoticeOwner } from '../managers/noticePublishing';
-import { getCompetitionNoticeVisibility, getNotice, listNotices } from '../managers/notices';
+import {
+  publishNotice,
+  updateNotice,
+  withdrawNotice,
+  type NoticeOwner,
+} from '../managers/notices/noticePublishing';
+import { getCompetitionNoticeVisibility, getNotice, listNotices } from '../managers/notices/notices';
 import {
   parseIdParam,
   requireEventOrganiser,

@@ -1,5 +1,5 @@
 import { defineRoute, type Route } from '../http/route';
-import { getOrganiseSummary } from '../managers/organiseSummary';
+import { getOrganiseSummary } from '../managers/competitions/organiseSummary';
 import { requireOrganiser } from '../managers/policies';
 import { timeZoneRoutes } from './timeZones';
 

@@ -1,6 +1,6 @@
 import { passCheckSchema, passSyncSchema } from '@loadcall/shared/models/pass';
 import { defineRoute, type Route } from '../http/route';
-import { checkPass, syncPasses } from '../managers/passes';
+import { checkPass, syncPasses } from '../managers/access/passes';
 import { allowAnyone, requireOrganiser } from '../managers/policies';
 
 // Both only read. They use POST to keep pass payloads out of URLs.

@@ -4,7 +4,7 @@ import { buildTopic } from '@loadcall/shared/protocol/topics';
 import { createUploadParser, requireUploadedFile, sendDownload } from '../http/fileTransfer';
 import { defineRoute, type Route } from '../http/route';
 import { getCachedJson } from '../http/serializedJson';
-import { createPhoto, deletePhoto, updatePhoto } from '../managers/photoChanges';
+import { createPhoto, deletePhoto, updatePhoto } from '../managers/media/photoChanges';
 import {
   getPhotoFileName,
   getReviewQueue,
@@ -13,7 +13,7 @@ import {
   listUploaderPhotos,
   PHOTO_VARIANTS,
   type PhotoVariant,
-} from '../managers/photos';
+} from '../managers/media/photos';
 import { parseIdParam, requireOrganiser, requireSection, requireStaff } from '../managers/policies';
 import { getMediaDirectory } from '../services/mediaFiles';
 import type { RateLimit } from '../services/rateLimiter';

@@ -2,7 +2,7 @@ import type { SiteInfo } from '@loadcall/shared/models/site';
 import { z } from 'zod';
 import { defineRoute, type Route } from '../http/route';
 import { allowAnyone } from '../managers/policies';
-import { searchCatalog } from '../managers/search';
+import { searchCatalog } from '../managers/competitions/search';
 
 const searchQuerySchema = z.object({ q: z.string().trim().max(200).default('') });
 

@@ -1,7 +1,7 @@
 import { staffInputSchema } from '@loadcall/shared/models/staff';
 import { defineRoute, type Route } from '../http/route';
 import { parseIdParam, requireOrganiserOrAdministrator } from '../managers/policies';
-import { addStaffMember, listStaff, removeStaffMember } from '../managers/staff';
+import { addStaffMember, listStaff, removeStaffMember } from '../managers/accounts/staff';
 import { administrationRoutes } from './administration';
 
 export const staffRoutes: Route[] = [

@@ -4,7 +4,7 @@ import { rawTimeZones } from '@vvo/tzdb';
 import { defineRoute, type Route } from '../http/route';
 import { SerializedJson } from '../http/serializedJson';
 import { requireAccount } from '../managers/policies';
-import { assertValidTimeRange } from '../managers/timeRanges';
+import { assertValidTimeRange } from '../services/timeRanges';
 
 const timeZoneChoices = new SerializedJson(
   rawTimeZones.map(({ name, countryName, mainCities }): TimeZoneChoice => ({

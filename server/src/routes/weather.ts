@@ -4,9 +4,14 @@ import { buildTopic } from '@loadcall/shared/protocol/topics';
 import type { ServerContext } from '../context';
 import { defineRoute, type Route } from '../http/route';
 import { getCachedJson, type SerializedJson } from '../http/serializedJson';
-import { getCurrentMinute, getForecast, getLocationKey } from '../managers/forecasts';
+import { getCurrentMinute, getForecast, getLocationKey } from '../managers/weather/forecasts';
 import { parseIdParam, requireOrganiserWhileOpen, requireSection } from '../managers/policies';
-import { addWindReading, deleteWindReading, getWeatherReport, setWindLimit } from '../managers/weather';
+import {
+  addWindReading,
+  deleteWindReading,
+  getWeatherReport,
+  setWindLimit,
+} from '../managers/weather/weather';
 
 const WEATHER_PATH = '/competitions/:competitionId/weather';
 

@@ -1,6 +1,6 @@
 import type { EventFeed } from '@loadcall/shared/models/eventViews';
 import { filterBySports } from '@loadcall/shared/schedule/sportFilter';
-import { getEventNoticeVisibility, listNotices } from '../notices';
+import { getEventNoticeVisibility, listNotices } from '../notices/notices';
 import { listOpenSportIds, listProgramme, type EventViewRequest } from './programme';
 
 export interface FeedSelection {

@@ -4,7 +4,7 @@ import type { Activity } from '@loadcall/shared/models/activity';
 import type { MultiSportEvent } from '@loadcall/shared/models/event';
 import { filterBySports } from '@loadcall/shared/schedule/sportFilter';
 import type { ServerContext } from '../../context';
-import { listEventActivities } from '../activities';
+import { listEventActivities } from '../schedule/activities';
 
 /** One viewer's request for a view of an event. `event` lacks the sports that are hidden from the viewer. */
 export interface EventViewRequest {

@@ -6,7 +6,7 @@ import { foldText } from '@loadcall/shared/text/normalize';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../database/database';
 import { ApiError, requireFound } from '../../errors';
-import { announceCompetitionChange } from '../competitionSetup';
+import { announceCompetitionChange } from '../competitions/competitionSetup';
 import { runBulkChange, type ManifestChange } from './changes';
 import { assertWithinCapacity } from './loadChecks';
 
