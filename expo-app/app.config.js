@@ -1,7 +1,7 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
 const tokens = require('./constants/tokens.json');
-const english = require('./locales/en/shell.json');
+const english = require('./locales/en.json');
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.loadcall.mobile';

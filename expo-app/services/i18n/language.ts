@@ -3,7 +3,7 @@ import { LANGUAGES, type Language } from '@loadcall/shared/constants/languages';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import english from '@/locales/en';
+import english from '@/locales/en.json';
 import { useLanguageStore } from '@/store/languageStore';
 import { useSettingsStore } from '@/store/settingsStore';
 import { isolateText } from '@/utils/bidi';
