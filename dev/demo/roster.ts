@@ -112,6 +112,7 @@ export async function seedRoster({ context, competitions }: DemoMeet): Promise<v
       await insertAthletes(transaction, competition, athletes);
       await insertEntries(
         transaction,
+        competition,
         athletes.map(({ id }) => ({ competitionId: competition.id, athleteId: id })),
       );
       await addTeams(transaction, competition, teams);

@@ -1,4 +1,4 @@
--- A shared code opens its competition. A personal code opens every sport that its athlete is entered in.
+-- A shared code has a competition_id, and a personal code an athlete_id.
 CREATE TABLE invitation_codes (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   competition_id uuid REFERENCES competitions ON DELETE CASCADE,
@@ -6,13 +6,24 @@ CREATE TABLE invitation_codes (
   code text NOT NULL UNIQUE,
   -- The value in the QR code of a personal code's pass. It grants no access.
   pass_payload text NOT NULL UNIQUE DEFAULT 'loadcall-pass:' || gen_random_uuid(),
+  -- The accounts to which a personal code has been shown.
+  reader_ids uuid[] NOT NULL DEFAULT '{}',
+  -- Sports that the athlete entered after the code was shown to an account that does not organise them.
+  excluded_sport_ids uuid[] NOT NULL DEFAULT '{}',
   created_at timestamptz NOT NULL,
   revoked_at timestamptz,
   CHECK (num_nonnulls(competition_id, athlete_id) = 1)
 );
 CREATE INDEX ON invitation_codes (competition_id);
 CREATE INDEX ON invitation_codes (athlete_id);
-CREATE UNIQUE INDEX ON invitation_codes (athlete_id) WHERE revoked_at IS NULL;
+CREATE UNIQUE INDEX ON invitation_codes (athlete_id) WHERE revoked_at IS NULL AND excluded_sport_ids = '{}';
+
+-- The competitions that each active code opens.
+CREATE VIEW code_grants (invitation_code_id, competition_id) AS
+  SELECT id, competition_id FROM invitation_codes WHERE revoked_at IS NULL AND competition_id IS NOT NULL
+  UNION ALL
+  SELECT id, entries.competition_id FROM invitation_codes JOIN entries USING (athlete_id)
+  WHERE revoked_at IS NULL AND entries.competition_id <> ALL(excluded_sport_ids);
 
 -- One row per redemption. A repeated device_id gets a new row, because a device id proves nothing.
 CREATE TABLE participants (

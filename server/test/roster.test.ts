@@ -3,6 +3,7 @@ import { createCompetition, createEvent, createStaff, redeemCode } from '../../t
 import { createTeam } from './createTeam';
 import { findTablesContaining } from './findTablesContaining';
 import { startSharedServer } from './sharedServer';
+import { createDiscipline } from '../../test/disciplineFactories';
 
 const server = await startSharedServer();
 
@@ -143,6 +144,25 @@ describe('anonymising', () => {
     );
     await organiser.post(`${athletePath}/anonymise`);
     expect(await findTablesContaining(server, 'wexlerov')).toEqual([]);
+  });
+
+  test("replaces the name in a judge's reason and in an official result's jury decision", async () => {
+    const sport = await createCompetition(server);
+    const { organiser } = sport;
+    const { path, entrantIds, sendScore, sendState } = await createDiscipline(
+      sport,
+      'name,r1\nUrsula Yxen,3\nEva Robles,2',
+      { preset: 'points', rounds: 1 },
+    );
+    const reason = 'Video review for Ursula Yxen';
+    await sendScore('Ursula Yxen', { round: 1, previousValue: 3, value: 2, reason });
+    await organiser.post(`${path}/jury-decisions`, { entrantIds: Object.values(entrantIds), reason });
+    expect((await sendState('official')).status).toBe(204);
+    expect(await findTablesContaining(server, 'Yxen')).toEqual(['athletes', 'corrections', 'disciplines']);
+
+    await organiser.post(`${sport.path}/athletes/${entrantIds['Ursula Yxen']}/anonymise`);
+
+    expect(await findTablesContaining(server, 'Yxen')).toEqual([]);
   });
 
   test('keeps a longer name that starts with the same letters', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { ApiClient } from '../../dev/apiClient';
 import { createCompetition, createEvent, redeemCode } from '../../test/factories';
 import { submitCode } from '../../test/invitations';
@@ -185,9 +185,9 @@ describe('failure limit per IP address', () => {
   /** Returns a function that submits a code from that address with a new deviceId, and returns the status. */
   async function createAddressWithFailures(failureCount) {
     const ipAddress = '192.0.2.1';
-    const limiter = server.context.rateLimiter.getLimiter(FAILURES_PER_IP_ADDRESS);
-    await limiter.penalty(hashToken(ipAddress), failureCount);
-    onTestFinished(() => limiter.delete(hashToken(ipAddress)));
+    const key = `${FAILURES_PER_IP_ADDRESS.name}:${hashToken(ipAddress)}`;
+    await server.context.rateLimiter.consume(FAILURES_PER_IP_ADDRESS, ipAddress);
+    await server.database.query('UPDATE rate_limits SET points = $2 WHERE key = $1', [key, failureCount]);
     return async (typedCode) => {
       const body = { code: typedCode, deviceId: randomUUID() };
       return (await server.follower.send('POST', `${path}/access`, body, { 'x-forwarded-for': ipAddress }))

@@ -11,11 +11,12 @@ export interface Queryable {
   queryOne: <Row extends object>(sql: string, values?: unknown[]) => Promise<Row>;
 }
 
-/** The three effects below happen only if the transaction commits. */
 export interface Transaction extends Queryable {
-  /** Drops the cache entries with `tag` on every server. */
+  /** Waits until no other transaction on any server holds `key`, then holds it until this one ends. */
+  acquireLock: (key: string) => Promise<void>;
+  /** On commit, drops the cache entries with `tag` on every server. */
   invalidateTag: (tag: string) => void;
-  /** Invalidates `topic` as a tag, then sends `changed` to its subscribers. */
+  /** On commit, invalidates `topic` as a tag, then sends `changed` to its subscribers. */
   announceChange: (topic: Topic) => void;
   /** Runs `callback` on this server, after its cache is invalidated. */
   runAfterCommit: (callback: () => void) => void;
@@ -77,17 +78,25 @@ export function createDatabase(pool: pg.Pool, changeFeed: ChangeFeed): Database 
   ): Promise<Result> {
     const changesByTag = new Map<string, Change>();
     const callbacks: (() => void)[] = [];
-    const result = await runBlock('BEGIN', async (queryable) => {
+    let submittedChanges: Change[] = [];
+
+    async function runWork(queryable: Queryable): Promise<Result> {
       const workResult = await work({
         ...queryable,
+        async acquireLock(key) {
+          await queryable.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [key]);
+        },
         invalidateTag: (tag) => changesByTag.set(tag, changesByTag.get(tag) ?? { tag, isAnnounced: false }),
         announceChange: (topic) => changesByTag.set(topic, { tag: topic, isAnnounced: true }),
         runAfterCommit: (callback) => callbacks.push(callback),
       });
-      await changeFeed.notifyOtherServers(queryable, [...changesByTag.values()]);
+      submittedChanges = [...changesByTag.values()];
+      await changeFeed.notifyOtherServers(queryable, submittedChanges);
       return workResult;
-    });
-    await changeFeed.applyLocally([...changesByTag.values()]);
+    }
+
+    // A COMMIT whose response was lost may have succeeded, so its changes are applied on failure too.
+    const result = await runBlock('BEGIN', runWork).finally(() => changeFeed.applyLocally(submittedChanges));
     for (const callback of callbacks) callback();
     return result;
   }

@@ -7,7 +7,7 @@ import {
   issueSharedCode,
   revokeCode,
 } from '../managers/access/invitationCodes';
-import { getInvitations } from '../managers/access/invitations';
+import { readInvitations } from '../managers/access/invitations';
 import { allowCompetitionViewer, parseIdParam, requireOrganiser } from '../managers/policies';
 import { redeemCode } from '../managers/access/redemptions';
 
@@ -28,10 +28,10 @@ export const accessRoutes: Route[] = [
     method: 'get',
     path: '/competitions/:competitionId/invitations',
     policy: requireOrganiser,
-    handle: ({ context, response, competition, viewer }) => {
+    handle: ({ context, response, ...scope }) => {
       // Codes are credentials, so they must not outlive the session in a browser's HTTP cache.
       response.setHeader('Cache-Control', 'private, no-store');
-      return getInvitations(context.database, { competition, viewer });
+      return readInvitations(context.database, scope);
     },
   }),
   defineRoute({
@@ -39,24 +39,21 @@ export const accessRoutes: Route[] = [
     path: '/competitions/:competitionId/codes',
     policy: requireOrganiser,
     status: 201,
-    handle({ context, request, competition, viewer }) {
+    handle({ context, request, ...scope }) {
       const { athleteId } = codeInputSchema.parse(request.body);
-      return athleteId
-        ? issuePersonalCode(context, { competition, viewer }, athleteId)
-        : issueSharedCode(context, { competition, viewer });
+      return athleteId ? issuePersonalCode(context, scope, athleteId) : issueSharedCode(context, scope);
     },
   }),
   defineRoute({
     method: 'post',
     path: '/competitions/:competitionId/codes/personal',
     policy: requireOrganiser,
-    handle: ({ context, competition, viewer }) => issueMissingPersonalCodes(context, { competition, viewer }),
+    handle: ({ context, ...scope }) => issueMissingPersonalCodes(context, scope),
   }),
   defineRoute({
     method: 'delete',
     path: '/competitions/:competitionId/codes/:codeId',
     policy: requireOrganiser,
-    handle: ({ context, params, competition, viewer }) =>
-      revokeCode(context, { competition, viewer }, parseIdParam(params, 'codeId')),
+    handle: ({ context, params, ...scope }) => revokeCode(context, scope, parseIdParam(params, 'codeId')),
   }),
 ];

@@ -11,10 +11,10 @@ export interface RateLimit {
 }
 
 export interface RateLimiter {
-  /** The library's limiter for `limit`, for rules that need more than `consume`. */
-  getLimiter: (limit: RateLimit) => RateLimiterPostgres;
   /** Counts one use by `key`, and throws `rate_limited` when that exceeds the limit. */
   consume: (limit: RateLimit, key: string) => Promise<void>;
+  /** Reverses one `consume`. */
+  refund: (limit: RateLimit, key: string) => Promise<void>;
 }
 
 /** Counters are stored in PostgreSQL, so a limit holds across servers and restarts. */
@@ -52,5 +52,9 @@ export function createRateLimiter(pool: pg.Pool): RateLimiter {
     }
   }
 
-  return { getLimiter, consume };
+  async function refund(limit: RateLimit, key: string): Promise<void> {
+    await getLimiter(limit).reward(hashToken(key));
+  }
+
+  return { consume, refund };
 }

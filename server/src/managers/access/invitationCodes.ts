@@ -1,5 +1,5 @@
 import { isCodeMissing } from '@loadcall/shared/access/personalInvitations';
-import type { InvitationCode } from '@loadcall/shared/models/access';
+import type { InvitationCode, PersonalInvitation } from '@loadcall/shared/models/access';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/database';
@@ -7,15 +7,10 @@ import { RIGHTS_TAG } from '../../database/readCache';
 import { ApiError, requireFound } from '../../errors';
 import { generateCode } from '../../services/tokens';
 import { listPersonalInvitations, type CodeScope } from './invitations';
+import { buildAthleteControlError } from '../roster/athleteControl';
+import { lockCodes } from './codeReaders';
 
 const MAX_SHARED_CODE_COUNT = 1000;
-
-/** Serializes code changes within an event, whose sports share personal codes. */
-async function lockCodes(transaction: Transaction, { competition }: CodeScope): Promise<void> {
-  await transaction.query("SELECT pg_advisory_xact_lock(hashtextextended('codes:' || $1, 0))", [
-    competition.eventId ?? competition.id,
-  ]);
-}
 
 function changeCodes<Result>(
   context: ServerContext,
@@ -23,24 +18,34 @@ function changeCodes<Result>(
   work: (transaction: Transaction, now: Date) => Promise<Result>,
 ): Promise<Result> {
   return context.database.runTransaction(async (transaction) => {
-    await lockCodes(transaction, scope);
+    await lockCodes(transaction, scope.competition);
     transaction.announceChange(buildTopic('organise', scope.competition.id));
     return work(transaction, context.clock.now());
   });
 }
 
-async function assertCanManageCode(
+async function getManagedInvitation(
   transaction: Transaction,
   scope: CodeScope,
   athleteId: string,
+): Promise<PersonalInvitation> {
+  const [row] = await listPersonalInvitations(transaction, scope, athleteId);
+  const invitation = requireFound(row, 'Athlete');
+  if (!invitation.canManage) throw buildAthleteControlError();
+  return invitation;
+}
+
+async function revokeCodesWhere(
+  transaction: Transaction,
+  column: 'id' | 'athlete_id',
+  value: string,
+  now: Date,
 ): Promise<void> {
-  const [invitation] = await listPersonalInvitations(transaction, scope, athleteId);
-  if (!requireFound(invitation, 'Athlete').canManage) {
-    throw new ApiError(
-      'athlete_in_other_sport',
-      'The organiser role in every sport of the athlete is required',
-    );
-  }
+  await transaction.query(
+    `UPDATE invitation_codes SET revoked_at = $2 WHERE ${column} = $1 AND revoked_at IS NULL`,
+    [value, now],
+  );
+  transaction.invalidateTag(RIGHTS_TAG);
 }
 
 export function issueSharedCode(context: ServerContext, scope: CodeScope): Promise<InvitationCode> {
@@ -60,22 +65,19 @@ export function issueSharedCode(context: ServerContext, scope: CodeScope): Promi
   });
 }
 
-/** Revokes the athlete's active code, if there is one. */
+/** If the athlete already has a code for this competition, the new one replaces all of the athlete's codes. */
 export function issuePersonalCode(
   context: ServerContext,
   scope: CodeScope,
   athleteId: string,
 ): Promise<InvitationCode> {
   return changeCodes(context, scope, async (transaction, now) => {
-    await assertCanManageCode(transaction, scope, athleteId);
-    const revokedCode = await transaction.queryFirst(
-      'UPDATE invitation_codes SET revoked_at = $2 WHERE athlete_id = $1 AND revoked_at IS NULL RETURNING id',
-      [athleteId, now],
-    );
-    if (revokedCode) transaction.invalidateTag(RIGHTS_TAG);
+    const { activeCode } = await getManagedInvitation(transaction, scope, athleteId);
+    if (activeCode) await revokeCodesWhere(transaction, 'athlete_id', athleteId, now);
     return transaction.queryOne<InvitationCode>(
-      'INSERT INTO invitation_codes (athlete_id, code, created_at) VALUES ($1, $2, $3) RETURNING id, code',
-      [athleteId, generateCode(), now],
+      `INSERT INTO invitation_codes (athlete_id, code, reader_ids, created_at) VALUES ($1, $2, $3, $4)
+       RETURNING id, code`,
+      [athleteId, generateCode(), [scope.account.id], now],
     );
   });
 }
@@ -98,20 +100,18 @@ export function issueMissingPersonalCodes(
   });
 }
 
-/** Ends all access that the code gave, and invalidates its pass. */
+/** Ends all access that the code gave. A personal code takes its athlete's passes and other codes with it. */
 export function revokeCode(context: ServerContext, scope: CodeScope, codeId: string): Promise<void> {
   return changeCodes(context, scope, async (transaction, now) => {
-    const code = await transaction.queryFirst<{ athleteId: string | null }>(
-      `SELECT athlete_id AS "athleteId" FROM invitation_codes
+    const code = await transaction.queryFirst<{ athleteId: string | null; revokedAt: string | null }>(
+      `SELECT athlete_id AS "athleteId", revoked_at AS "revokedAt" FROM invitation_codes
        WHERE id = $1 AND (competition_id = $2 OR athlete_id IS NOT NULL)`,
       [codeId, scope.competition.id],
     );
-    const { athleteId } = requireFound(code, 'Code');
-    if (athleteId) await assertCanManageCode(transaction, scope, athleteId);
-    await transaction.query(
-      'UPDATE invitation_codes SET revoked_at = $2 WHERE id = $1 AND revoked_at IS NULL',
-      [codeId, now],
-    );
-    transaction.invalidateTag(RIGHTS_TAG);
+    const { athleteId, revokedAt } = requireFound(code, 'Code');
+    if (!athleteId) return revokeCodesWhere(transaction, 'id', codeId, now);
+
+    await getManagedInvitation(transaction, scope, athleteId);
+    if (!revokedAt) await revokeCodesWhere(transaction, 'athlete_id', athleteId, now);
   });
 }

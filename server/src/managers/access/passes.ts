@@ -13,8 +13,8 @@ const HOLDER_COLUMNS = `
 
 const VALID_PASSES = `
   invitation_codes codes
-  JOIN athletes ON athletes.id = codes.athlete_id AND codes.revoked_at IS NULL
-    AND EXISTS (SELECT FROM entries WHERE entries.athlete_id = athletes.id)`;
+  JOIN athletes ON athletes.id = codes.athlete_id
+   AND EXISTS (SELECT FROM code_grants WHERE invitation_code_id = codes.id)`;
 
 /** Participants of shared codes have no pass. */
 export function listPasses(database: Queryable, participantIds: string[]): Promise<EventPass[]> {
@@ -28,7 +28,7 @@ export function listPasses(database: Queryable, participantIds: string[]): Promi
                   WHERE athlete_id = athletes.id AND last_round IS NULL ORDER BY team_id) AS "teamIds",
             (SELECT json_agg(json_build_object('id', id, 'name', name, 'sport', sport) ORDER BY created_at)
              FROM competitions
-             WHERE id IN (SELECT competition_id FROM entries WHERE athlete_id = athletes.id)) AS sports
+             WHERE id IN (SELECT competition_id FROM code_grants WHERE invitation_code_id = codes.id)) AS sports
      FROM ${VALID_PASSES} JOIN participants ON participants.invitation_code_id = codes.id
      WHERE participants.id = ANY($1) ORDER BY participants.granted_at`,
     [participantIds],

@@ -32,10 +32,8 @@ type Participant = Pick<Access, 'participantId' | 'grantedAt' | 'token'>;
 
 function findActiveCode(database: Queryable, request: RedemptionRequest): Promise<ActiveCode | undefined> {
   return database.queryFirst<ActiveCode>(
-    `SELECT id, code, athlete_id AS "athleteId" FROM invitation_codes codes
-     WHERE code = $1 AND revoked_at IS NULL
-       AND (competition_id = $2
-            OR EXISTS (SELECT FROM entries WHERE athlete_id = codes.athlete_id AND competition_id = $2))`,
+    `SELECT id, code, athlete_id AS "athleteId" FROM invitation_codes
+     JOIN code_grants ON invitation_code_id = id WHERE code = $1 AND code_grants.competition_id = $2`,
     [parseCode(request.code), request.competition.id],
   );
 }
@@ -115,8 +113,7 @@ export async function redeemCode(context: ServerContext, request: RedemptionRequ
     throw new ApiError('invalid_code', 'Code not valid for this competition', details);
   }
   await rateLimiter
-    .getLimiter(FAILURES_PER_IP_ADDRESS)
-    .reward(hashToken(request.ipAddress))
+    .refund(FAILURES_PER_IP_ADDRESS, request.ipAddress)
     .catch((error: Error) => context.logger.warn(`Refunding an unlock attempt failed: ${error.message}`));
   return access;
 }

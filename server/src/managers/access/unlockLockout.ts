@@ -27,7 +27,7 @@ export async function assertDeviceNotLocked(
   deviceId: string,
   now: Date,
 ): Promise<void> {
-  await transaction.query("SELECT pg_advisory_xact_lock(hashtextextended('unlock:' || $1, 0))", [deviceId]);
+  await transaction.acquireLock(`unlock:${deviceId}`);
   const lockoutEnd = await findLockoutEnd(transaction, deviceId, now);
   if (!lockoutEnd) return;
   throw new ApiError('device_locked', `deviceId is locked after ${MAX_FAILURE_COUNT} wrong codes`, {

@@ -23,7 +23,7 @@ function changeStaff(
 ): Promise<StaffMember[]> {
   return database.runTransaction(async (transaction) => {
     // Without the lock, the last two organisers could remove each other concurrently.
-    await transaction.query('SELECT FROM competitions WHERE id = $1 FOR NO KEY UPDATE', [competitionId]);
+    await transaction.acquireLock(`staff:${competitionId}`);
     await change(transaction);
     const staff = await listStaff(transaction, competitionId);
     if (!staff.some(({ role }) => role === 'organiser')) {

@@ -45,7 +45,7 @@ function assertNameAvailable(otherChannels: Channel[], name: string): void {
 
 export function createChannel(context: ServerContext, competitionId: string, name: string): Promise<Channel> {
   return context.database.runTransaction(async (transaction) => {
-    await transaction.query('SELECT FROM competitions WHERE id = $1 FOR NO KEY UPDATE', [competitionId]);
+    await transaction.acquireLock(`channels:${competitionId}`);
     const channels = await queryChannels(transaction, competitionId);
     assertNameAvailable(channels, name);
     if (channels.length >= MAX_CHANNEL_COUNT) {

@@ -19,10 +19,7 @@ export async function getOrganiseSummary(
               (SELECT count(*) FROM activities WHERE competition_id = $1 OR event_id = $2) AS "activityCount",
               (SELECT count(*) FROM roles WHERE competition_id = $1) AS "staffCount",
               (SELECT count(*) FROM photos WHERE competition_id = $1 AND state = 'pending') AS "pendingPhotoCount",
-              (SELECT count(*) FROM invitation_codes
-               WHERE revoked_at IS NULL
-                 AND (competition_id = $1 OR athlete_id IN (SELECT athlete_id FROM entries WHERE competition_id = $1))
-              ) AS "invitationCodeCount"`,
+              (SELECT count(*) FROM code_grants WHERE competition_id = $1) AS "invitationCodeCount"`,
       [competition.id, competition.eventId],
     ),
     countUnansweredThreads(context.database, competition.id),

@@ -53,7 +53,7 @@ export function publishNotice(
 ): Promise<Notice> {
   return context.database.runTransaction(async (transaction) => {
     // Serializes the numbering, and a retry with the same clientId.
-    await transaction.query('SELECT pg_advisory_xact_lock(hashtext($1))', [`notices:${owner.id}`]);
+    await transaction.acquireLock(`notices:${owner.id}`);
     const existingNotice = await transaction.queryFirst<Notice>(
       `SELECT ${NOTICE_COLUMNS} FROM notices WHERE owner_id = $1 AND client_id = $2`,
       [owner.id, clientId],

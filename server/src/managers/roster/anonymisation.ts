@@ -37,7 +37,10 @@ function buildCharacterPattern(character: string): string {
   return `(?:${character}|${character.toLowerCase()}|${character.toUpperCase()})`;
 }
 
-/** A PostgreSQL pattern for the whole name in any case, with or without accents, and with the surname first. */
+/**
+ * Matches the whole name in any case, with or without accents, and with the surname first.
+ * The syntax is valid in both PostgreSQL and JavaScript.
+ */
 function buildNamePattern(name: string): string {
   const words = name.split(/\s+/);
   const orders = [words, [...words.slice(-1), ...words.slice(0, -1)]].map((order) => order.join(' '));
@@ -56,16 +59,32 @@ async function replaceNameInTexts(transaction: Transaction, ownerIds: string[], 
          WHERE (${owner}) = ANY($1) AND (${columns.map((column) => `${column} ~ $2`).join(' OR ')})
        )`,
   );
+  await transaction.query(`WITH ${updates.join()} SELECT`, [
+    ownerIds,
+    buildNamePattern(name),
+    ANONYMISED_NAME,
+  ]);
+}
+
+/** An official snapshot holds copies of the decisions of its discipline and of that discipline's sources. */
+async function replaceNameInJuryDecisions(
+  transaction: Transaction,
+  sportIds: string[],
+  name: string,
+): Promise<void> {
+  const pattern = new RegExp(buildNamePattern(name), 'g');
+  const disciplines = await transaction.query(
+    'SELECT id, jury_decisions, official_snapshot FROM disciplines WHERE competition_id = ANY($1)',
+    [sportIds],
+  );
+  const updatedJson = JSON.stringify(disciplines, (key, value: unknown) =>
+    key === 'reason' && typeof value === 'string' ? value.replace(pattern, ANONYMISED_NAME) : value,
+  );
   await transaction.query(
-    `WITH ${updates.join()}
-     UPDATE disciplines SET jury_decisions = (
-       SELECT jsonb_agg(
-         decision || jsonb_build_object('reason', regexp_replace(decision ->> 'reason', $2, $3, 'g')) ORDER BY index
-       )
-       FROM jsonb_array_elements(jury_decisions) WITH ORDINALITY AS decisions (decision, index)
-     )
-     WHERE competition_id = ANY($1) AND jury_decisions <> '[]'`,
-    [ownerIds, buildNamePattern(name), ANONYMISED_NAME],
+    `UPDATE disciplines SET jury_decisions = input.jury_decisions, official_snapshot = input.official_snapshot
+     FROM jsonb_to_recordset($1) AS input (id uuid, jury_decisions jsonb, official_snapshot jsonb)
+     WHERE disciplines.id = input.id`,
+    [updatedJson],
   );
 }
 
@@ -94,6 +113,7 @@ export async function anonymiseAthlete(
     ANONYMISED_NAME,
   ]);
   await replaceNameInTexts(transaction, [...organisedSportIds, ...organisedEventIds], athlete.name);
+  await replaceNameInJuryDecisions(transaction, organisedSportIds, athlete.name);
   announceRosterChange(transaction, competition, organisedSportIds);
   for (const sportId of organisedSportIds) {
     for (const section of SECTIONS) transaction.announceChange(buildTopic(section, sportId));

@@ -13,13 +13,15 @@ export function canControlAthlete(viewer: Viewer, { sportIds }: Pick<AthleteReco
   return sportIds.every((sportId) => findRole(viewer, sportId) === 'organiser');
 }
 
+export function buildAthleteControlError(): ApiError {
+  return new ApiError(
+    'athlete_in_other_sport',
+    'The organiser role in every sport of the athlete is required',
+  );
+}
+
 export function assertAthleteControl(viewer: Viewer, athlete: AthleteRecord): void {
-  if (!canControlAthlete(viewer, athlete)) {
-    throw new ApiError(
-      'athlete_in_other_sport',
-      'The organiser role in every sport of the athlete is required',
-    );
-  }
+  if (!canControlAthlete(viewer, athlete)) throw buildAthleteControlError();
 }
 
 export async function getEventAthletes(

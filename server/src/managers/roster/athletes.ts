@@ -35,7 +35,7 @@ export async function createAthlete(
   const id = randomUUID();
   await assertBibAvailable(transaction, { id, bib: input.bib, sportIds: [competition.id] });
   await insertAthletes(transaction, competition, [{ ...input, id }]);
-  await insertEntries(transaction, [{ competitionId: competition.id, athleteId: id }]);
+  await insertEntries(transaction, competition, [{ competitionId: competition.id, athleteId: id }]);
   announceRosterChange(transaction, competition);
   return getAthlete(transaction, competition.id, id);
 }
@@ -51,7 +51,7 @@ export async function enterAthlete(
   const athlete = requireFound(record, 'Athlete');
   assertAthleteControl(viewer, athlete);
   await assertBibAvailable(transaction, { ...athlete, sportIds: [competition.id] });
-  await insertEntries(transaction, [{ competitionId: competition.id, athleteId }]);
+  await insertEntries(transaction, competition, [{ competitionId: competition.id, athleteId }]);
   announceRosterChange(transaction, competition, [competition.id, ...athlete.sportIds]);
   transaction.invalidateTag(RIGHTS_TAG);
   return getAthlete(transaction, competition.id, athleteId);

@@ -6,19 +6,13 @@ import { ApiError } from '../../errors';
 export type RosterScope = Pick<Competition, 'id' | 'eventId'>;
 
 /** Serializes roster writes across an event's sports, because they share athletes. */
-export async function lockRoster(transaction: Transaction, { id, eventId }: RosterScope): Promise<void> {
-  await transaction.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    `roster:${eventId ?? id}`,
-  ]);
-}
-
 export function runRosterTransaction<Result>(
   database: Database,
   competition: RosterScope,
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return database.runTransaction(async (transaction) => {
-    await lockRoster(transaction, competition);
+    await transaction.acquireLock(`roster:${competition.eventId ?? competition.id}`);
     return work(transaction);
   });
 }

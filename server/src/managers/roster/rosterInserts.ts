@@ -3,6 +3,7 @@ import { MAX_ATHLETE_COUNT, MAX_TEAM_COUNT } from '@loadcall/shared/constants/ro
 import type { AthleteInput, TeamInput } from '@loadcall/shared/models/roster';
 import type { Transaction } from '../../database/database';
 import { announceRosterChange, assertRosterWithinLimit, type RosterScope } from './rosterChanges';
+import { restrictDisclosedCodes } from '../access/codeReaders';
 
 export type NewAthlete = Pick<AthleteInput, 'name'> & Partial<AthleteInput>;
 export type NewTeam = Pick<TeamInput, 'name'> & Partial<TeamInput>;
@@ -33,13 +34,18 @@ export async function insertAthletes(
   );
 }
 
-export async function insertEntries(transaction: Transaction, rows: EntryRow[]): Promise<void> {
-  await transaction.query(
+export async function insertEntries(
+  transaction: Transaction,
+  competition: RosterScope,
+  rows: EntryRow[],
+): Promise<void> {
+  const newEntries = await transaction.query<EntryRow>(
     `INSERT INTO entries (competition_id, athlete_id)
      SELECT * FROM json_to_recordset($1) AS input ("competitionId" uuid, "athleteId" uuid)
-     ON CONFLICT DO NOTHING`,
+     ON CONFLICT DO NOTHING RETURNING competition_id AS "competitionId", athlete_id AS "athleteId"`,
     [JSON.stringify(rows)],
   );
+  await restrictDisclosedCodes(transaction, competition, newEntries);
   const sportIds = [...new Set(rows.map(({ competitionId }) => competitionId))];
   await assertRosterWithinLimit(transaction, 'entries', sportIds, MAX_ATHLETE_COUNT);
 }
@@ -79,6 +85,7 @@ export async function addAthletes(
   await insertAthletes(transaction, competition, rows);
   await insertEntries(
     transaction,
+    competition,
     rows.map(({ id }) => ({ competitionId: competition.id, athleteId: id })),
   );
   announceRosterChange(transaction, competition);

@@ -57,9 +57,7 @@ function runEdit<Result>(
   edit: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return context.database.runTransaction(async (transaction) => {
-    await transaction.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
-      `activities:${scope.id}`,
-    ]);
+    await transaction.acquireLock(`activities:${scope.id}`);
     for (const id of scope.competitionIds) transaction.announceChange(buildTopic('schedule', id));
     if (scope.eventId) {
       transaction.invalidateTag(buildProgrammeTag(scope.eventId));

@@ -49,7 +49,7 @@ async function savePlan(
     transaction,
     athletes.filter(({ hasChangedDetails }) => hasChangedDetails),
   );
-  await insertEntries(transaction, entries);
+  await insertEntries(transaction, competition, entries);
   await insertTeams(transaction, addedTeams);
   await insertMembers(transaction, addedMembers);
 
