@@ -34,3 +34,11 @@ test('a failed load is not cached', async () => {
   await cache.getOrLoad('key', [], () => Promise.reject(new Error('failed'))).catch(() => undefined);
   expect(await cache.getOrLoad('key', [], async () => 'value')).toBe('value');
 });
+
+test('bodies beyond 256 MB evict the least recently used one', async () => {
+  const cache = createCache();
+  const body = { byteLength: 100 * 1024 * 1024 };
+  for (const key of ['first', 'second', 'third']) await cache.getOrLoad(key, [], async () => body);
+  expect(await cache.getOrLoad('second', [], async () => 'reloaded')).toBe(body);
+  expect(await cache.getOrLoad('first', [], async () => 'reloaded')).toBe('reloaded');
+});

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../../dev/apiClient';
 import { createCompetition, createEvent, redeemCode } from '../../test/factories';
 import { submitCode } from '../../test/invitations';
@@ -188,6 +188,7 @@ describe('failure limit per IP address', () => {
     const key = `${FAILURES_PER_IP_ADDRESS.name}:${hashToken(ipAddress)}`;
     await server.context.rateLimiter.consume(FAILURES_PER_IP_ADDRESS, ipAddress);
     await server.database.query('UPDATE rate_limits SET points = $2 WHERE key = $1', [key, failureCount]);
+    onTestFinished(() => server.database.query('DELETE FROM rate_limits WHERE key = $1', [key]));
     return async (typedCode) => {
       const body = { code: typedCode, deviceId: randomUUID() };
       return (await server.follower.send('POST', `${path}/access`, body, { 'x-forwarded-for': ipAddress }))

@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { ApiError } from '../errors';
 
 const MAX_ENTRY_COUNT = 20_000;
+const MAX_BODY_BYTE_COUNT = 256 * 1024 * 1024;
 
 /** Invalidate this tag when a change can alter who may see what. Open sockets are then authorized again. */
 export const RIGHTS_TAG = 'rights';
@@ -9,11 +10,22 @@ export const RIGHTS_TAG = 'rights';
 interface CacheEntry {
   value: Promise<unknown>;
   sequenceNumber: number;
+  byteCount: number;
+}
+
+/** Measures response bodies, of which query parameters can make many. Other values exist once per record. */
+function measureBody(value: unknown): number {
+  if (typeof value === 'string') return Buffer.byteLength(value);
+  return value instanceof Object && 'byteLength' in value ? Number(value.byteLength) : 0;
 }
 
 /** Keeps the results of reads until a transaction invalidates one of their tags. */
 export class ReadCache {
-  private readonly entries = new LRUCache<string, CacheEntry>({ max: MAX_ENTRY_COUNT });
+  private readonly entries = new LRUCache<string, CacheEntry>({
+    max: MAX_ENTRY_COUNT,
+    maxSize: MAX_BODY_BYTE_COUNT,
+    sizeCalculation: ({ byteCount }) => Math.max(1, byteCount),
+  });
   private readonly invalidationsByTag = new Map<string, number>();
   private sequenceNumber = 0;
   private isAvailable = false;
@@ -24,12 +36,17 @@ export class ReadCache {
     const cachedEntry = this.entries.get(key);
     if (cachedEntry && this.isCurrent(cachedEntry, tags)) return cachedEntry.value as Promise<Value>;
 
-    const entry = { value: load(), sequenceNumber: this.sequenceNumber };
+    const entry = { value: load(), sequenceNumber: this.sequenceNumber, byteCount: 0 };
     this.entries.set(key, entry);
-    entry.value.catch(() => {
+    try {
+      const value = await entry.value;
+      if (this.entries.peek(key) === entry)
+        this.entries.set(key, { ...entry, byteCount: measureBody(value) });
+      return value;
+    } catch (error) {
       if (this.entries.peek(key) === entry) this.entries.delete(key);
-    });
-    return entry.value;
+      throw error;
+    }
   }
 
   assertAvailable(): void {

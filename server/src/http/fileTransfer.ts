@@ -1,3 +1,4 @@
+import { MAX_SHEET_BYTE_COUNT } from '@loadcall/shared/constants/sheets';
 import { MEGABYTE } from '@loadcall/shared/media/limits';
 import express, { type Request, type RequestHandler, type Response } from 'express';
 import multer from 'multer';
@@ -7,6 +8,9 @@ const MAX_FIELD_COUNT = 10;
 const MAX_FIELD_BYTE_COUNT = 4096;
 
 const parseJsonBody = express.json();
+
+/** The `bodyParser` of a route whose body is a sheet, with any content type. */
+export const parseSheetBody = express.raw({ type: () => true, limit: MAX_SHEET_BYTE_COUNT });
 
 function translateUploadError(error: Error, fieldName: string, maxMegabytes: number): ApiError {
   if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {

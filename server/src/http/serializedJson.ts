@@ -18,6 +18,10 @@ export class SerializedJson {
     this.entityTag = `W/"${hash('sha1', this.bytes, 'base64url')}"`;
   }
 
+  get byteLength(): number {
+    return this.bytes.length;
+  }
+
   async send(request: Request, response: Response): Promise<void> {
     response.setHeader('ETag', this.entityTag);
     // Not `request.fresh`: fetch adds `Cache-Control: no-cache` to a conditional request, which disables it.

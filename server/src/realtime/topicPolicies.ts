@@ -1,4 +1,5 @@
 import type { Audience } from '@loadcall/shared/access/viewer';
+import { listOwnParticipantIds } from '@loadcall/shared/messaging/threads';
 import type { Credentials } from '@loadcall/shared/protocol/events';
 import type { Topic, TopicKind } from '@loadcall/shared/protocol/topics';
 import type { ServerContext } from '../context';
@@ -30,10 +31,7 @@ async function allowEventSubscriber(request: PolicyRequest): Promise<TopicGrant>
 async function requireThreadMember(request: PolicyRequest): Promise<TopicGrant> {
   const grant = await requireParticipantOrOrganiser(request);
   const ownerId = parseIdParam(request.params, 'participantId');
-  const isOwner = request.viewer.participations.some(
-    ({ participantId, competitionIds }) =>
-      participantId === ownerId && competitionIds.includes(grant.competition.id),
-  );
+  const isOwner = listOwnParticipantIds(request.viewer, grant.competition.id).includes(ownerId);
   if (!isOwner && grant.audience !== 'organiser') {
     throw new ApiError('forbidden', 'A thread is private to its participant and the organisers');
   }

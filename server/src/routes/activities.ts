@@ -7,7 +7,7 @@ import { buildTopic } from '@loadcall/shared/protocol/topics';
 import { sendCalendar } from '../http/calendarResponse';
 import { defineRoute, type Route } from '../http/route';
 import { getCachedJson } from '../http/serializedJson';
-import { listCompetitionActivities } from '../managers/schedule/activities';
+import { getCompetitionCalendar, listCompetitionActivities } from '../managers/schedule/activities';
 import {
   buildCompetitionScope,
   buildEventScope,
@@ -92,13 +92,7 @@ export const activityRoutes: Route[] = [
     path: '/competitions/:competitionId/calendar',
     policy: requireSection('schedule'),
     async handle({ context, competition, response }) {
-      const activities = await listCompetitionActivities(context, competition);
-      sendCalendar(response, {
-        name: competition.name,
-        activities,
-        sports: [],
-        exportedAt: context.clock.now(),
-      });
+      sendCalendar(response, await getCompetitionCalendar(context, competition));
     },
   }),
   ...defineEditingRoutes('/competitions/:competitionId/activities', requireOrganiser, ({ competition }) =>

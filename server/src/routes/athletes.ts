@@ -1,6 +1,7 @@
 import { entryImportOptionsSchema } from '@loadcall/shared/models/entryImport';
 import { athleteChangesSchema, athleteEntrySchema, athleteInputSchema } from '@loadcall/shared/models/roster';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
+import { parseSheetBody } from '../http/fileTransfer';
 import { defineRoute, type Route } from '../http/route';
 import { getCachedJson } from '../http/serializedJson';
 import { importEntries } from '../managers/roster/import/importEntries';
@@ -10,7 +11,6 @@ import { getEventAthletes } from '../managers/roster/athleteControl';
 import { createAthlete, enterAthlete, removeAthlete, updateAthlete } from '../managers/roster/athletes';
 import { runRosterTransaction } from '../managers/roster/rosterChanges';
 import { listAthletes } from '../managers/roster/rosterQueries';
-import { parseSheetBody } from '../services/sheetReader';
 
 export const athleteRoutes: Route[] = [
   defineRoute({

@@ -8,6 +8,7 @@ import {
   stateChangeSchema,
 } from '@loadcall/shared/models/discipline';
 import { z } from 'zod';
+import { parseSheetBody } from '../http/fileTransfer';
 import { defineRoute, type Route } from '../http/route';
 import { parseIdParam, requireOrganiser } from '../managers/policies';
 import { requireDisciplineOrganiser } from '../managers/results/disciplinePolicies';
@@ -17,7 +18,6 @@ import { replaceEntrants, setDisqualification } from '../managers/results/entran
 import { importScores } from '../managers/results/import/scoreImport';
 import { addJuryDecision, deleteJuryDecision } from '../managers/results/juryDecisions';
 import { saveScores } from '../managers/results/scores';
-import { parseSheetBody } from '../services/sheetReader';
 
 const DISCIPLINE_PATH = '/competitions/:competitionId/disciplines/:disciplineId';
 

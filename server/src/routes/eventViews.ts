@@ -1,7 +1,6 @@
 import { listJoinedSports } from '@loadcall/shared/event/joinedSports';
 import { feedQuerySchema } from '@loadcall/shared/models/eventViews';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
-import { filterBySports } from '@loadcall/shared/schedule/sportFilter';
 import { sendCalendar } from '../http/calendarResponse';
 import { defineRoute, type Route, type RouteRequest } from '../http/route';
 import { getCachedJson } from '../http/serializedJson';
@@ -10,11 +9,8 @@ import { loadDelegation } from '../managers/eventViews/delegation';
 import { buildFeedKey, loadFeed, type FeedSelection } from '../managers/eventViews/feed';
 import { getMedalTable } from '../managers/eventViews/medalTable';
 import { loadOverview } from '../managers/eventViews/overview';
-import { listOpenSportIds, listProgramme } from '../managers/eventViews/programme';
+import { getEventCalendar, listOpenSportIds, listProgramme } from '../managers/eventViews/programme';
 import { allowEventViewer, type EventGrant } from '../managers/policies';
-
-// Most people join one or two sports, or all. The other selections are too many to keep in memory.
-const MAX_CACHED_FEED_SPORT_COUNT = 2;
 
 function parseFeedSelection({ request, viewer, event }: RouteRequest & EventGrant): FeedSelection {
   const { sports: followedIds, recent } = feedQuerySchema.parse(request.query);
@@ -28,10 +24,6 @@ export const eventViewRoutes: Route[] = [
     policy: allowEventViewer,
     handle(request) {
       const selection = parseFeedSelection(request);
-      const sportCount = selection.sportIds.length;
-      const isCommonSelection =
-        sportCount <= MAX_CACHED_FEED_SPORT_COUNT || sportCount === request.event.sports.length;
-      if (!isCommonSelection) return loadFeed(request, selection);
       const tags = [buildTopic('event', request.event.id)];
       return getCachedJson(request.context, buildFeedKey(request, selection), tags, () =>
         loadFeed(request, selection),
@@ -43,15 +35,8 @@ export const eventViewRoutes: Route[] = [
     path: '/events/:eventId/calendar',
     policy: allowEventViewer,
     async handle(request) {
-      const { context, event, response } = request;
       const { sportIds } = parseFeedSelection(request);
-      const activities = filterBySports(await listProgramme(request), sportIds);
-      sendCalendar(response, {
-        name: event.name,
-        activities,
-        sports: event.sports,
-        exportedAt: context.clock.now(),
-      });
+      sendCalendar(request.response, await getEventCalendar(request, sportIds));
     },
   }),
   defineRoute({

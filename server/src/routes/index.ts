@@ -1,9 +1,13 @@
 import type { Route } from '../http/route';
 import { accessRoutes } from './access';
 import { activityRoutes } from './activities';
+import { administrationRoutes } from './administration';
+import { athleteRoutes } from './athletes';
 import { authRoutes } from './auth';
 import { channelRoutes } from './channels';
 import { competitionRoutes } from './competitions';
+import { confirmationRoutes } from './confirmations';
+import { deviceRoutes } from './devices';
 import { disciplineRoutes } from './disciplines';
 import { documentRoutes } from './documents';
 import { eventViewRoutes } from './eventViews';
@@ -14,30 +18,36 @@ import { organiseRoutes } from './organise';
 import { passRoutes } from './passes';
 import { photoRoutes } from './photos';
 import { resultsRoutes } from './results';
-import { rosterRoutes } from './roster';
 import { siteRoutes } from './site';
 import { staffRoutes } from './staff';
+import { teamRoutes } from './teams';
+import { timeZoneRoutes } from './timeZones';
 import { weatherRoutes } from './weather';
 
 // Express tries routes in order, so the most requested come first.
 export const routes: Route[] = [
   ...manifestRoutes,
   ...resultsRoutes,
-  ...disciplineRoutes,
+  ...competitionRoutes,
+  ...eventRoutes,
+  ...eventViewRoutes,
   ...noticeRoutes,
   ...activityRoutes,
-  ...eventViewRoutes,
-  ...rosterRoutes,
-  ...accessRoutes,
-  ...passRoutes,
-  ...channelRoutes,
+  ...teamRoutes,
+  ...athleteRoutes,
   ...documentRoutes,
   ...photoRoutes,
   ...weatherRoutes,
-  ...staffRoutes,
-  ...organiseRoutes,
-  ...competitionRoutes,
-  ...eventRoutes,
+  ...channelRoutes,
   ...siteRoutes,
+  ...deviceRoutes,
+  ...accessRoutes,
+  ...passRoutes,
+  ...confirmationRoutes,
+  ...disciplineRoutes,
+  ...organiseRoutes,
+  ...staffRoutes,
   ...authRoutes,
+  ...administrationRoutes,
+  ...timeZoneRoutes,
 ];

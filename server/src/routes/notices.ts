@@ -22,8 +22,6 @@ import {
   type Policy,
   type PolicyRequest,
 } from '../managers/policies';
-import { confirmationRoutes } from './confirmations';
-import { deviceRoutes } from './devices';
 
 function definePublishingRoutes(kind: NoticeOwner['kind'], policy: Policy<AccountGrant>): Route[] {
   const path = `/${kind}s/:${kind}Id/notices`;
@@ -78,8 +76,6 @@ export const noticeRoutes: Route[] = [
     handle: ({ context, viewer, competition, params }) =>
       getNotice(context.database, viewer, competition, parseIdParam(params, 'noticeId')),
   }),
-  ...confirmationRoutes,
   ...definePublishingRoutes('competition', requireOrganiser),
   ...definePublishingRoutes('event', requireEventOrganiser),
-  ...deviceRoutes,
 ];

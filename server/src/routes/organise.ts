@@ -1,7 +1,6 @@
 import { defineRoute, type Route } from '../http/route';
 import { getOrganiseSummary } from '../managers/competitions/organiseSummary';
 import { requireOrganiser } from '../managers/policies';
-import { timeZoneRoutes } from './timeZones';
 
 export const organiseRoutes: Route[] = [
   defineRoute({
@@ -10,5 +9,4 @@ export const organiseRoutes: Route[] = [
     policy: requireOrganiser,
     handle: ({ context, viewer, competition }) => getOrganiseSummary(context, viewer, competition),
   }),
-  ...timeZoneRoutes,
 ];

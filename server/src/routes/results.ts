@@ -13,9 +13,11 @@ import { findSheet } from '../managers/results/scoreSheets';
 
 const DISCIPLINE_PATH = '/competitions/:competitionId/disciplines/:disciplineId';
 
+// Lower case, so that all spellings of a class share one cache entry.
 const classSchema = z
   .string()
   .trim()
+  .toLowerCase()
   .max(120)
   .optional()
   .transform((className) => className || null);

@@ -2,7 +2,6 @@ import { staffInputSchema } from '@loadcall/shared/models/staff';
 import { defineRoute, type Route } from '../http/route';
 import { parseIdParam, requireOrganiserOrAdministrator } from '../managers/policies';
 import { addStaffMember, listStaff, removeStaffMember } from '../managers/accounts/staff';
-import { administrationRoutes } from './administration';
 
 export const staffRoutes: Route[] = [
   defineRoute({
@@ -26,5 +25,4 @@ export const staffRoutes: Route[] = [
     handle: ({ context, competition, params }) =>
       removeStaffMember(context.database, competition.id, parseIdParam(params, 'accountId')),
   }),
-  ...administrationRoutes,
 ];

@@ -1,8 +1,9 @@
 import type { Activity } from '@loadcall/shared/models/activity';
 import type { Competition } from '@loadcall/shared/models/competition';
-import { ICalCalendar, ICalEventStatus } from 'ical-generator';
+import { foldLines, ICalCalendar, ICalEventStatus } from 'ical-generator';
+import { mapInSlices } from './mapInSlices';
 
-export interface CalendarContent {
+interface CalendarContent {
   name: string;
   activities: Activity[];
   /** The titles of these sports' activities are prefixed with the sport's name. */
@@ -16,11 +17,21 @@ function getCalendarStatus({ cancelled, provisional }: Activity): ICalEventStatu
 }
 
 /** An iCalendar file in UTC. Stable ids and sequence numbers let a second import update the first. */
-export function buildCalendarFile({ name, activities, sports, exportedAt }: CalendarContent): string {
+export async function buildCalendarFile({
+  name,
+  activities,
+  sports,
+  exportedAt,
+}: CalendarContent): Promise<string> {
   const sportNamesById = new Map<string | null, string>(sports.map((sport) => [sport.id, sport.name]));
-  const events = activities.map((activity) => {
+  // ical-generator escapes line breaks in events, but not in the calendar's name.
+  const calendar = new ICalCalendar({ name: name.replace(/\s+/g, ' '), prodId: '//Loadcall//Schedule//EN' });
+  const emptyFile = calendar.toString();
+
+  // Events are serialized one by one, because `calendar.toString()` blocks for about 100 ms per 1,000.
+  const eventTexts = await mapInSlices(activities, (activity) => {
     const sportName = sportNamesById.get(activity.sportId);
-    return {
+    const event = calendar.createEvent({
       id: activity.id,
       sequence: activity.version,
       stamp: exportedAt,
@@ -29,9 +40,8 @@ export function buildCalendarFile({ name, activities, sports, exportedAt }: Cale
       summary: sportName ? `${sportName}: ${activity.title}` : activity.title,
       location: activity.location || null,
       status: getCalendarStatus(activity),
-    };
+    });
+    return foldLines(event.toString());
   });
-  // ical-generator escapes line breaks in events, but not in the calendar's name.
-  const singleLineName = name.replace(/\s+/g, ' ');
-  return new ICalCalendar({ name: singleLineName, prodId: '//Loadcall//Schedule//EN', events }).toString();
+  return emptyFile.replace(/END:VCALENDAR\s*$/, (footer) => eventTexts.join('') + footer);
 }

@@ -3,6 +3,7 @@ import type { Competition } from '@loadcall/shared/models/competition';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../database/database';
+import { buildCalendarFile } from '../../services/calendarFile';
 
 export const ACTIVITY_COLUMNS = `id, competition_id AS "competitionId", competition_id AS "sportId", type, title,
   starts_at AS "startsAt", ends_at AS "endsAt", location, provisional, cancelled,
@@ -45,5 +46,17 @@ export function listEventActivities(context: ServerContext, eventId: string): Pr
       'event_id = $1 OR competition_id = ANY(ARRAY(SELECT id FROM competitions WHERE event_id = $1))',
       [eventId],
     ),
+  );
+}
+
+export function getCompetitionCalendar(context: ServerContext, competition: Competition): Promise<string> {
+  const tags = [buildTopic('schedule', competition.id), buildTopic('competition', competition.id)];
+  return context.cache.getOrLoad(`calendar:${competition.id}`, tags, async () =>
+    buildCalendarFile({
+      name: competition.name,
+      activities: await listCompetitionActivities(context, competition),
+      sports: [],
+      exportedAt: context.clock.now(),
+    }),
   );
 }

@@ -2,7 +2,7 @@ import type { Discipline } from '@loadcall/shared/models/discipline';
 import type { RoundAddress } from '@loadcall/shared/models/results';
 import { acceptsScores, getRoundCount, getRoundKey } from '@loadcall/shared/scoring/rounds';
 import { foldText, normalizeDigits } from '@loadcall/shared/text/normalize';
-import type { SheetRow } from '../../../services/sheetReader';
+import type { SheetRow } from '../../../services/sheets/sheetReader';
 import { buildRowError, type ImportRowError } from './rowErrors';
 
 // In order of preference: in a sheet with both "team" and "name", the entrant kind decides.
@@ -35,7 +35,7 @@ export interface Columns {
 }
 
 function normalizeHeading(heading: string): string {
-  return foldText(normalizeDigits(heading).replace(/\(.*\)|[\p{P}\p{S}]/gu, ' '));
+  return foldText(normalizeDigits(heading).replace(/\([^()]*\)|[\p{P}\p{S}]/gu, ' '));
 }
 
 function parseRoundHeading(heading: string, discipline: Discipline): RoundAddress | null {

@@ -2,8 +2,10 @@ import { DISQUALIFIED_MARK } from '@loadcall/shared/constants/scoring';
 import type { Discipline } from '@loadcall/shared/models/discipline';
 import type { Cell, ImportProblem, RoundAddress } from '@loadcall/shared/models/results';
 import { athleteInputSchema, type AthleteInput } from '@loadcall/shared/models/roster';
+import { parseClasses } from '@loadcall/shared/roster/classes';
 import { parseCell } from '@loadcall/shared/scoring/parseScore';
-import { readSheet, type SheetRow } from '../../../services/sheetReader';
+import { mapInSlices } from '../../../services/mapInSlices';
+import { readSheet, type SheetRow } from '../../../services/sheets/sheetReader';
 import {
   checkRoundColumns,
   findColumns,
@@ -47,7 +49,7 @@ function parseIdentity(
     name: getField('name'),
     bib: isTeam ? null : getField('bib'),
     delegation: getField('delegation'),
-    classes: isTeam ? [] : classText.split(/[,;/]/).filter((name) => name.trim() !== ''),
+    classes: isTeam ? [] : parseClasses(classText),
   });
   // A team has one category, which keeps its letter case.
   return data && isTeam && classText ? { ...data, classes: [classText] } : data;
@@ -87,20 +89,24 @@ function parseRow(
 }
 
 /** Reads the bytes of a score sheet. A row with a problem is reported and the reading goes on. */
-export function readScoreTable(body: unknown, discipline: Discipline): ScoreTable {
-  const { header, rows: sheetRows } = readSheet(body, (cells) => isScoreHeader(cells, discipline));
+export async function readScoreTable(body: unknown, discipline: Discipline): Promise<ScoreTable> {
+  const { header, rows: sheetRows } = await readSheet(body, (cells) => isScoreHeader(cells, discipline));
   const columns = findColumns(header.cells, discipline);
   const columnCount = header.cells.findLastIndex(Boolean) + 1;
   const errors = checkRoundColumns(columns, header, sheetRows, discipline);
 
-  const rows = sheetRows.flatMap((sheetRow) => {
+  const rows = await mapInSlices(sheetRows, (sheetRow) => {
     function reportProblem(code: ImportProblem, text: string): void {
       errors.push(buildRowError(sheetRow.rowNumber, code, text, discipline));
     }
     const extraCell = sheetRow.cells.slice(columnCount).find(Boolean);
-    if (extraCell === undefined) return parseRow(sheetRow, columns, discipline, reportProblem) ?? [];
+    if (extraCell === undefined) return parseRow(sheetRow, columns, discipline, reportProblem);
     reportProblem('extra_cells', extraCell);
-    return [];
+    return null;
   });
-  return { rows, errors, ignoredColumns: listIgnoredHeadings(columns, header) };
+  return {
+    rows: rows.filter((row) => row !== null),
+    errors,
+    ignoredColumns: listIgnoredHeadings(columns, header),
+  };
 }

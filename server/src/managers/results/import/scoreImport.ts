@@ -4,7 +4,7 @@ import type { AthleteInput } from '@loadcall/shared/models/roster';
 import { applyCellChanges } from '@loadcall/shared/scoring/applyChanges';
 import { applyWithdrawal, getCell } from '@loadcall/shared/scoring/cells';
 import { ApiError } from '../../../errors';
-import { assertNoRowErrors } from '../../../services/sheetReader';
+import { assertNoRowErrors } from '../../../services/sheets/sheetRowErrors';
 import { addAthletes, addTeams } from '../../roster/rosterInserts';
 import { listAthletes, listTeams } from '../../roster/rosterQueries';
 import { storeDisqualifications, upsertEntrants } from '../entrants';
@@ -134,7 +134,7 @@ export function importScores(
 ): Promise<ImportSummary> {
   return editDiscipline(request, async (write) => {
     const { sheet } = write;
-    const table = readScoreTable(body, sheet.discipline);
+    const table = await readScoreTable(body, sheet.discipline);
     const { matchedRows, errors } = matchRows(table.rows, await loadRoster(write), sheet);
     assertNoRowErrors([...table.errors, ...errors]);
     if (matchedRows.length === 0) throw new ApiError('sheet_empty', 'The sheet has no rows below its header');

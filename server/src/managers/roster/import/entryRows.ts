@@ -10,7 +10,8 @@ import type { AthleteInput, Team } from '@loadcall/shared/models/roster';
 import { isStandardClass, mergeClasses, parseClasses, splitList } from '@loadcall/shared/roster/classes';
 import { parseBib } from '@loadcall/shared/roster/rosterKeys';
 import { foldText } from '@loadcall/shared/text/normalize';
-import type { SheetRow } from '../../../services/sheetReader';
+import { mapInSlices } from '../../../services/mapInSlices';
+import type { SheetRow } from '../../../services/sheets/sheetReader';
 import type { ColumnFields } from './entryColumns';
 import { buildRowError } from './entryRowErrors';
 
@@ -116,14 +117,15 @@ function parseRow(
 }
 
 /** `fields` has one item for each column of the header. */
-export function parseEntryRows(
+export async function parseEntryRows(
   rows: SheetRow[],
   fields: ColumnFields,
   target: ImportTarget,
-): { athletes: SheetAthlete[]; errors: EntryRowError[] } {
-  const results = rows
-    .filter((row) => !isTotalRow(row))
-    .map((row) => findCellError(row, fields) ?? parseRow(row, fields, target));
+): Promise<{ athletes: SheetAthlete[]; errors: EntryRowError[] }> {
+  const results = await mapInSlices(
+    rows.filter((row) => !isTotalRow(row)),
+    (row) => findCellError(row, fields) ?? parseRow(row, fields, target),
+  );
   return {
     athletes: results.filter((result) => 'name' in result),
     errors: results.filter((result) => 'code' in result),

@@ -2,7 +2,7 @@ import type { Competition } from '@loadcall/shared/models/competition';
 import type { EntryImportOptions, EntryImportSummary } from '@loadcall/shared/models/entryImport';
 import { hasNameField } from '@loadcall/shared/roster/entryFields';
 import { ApiError } from '../../../errors';
-import { readSheet, type SheetRow } from '../../../services/sheetReader';
+import { readSheet, type SheetRow } from '../../../services/sheets/sheetReader';
 import { matchHeadings } from './entryColumns';
 
 interface EntrySheet extends Pick<EntryImportSummary, 'columns' | 'hasKnownHeadings' | 'hasNameColumn'> {
@@ -13,13 +13,13 @@ function isHeaderRow(cells: string[]): boolean {
   return hasNameField(matchHeadings(cells));
 }
 
-export function readEntrySheet(
+export async function readEntrySheet(
   body: unknown,
   competition: Competition,
   options: EntryImportOptions,
-): EntrySheet {
+): Promise<EntrySheet> {
   // Any row may be the header of a sheet whose headings are unknown: the user then assigns the columns.
-  const { header, leadingRows, rows: trailingRows } = readSheet(body, isHeaderRow, () => true);
+  const { header, leadingRows, rows: trailingRows } = await readSheet(body, isHeaderRow, () => true);
   const rows = options.headings ? trailingRows : [...leadingRows, header, ...trailingRows];
   const hasKnownHeadings = isHeaderRow(header.cells);
   if (hasKnownHeadings && rows.length === 0) {

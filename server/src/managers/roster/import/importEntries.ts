@@ -10,7 +10,7 @@ import type { ServerContext } from '../../../context';
 import type { Transaction } from '../../../database/database';
 import { RIGHTS_TAG } from '../../../database/readCache';
 import { ApiError } from '../../../errors';
-import { assertNoRowErrors, summarizeRowErrors } from '../../../services/sheetReader';
+import { assertNoRowErrors, summarizeRowErrors } from '../../../services/sheets/sheetRowErrors';
 import { getEvent } from '../../competitions/events';
 import { updateAthleteRecords } from '../athletes';
 import { announceRosterChange, runRosterTransaction } from '../rosterChanges';
@@ -98,13 +98,13 @@ export async function importEntries(
   body: unknown,
   options: EntryImportOptions,
 ): Promise<EntryImportSummary> {
-  const { rows, ...layout } = readEntrySheet(body, competition, options);
+  const { rows, ...layout } = await readEntrySheet(body, competition, options);
   if (!layout.hasNameColumn && !options.preview) {
     throw new ApiError('sheet_header_missing', 'The sheet needs a column headed "Name" or "Last name"');
   }
   const target = await getImportTarget(context, viewer, competition);
   const fields = layout.columns.map(({ field }) => field);
-  const parsed = parseEntryRows(layout.hasNameColumn ? rows : [], fields, target);
+  const parsed = await parseEntryRows(layout.hasNameColumn ? rows : [], fields, target);
   const merged = mergeRows(parsed.athletes);
 
   return runRosterTransaction(context.database, competition, async (transaction) => {
