@@ -13,6 +13,7 @@ import { startReachabilityMonitor } from './reachability';
 import { realtimeClient } from './realtime/realtimeClient';
 import type { SocketFactory } from './realtime/socket';
 import { startRightsMonitor } from './rights';
+import { startScoreSync } from './scoreSync';
 
 export interface DataServices {
   /** The server's origin, without a trailing slash. */
@@ -60,6 +61,7 @@ export async function startDataLayer(services: DataServices): Promise<() => void
     startFileCache(),
     startRightsMonitor(),
     startPassSync(),
+    startScoreSync(),
     realtimeClient.start(services.createSocket),
     reconnectOnForeground(),
     reconnectOnNewCredentials(),

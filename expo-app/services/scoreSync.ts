@@ -1,4 +1,5 @@
 import type { ScoresDelta } from '@loadcall/shared/protocol/resultsEvents';
+import { useCredentialsStore } from '@/store/credentialsStore';
 import {
   findDraft,
   removeDraft,
@@ -13,6 +14,7 @@ import { getDisciplinePath, storeScoresDelta } from './scoreSheetCache';
 const RETRY_INTERVAL_MS = 3000;
 
 let isSending = false;
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
 function findQueuedDraft(): ScoreDraft | undefined {
   return useScoreDraftStore.getState().drafts.find(({ isQueued }) => isQueued);
@@ -38,20 +40,26 @@ async function sendDraft(draft: ScoreDraft): Promise<boolean> {
   return true;
 }
 
+/** Sends the queued drafts in order, and tries again later when one fails. They wait while signed out. */
 export async function sendQueuedDrafts(): Promise<void> {
-  if (isSending) return;
+  if (isSending || useCredentialsStore.getState().sessionToken === null) return;
   isSending = true;
+  clearTimeout(retryTimer);
   try {
     let draft = findQueuedDraft();
     while (draft && (await sendDraft(draft))) draft = findQueuedDraft();
+    if (draft) retryTimer = setTimeout(() => void sendQueuedDrafts(), RETRY_INTERVAL_MS);
   } finally {
     isSending = false;
   }
 }
 
-/** Keeps sending queued drafts until the returned function is called. */
+/** Sends what an earlier run left queued, now and after each sign-in. Returns a function that stops it. */
 export function startScoreSync(): () => void {
   void sendQueuedDrafts();
-  const timer = setInterval(() => void sendQueuedDrafts(), RETRY_INTERVAL_MS);
-  return () => clearInterval(timer);
+  const unsubscribe = useCredentialsStore.subscribe(() => void sendQueuedDrafts());
+  return () => {
+    unsubscribe();
+    clearTimeout(retryTimer);
+  };
 }

@@ -11,7 +11,6 @@ export { InvitationsScreen } from '@/components/invitations/InvitationsScreen';
 export { DisciplineListScreen } from '@/components/judging/DisciplineListScreen';
 export { DisciplineScreen } from '@/components/judging/DisciplineScreen';
 export { ImportScreen } from '@/components/judging/ImportScreen';
-export { JudgingLayout } from '@/components/judging/JudgingLayout';
 export { TiesScreen } from '@/components/judging/TiesScreen';
 export { ScoreDeskScreen } from '@/components/judging/desk/ScoreDeskScreen';
 export { EntrantsScreen } from '@/components/judging/setup/EntrantsScreen';

@@ -1,3 +1,0 @@
-import { createStaffRoute } from '@/components/navigation/createStaffRoute';
-
-export default createStaffRoute('JudgingLayout');
