@@ -1,7 +1,7 @@
 import type { Credentials } from '@loadcall/shared/protocol/events';
 import { ACCESS_TOKEN_HEADER } from '@loadcall/shared/protocol/headers';
 
-export interface ApiResponse<Body> {
+interface ApiResponse<Body> {
   status: number;
   headers: Headers;
   body: Body;

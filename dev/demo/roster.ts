@@ -10,7 +10,7 @@ import type { DemoCompetitionKey, DemoMeet } from './meet';
 import { buildPersonName, type Gender, type Nation } from './people';
 
 /** The only athlete in two sports: a member of Spain's accuracy team who also runs orienteering. */
-export const TWO_SPORT_ATHLETE_BIB = '16';
+const TWO_SPORT_ATHLETE_BIB = '16';
 
 interface Squad {
   nation: Nation;

@@ -4,6 +4,7 @@ import { addAdministrator, assignRole } from '../../server/src/managers/accounts
 import type { ApiClient } from '../apiClient';
 import { createSignedInClient } from '../sessions';
 import { seedAccess } from './access';
+import { moveDemoToToday } from './demoDates';
 import { seedManifest } from './manifest';
 import { seedMedia } from './media';
 import { createDemoRecords, ORGANISER_EMAIL, VOLUNTEER_EMAIL } from './meet';
@@ -22,27 +23,9 @@ export const SEEDERS = [
   seedMedia,
 ];
 
-export interface Demo {
+interface Demo {
   organiser: ApiClient;
   competitionIds: string[];
-}
-
-/** Moves the demo forward by the days since it last ran, so that it is live on any day. */
-function moveDemoToToday(database: Database): Promise<void> {
-  const conditionsByTable = {
-    events: 'id = demo.event_id',
-    competitions: 'id = ANY(demo.competition_ids)',
-  };
-  return database.runTransaction(async (transaction) => {
-    for (const [table, condition] of Object.entries(conditionsByTable)) {
-      await transaction.query(
-        `UPDATE ${table} SET starts_at = starts_at + demo.shift, ends_at = ends_at + demo.shift
-         FROM (SELECT *, make_interval(days => current_date - dated_for) AS shift FROM demo_meet) demo
-         WHERE ${condition}`,
-      );
-    }
-    await transaction.query('UPDATE demo_meet SET dated_for = current_date');
-  });
 }
 
 async function deleteInterruptedDemo(database: Database): Promise<void> {

@@ -5,7 +5,7 @@ import { createFullMeet } from '../../test/fullMeet';
 import { routes } from '../src/routes';
 import { startSharedServer } from './sharedServer';
 
-const SEED = 20270108;
+const SEED = Number(process.env.GENERATED_SEED ?? 20270108);
 const RUN_COUNT = Number(process.env.GENERATED_RUN_COUNT ?? 40);
 
 const server = await startSharedServer();

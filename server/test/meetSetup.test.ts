@@ -1,3 +1,4 @@
+import { MAX_EVENT_SPORT_COUNT } from '@loadcall/shared/constants/competition';
 import { DAY_MS } from '@loadcall/shared/constants/durations';
 import { describe, expect, test } from 'vitest';
 import {
@@ -57,6 +58,18 @@ describe('event dates', () => {
       status: 'ended',
       sports: [{ status: 'ended' }],
     });
+  });
+
+  test('a new sport that ends after its event extends the event', async () => {
+    const { event, organiser, path } = await createEvent(server, []);
+    const endsAt = new Date(Date.parse(event.endsAt) + DAY_MS).toISOString();
+    await createCompetition(server, { eventId: event.id, endsAt }, organiser);
+    expect(await organiser.get(path)).toMatchObject({ endsAt });
+  });
+
+  test('an event refuses a sport beyond its limit', async () => {
+    const { event, organiser } = await createEvent(server, Array(MAX_EVENT_SPORT_COUNT).fill({}));
+    await expect(createCompetition(server, { eventId: event.id }, organiser)).rejects.toThrow('too_large');
   });
 
   test('extending a sport extends its event', async () => {

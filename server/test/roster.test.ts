@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
+import { createActivity } from '../../test/activityFactories';
+import { createDiscipline } from '../../test/disciplineFactories';
 import { createCompetition, createEvent, createStaff, redeemCode } from '../../test/factories';
 import { createTeam } from './createTeam';
 import { findTablesContaining } from './findTablesContaining';
 import { startSharedServer } from './sharedServer';
-import { createDiscipline } from '../../test/disciplineFactories';
 
 const server = await startSharedServer();
 
@@ -163,6 +164,15 @@ describe('anonymising', () => {
     await organiser.post(`${sport.path}/athletes/${entrantIds['Ursula Yxen']}/anonymise`);
 
     expect(await findTablesContaining(server, 'Yxen')).toEqual([]);
+  });
+
+  test("replaces the name in the event's cached programme", async () => {
+    const { organiser, shooting, athleteId } = await createShooter();
+    const programmePath = `/events/${shooting.competition.eventId}/programme`;
+    await createActivity(shooting, { title: 'Hearing of Ana Peña', startsAt: shooting.competition.startsAt });
+    await server.follower.get(programmePath);
+    await organiser.post(`${shooting.path}/athletes/${athleteId}/anonymise`);
+    expect(await server.follower.get(programmePath)).toMatchObject([{ title: 'Hearing of Anonymous' }]);
   });
 
   test('keeps a longer name that starts with the same letters', async () => {

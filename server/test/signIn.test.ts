@@ -52,19 +52,19 @@ describe('a mailed sign-in code', () => {
     const { email } = await createAccount();
     const code = await requestCode(email);
     const responses = await Promise.all([signIn(email, code), signIn(email, code)]);
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 403]);
   });
 
   test('expires after 10 minutes', async () => {
     const { email } = await createAccount();
     const code = await requestCode(email);
     server.clock.advanceTime(10 * MINUTE_MS);
-    expect((await signIn(email, code)).status).toBe(401);
+    expect((await signIn(email, code)).status).toBe(403);
   });
 
   test.each([
     [4, 200],
-    [5, 401],
+    [5, 403],
   ])('after %i wrong attempts gets status %i', async (attemptCount, expectedStatus) => {
     const { email } = await createAccount();
     const code = await requestCode(email);
@@ -76,7 +76,7 @@ describe('a mailed sign-in code', () => {
     const { email } = await createAccount();
     const firstCode = await requestCode(email);
     const secondCode = await requestCode(email);
-    expect((await signIn(email, firstCode)).status).toBe(401);
+    expect((await signIn(email, firstCode)).status).toBe(403);
     expect((await signIn(email, secondCode)).status).toBe(200);
   });
 
@@ -89,7 +89,7 @@ describe('a mailed sign-in code', () => {
 
   test('does not open another account', async () => {
     const [first, second] = [await createAccount(), await createAccount()];
-    expect((await signIn(second.email, await requestCode(first.email))).status).toBe(401);
+    expect((await signIn(second.email, await requestCode(first.email))).status).toBe(403);
   });
 
   test('is neither stored nor logged as plain text', async () => {

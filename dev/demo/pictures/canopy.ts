@@ -9,7 +9,7 @@ const VIEW_PITCH_RADIANS = 0.55;
 const SHADOW_COLOR = '#0b1020';
 
 /** Seen from the front, with the shoulders at the origin and the hands on the toggles. */
-export function drawSuspendedJumper(suitColor: string, helmetColor = suitColor): string {
+function drawSuspendedJumper(suitColor: string, helmetColor = suitColor): string {
   return `${drawStroke('M-5,34L-11,54L-7,76M5,34L12,52L8,74', suitColor, 10)}
     ${drawStroke('M-7,77l-3,4M8,75l4,4', SHADOW_COLOR, 9)}
     ${drawStroke('M-8,6L-23,-2L-20,-22M8,6L23,-2L20,-22', suitColor, 7)}

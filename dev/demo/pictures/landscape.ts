@@ -51,7 +51,7 @@ export const SKIES = {
 
 const FIELD_COLORS = ['#6f8f45', '#c2ab6c', '#4e7440', '#a98a58', '#8aa255', '#d3c08a', '#5d7f4d'];
 
-export function drawClouds(color: string, seed: number, frequency = '0.0016 0.0055'): string {
+function drawClouds(color: string, seed: number, frequency = '0.0016 0.0055'): string {
   return `<filter id="clouds" color-interpolation-filters="sRGB">
       <feTurbulence type="fractalNoise" baseFrequency="${frequency}" numOctaves="5" seed="${seed}"/>
       <feColorMatrix values="0 0 0 0 0  0 0 0 0 0  0 0 0 0 0  3.2 0 0 0 -1.65" result="density"/>

@@ -9,17 +9,17 @@ import { subscriptionHandlers } from './subscriptions';
 const HANDLERS = [...subscriptionHandlers, ...messageHandlers];
 
 const credentialsSchema = z.object({
-  token: z.string().optional(),
-  accessTokens: z.array(z.string()).max(MAX_ACCESS_TOKEN_COUNT).optional(),
+  token: z.string().nullish(),
+  accessTokens: z.array(z.string()).max(MAX_ACCESS_TOKEN_COUNT).nullish(),
 });
 
 export function acceptConnections(context: ServerContext, io: SocketServer): void {
   // Tokens are resolved on each request and not here, so that a revocation applies to open sockets.
   io.use((socket, next) => {
-    const { data: credentials } = credentialsSchema.safeParse(socket.handshake.auth);
-    if (!credentials) return next(new Error('auth must have the form {token?, accessTokens?}'));
+    const { data: auth } = credentialsSchema.safeParse(socket.handshake.auth);
+    if (!auth) return next(new Error('auth must have the form {token?, accessTokens?}'));
     socket.data = {
-      credentials,
+      credentials: { token: auth.token ?? undefined, accessTokens: auth.accessTokens ?? [] },
       audiencesByTopic: new Map(),
       lastTask: Promise.resolve(),
       pendingRequestCount: 0,

@@ -9,8 +9,8 @@ import { parseIdParam, requireOrganiser, requireSection } from '../managers/poli
 import { anonymiseAthlete } from '../managers/roster/anonymisation';
 import { getEventAthletes } from '../managers/roster/athleteControl';
 import { createAthlete, enterAthlete, removeAthlete, updateAthlete } from '../managers/roster/athletes';
-import { runRosterTransaction } from '../managers/roster/rosterChanges';
 import { listAthletes } from '../managers/roster/rosterQueries';
+import { defineRosterWrite } from './rosterRoute';
 
 export const athleteRoutes: Route[] = [
   defineRoute({
@@ -22,52 +22,40 @@ export const athleteRoutes: Route[] = [
         listAthletes(context.database, id),
       ),
   }),
-  defineRoute({
+  defineRosterWrite({
     method: 'post',
     path: '/competitions/:competitionId/athletes',
-    policy: requireOrganiser,
     status: 201,
-    handle: ({ context, competition, viewer, request }) => {
+    handle(transaction, { competition, viewer, request }) {
       const { athleteId } = athleteEntrySchema.parse(request.body);
-      return runRosterTransaction(context.database, competition, (transaction) =>
-        athleteId
-          ? enterAthlete(transaction, competition, viewer, athleteId)
-          : createAthlete(transaction, competition, athleteInputSchema.parse(request.body)),
-      );
+      return athleteId
+        ? enterAthlete(transaction, competition, viewer, athleteId)
+        : createAthlete(transaction, competition, athleteInputSchema.parse(request.body));
     },
   }),
-  defineRoute({
+  defineRosterWrite({
     method: 'patch',
     path: '/competitions/:competitionId/athletes/:athleteId',
-    policy: requireOrganiser,
-    handle: ({ context, competition, viewer, params, request }) =>
-      runRosterTransaction(context.database, competition, (transaction) =>
-        updateAthlete(
-          transaction,
-          competition,
-          viewer,
-          parseIdParam(params, 'athleteId'),
-          athleteChangesSchema.parse(request.body),
-        ),
+    handle: (transaction, { competition, viewer, params, request }) =>
+      updateAthlete(
+        transaction,
+        competition,
+        viewer,
+        parseIdParam(params, 'athleteId'),
+        athleteChangesSchema.parse(request.body),
       ),
   }),
-  defineRoute({
+  defineRosterWrite({
     method: 'delete',
     path: '/competitions/:competitionId/athletes/:athleteId',
-    policy: requireOrganiser,
-    handle: ({ context, competition, params }) =>
-      runRosterTransaction(context.database, competition, (transaction) =>
-        removeAthlete(transaction, competition, parseIdParam(params, 'athleteId')),
-      ),
+    handle: (transaction, { competition, params }) =>
+      removeAthlete(transaction, competition, parseIdParam(params, 'athleteId')),
   }),
-  defineRoute({
+  defineRosterWrite({
     method: 'post',
     path: '/competitions/:competitionId/athletes/:athleteId/anonymise',
-    policy: requireOrganiser,
-    handle: ({ context, competition, viewer, params }) =>
-      runRosterTransaction(context.database, competition, (transaction) =>
-        anonymiseAthlete(transaction, competition, viewer, parseIdParam(params, 'athleteId')),
-      ),
+    handle: (transaction, { competition, viewer, params }) =>
+      anonymiseAthlete(transaction, competition, viewer, parseIdParam(params, 'athleteId')),
   }),
   defineRoute({
     method: 'get',

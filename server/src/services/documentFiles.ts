@@ -8,7 +8,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import { ApiError } from '../errors';
 import { processDocumentImage } from './images';
 
-export interface DocumentFile {
+interface DocumentFile {
   id: string;
   mimeType: DocumentMimeType;
   bytes: Buffer;

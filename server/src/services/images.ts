@@ -12,7 +12,7 @@ const MAX_DOCUMENT_IMAGE_SIDE = 4096;
 // sharp shares Node's four pool threads with gzip and file reads, which must not queue behind uploads.
 const limitConcurrency = pLimit(2);
 
-export interface ProcessedPhoto {
+interface ProcessedPhoto {
   image: Buffer;
   thumbnail: Buffer;
   width: number;

@@ -31,3 +31,5 @@ export type Sport = (typeof SPORTS)[number];
 
 export const ROLES = ['organiser', 'volunteer'] as const;
 export type Role = (typeof ROLES)[number];
+
+export const MAX_EVENT_SPORT_COUNT = 100;

@@ -3,10 +3,10 @@ import { ENTRY_FIELDS, type EntryField } from '../constants/roster';
 import { MAX_SHEET_COLUMN_COUNT } from '../constants/sheets';
 import type { AthleteInput } from './roster';
 import type { SheetRowError, SheetRowErrors } from './sheet';
+import { hasDistinctItems } from './fields';
 
 function hasDistinctFields(fields: (EntryField | null)[]): boolean {
-  const singleColumnFields = fields.filter((field) => field !== null && field !== 'class');
-  return new Set(singleColumnFields).size === singleColumnFields.length;
+  return hasDistinctItems(fields.filter((field) => field !== null && field !== 'class'));
 }
 
 export const entryImportOptionsSchema = z.object({

@@ -1,10 +1,9 @@
 import { z } from 'zod';
+import { MAX_EVENT_SPORT_COUNT } from '../constants/competition';
 import type { Activity } from './activity';
 import { idSchema } from './fields';
 import type { Notice } from './notice';
 import type { DisciplineSummary, Identity, RankedEntrant } from './results';
-
-const MAX_FILTER_SPORT_COUNT = 100;
 
 export const feedQuerySchema = z.object({
   /** The ids of followed sports, separated by commas. */
@@ -12,10 +11,9 @@ export const feedQuerySchema = z.object({
     .string()
     .default('')
     .transform((value) => value.split(',').filter(Boolean))
-    .pipe(z.array(idSchema).max(MAX_FILTER_SPORT_COUNT)),
+    .pipe(z.array(idSchema).max(MAX_EVENT_SPORT_COUNT)),
   recent: z.stringbool().default(false),
 });
-export type FeedQuery = z.output<typeof feedQuerySchema>;
 
 export interface EventFeed {
   activities: Activity[];

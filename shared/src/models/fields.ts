@@ -23,3 +23,7 @@ function isTimeZone(timeZone: string): boolean {
 }
 
 export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'Not an IANA time zone name');
+
+export function hasDistinctItems(items: unknown[]): boolean {
+  return new Set(items).size === items.length;
+}

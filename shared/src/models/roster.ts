@@ -8,7 +8,7 @@ import {
   MAX_TEAM_SIZE,
 } from '../constants/roster';
 import { parseBib } from '../roster/rosterKeys';
-import { idSchema, nameSchema } from './fields';
+import { hasDistinctItems, idSchema, nameSchema } from './fields';
 
 const bibSchema = z
   .union([z.string().trim().max(MAX_BIB_LENGTH), z.int32().nonnegative(), z.null()])
@@ -52,7 +52,7 @@ const categorySchema = z.string().trim().max(MAX_NAME_LENGTH);
 const memberIdsSchema = z
   .array(idSchema)
   .max(MAX_TEAM_SIZE)
-  .refine((ids) => new Set(ids).size === ids.length, 'An athlete is listed twice');
+  .refine(hasDistinctItems, 'An athlete is listed twice');
 
 export const teamInputSchema = z.object({
   name: nameSchema,

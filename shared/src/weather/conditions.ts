@@ -4,7 +4,7 @@ import type { WeatherPoint, Wind, WindReading } from '../models/weather';
 export const FORECAST_HOUR_COUNT = 24;
 const MAX_RECENT_READING_AGE_MS = 30 * MINUTE_MS;
 
-export const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export function getCompassPoint(degrees: number): CompassPoint {

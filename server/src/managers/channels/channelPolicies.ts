@@ -13,7 +13,7 @@ import {
   type PolicyRequest,
 } from '../policies';
 
-export interface ChannelGrant extends CompetitionGrant {
+interface ChannelGrant extends CompetitionGrant {
   viewer: Viewer;
   channel: Channel;
 }

@@ -1,3 +1,4 @@
+import { MAX_EVENT_SPORT_COUNT } from '@loadcall/shared/constants/competition';
 import type { Account } from '@loadcall/shared/models/account';
 import type { Competition, CompetitionChanges, CompetitionInput } from '@loadcall/shared/models/competition';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
@@ -32,6 +33,11 @@ function listEditableValues(input: CompetitionInput): unknown[] {
   return [name, discipline, sport, kind, venueName, lat, lon, timeZone, startsAt, endsAt, sections, listed];
 }
 
+/** An ended event has no live updates, so it must last as long as each of its sports. */
+async function extendEvent(transaction: Transaction, { eventId, endsAt }: CompetitionInput): Promise<void> {
+  await transaction.query('UPDATE events SET ends_at = $2 WHERE id = $1 AND ends_at < $2', [eventId, endsAt]);
+}
+
 export async function createCompetition(
   context: ServerContext,
   creator: Account,
@@ -39,6 +45,9 @@ export async function createCompetition(
 ): Promise<Competition> {
   assertValidTimeRange(input);
   const event = input.eventId ? await getEvent(context, input.eventId) : null;
+  if (event && event.sports.length >= MAX_EVENT_SPORT_COUNT) {
+    throw new ApiError('too_large', `An event has at most ${MAX_EVENT_SPORT_COUNT} sports`);
+  }
   const competitionId = await context.database.runTransaction(async (transaction) => {
     const { id } = await transaction.queryOne<{ id: string }>(
       `INSERT INTO competitions (event_id, ${EDITABLE_COLUMNS})
@@ -47,6 +56,7 @@ export async function createCompetition(
     );
     await assignRole(transaction, id, creator.email, 'organiser');
     await createDefaultChannel(transaction, id);
+    await extendEvent(transaction, input);
     announceCompetitionChange(transaction, { id, eventId: input.eventId });
     return id;
   });
@@ -73,13 +83,7 @@ export async function updateCompetition(
        WHERE id = $1`,
       [competitionId, ...listEditableValues(updated)],
     );
-    if (updated.endsAt > stored.endsAt) {
-      // An ended event has no live updates, so it is extended together with its sport.
-      await transaction.query('UPDATE events SET ends_at = greatest(ends_at, $2) WHERE id = $1', [
-        stored.eventId,
-        updated.endsAt,
-      ]);
-    }
+    if (updated.endsAt > stored.endsAt) await extendEvent(transaction, updated);
     announceCompetitionChange(transaction, stored);
   });
   return getCompetition(context, competitionId);

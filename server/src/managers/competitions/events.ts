@@ -8,7 +8,7 @@ import { requireFound } from '../../errors';
 import { getVenueZone } from '../../services/venueZones';
 import { addCompetitionStatus, queryCompetitions, type StoredCompetition } from './competitions';
 
-export interface StoredEvent extends Omit<MultiSportEvent, 'status' | 'sports' | 'sportIds'> {
+interface StoredEvent extends Omit<MultiSportEvent, 'status' | 'sports' | 'sportIds'> {
   sports: StoredCompetition[];
 }
 

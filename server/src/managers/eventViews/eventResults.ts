@@ -5,7 +5,7 @@ import { loadDisciplineSummaries } from '../results/resultReads';
 import { listOpenSportIds, type EventViewRequest } from './programme';
 
 /** Viewers with equal values see equal results. */
-export interface ResultVisibility {
+interface ResultVisibility {
   sportIds: string[];
   maskedSportIds: string[];
 }

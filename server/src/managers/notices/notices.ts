@@ -20,7 +20,7 @@ export const NEWEST_NOTICE_FIRST = 'coalesce(amended_at, published_at) DESC, num
 const VISIBILITY_CONDITION = `owner_id = ANY($1) AND withdrawn_at IS NULL AND (audience = 'all' OR owner_id = ANY($2))`;
 
 /** The ids of the competitions and events whose notices a viewer reads. Equal values give equal lists. */
-export interface NoticeVisibility {
+interface NoticeVisibility {
   ownerIds: string[];
   /** The subset in which the viewer also reads participants-only notices. */
   unlockedOwnerIds: string[];

@@ -5,6 +5,7 @@ import type { Athlete } from '@loadcall/shared/models/roster';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import { foldText } from '@loadcall/shared/text/normalize';
 import type { Transaction } from '../../database/database';
+import { buildProgrammeTag } from '../schedule/activities';
 import { assertAthleteControl } from './athleteControl';
 import { announceRosterChange, type RosterScope } from './rosterChanges';
 import { getAthlete, getAthleteRecord } from './rosterQueries';
@@ -118,5 +119,6 @@ export async function anonymiseAthlete(
   for (const sportId of organisedSportIds) {
     for (const section of SECTIONS) transaction.announceChange(buildTopic(section, sportId));
   }
+  if (competition.eventId) transaction.invalidateTag(buildProgrammeTag(competition.eventId));
   return getAthlete(transaction, competition.id, athleteId);
 }

@@ -10,7 +10,7 @@ export type NewTeam = Pick<TeamInput, 'name'> & Partial<TeamInput>;
 export type AthleteRow = NewAthlete & { id: string };
 export type TeamRow = Omit<NewTeam, 'athleteIds'> & { id: string; competitionId: string };
 
-export interface EntryRow {
+interface EntryRow {
   competitionId: string;
   athleteId: string;
 }

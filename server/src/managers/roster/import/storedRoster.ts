@@ -17,7 +17,7 @@ export interface StoredAthlete extends AthleteRecord {
   isControlled: boolean;
 }
 
-export interface StoredRoster {
+interface StoredRoster {
   athletes: StoredAthlete[];
   teams: StoredTeam[];
 }

@@ -1,11 +1,10 @@
-export const SETUP_ERROR_STATUSES = {
+export const ROSTER_ERROR_STATUSES = {
   sheet_not_utf8: 400,
   sheet_empty: 400,
   sheet_header_missing: 400,
   sheet_quote_unclosed: 400,
   invalid_sheet_rows: 400,
   invalid_substitution_round: 400,
-  name_mismatch: 400,
   athlete_in_other_sport: 403,
   athlete_anonymised: 409,
   bib_taken: 409,
