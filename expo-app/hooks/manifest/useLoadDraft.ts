@@ -5,8 +5,8 @@ export type LoadFields = Pick<Load, 'aircraft' | 'callTime' | 'status' | 'slots'
 
 interface Edits {
   fields: Partial<LoadFields>;
-  /** The version on screen at the first edit. Undefined for a new load. */
-  version: number | undefined;
+  /** The version on screen at the first edit. */
+  version: number;
 }
 
 interface LoadDraft {
@@ -18,7 +18,7 @@ interface LoadDraft {
   discardEdits: () => void;
 }
 
-export function useLoadDraft(base: LoadFields & { version?: number }): LoadDraft {
+export function useLoadDraft(base: LoadFields & { version: number }): LoadDraft {
   const [edits, setEdits] = useState<Edits | null>(null);
   return {
     values: { ...base, ...edits?.fields },

@@ -10,24 +10,32 @@ import { SaveBar } from '@/components/ui/SaveBar';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { VenueDateTimeField } from '@/components/ui/VenueDateTimeField';
 import { useDesk, useDeskHref } from '@/hooks/manifest/useDeskData';
-import { useDeskRequest } from '@/hooks/manifest/useDeskRequest';
 import { useLoadDraft } from '@/hooks/manifest/useLoadDraft';
+import { useLoadSaving } from '@/hooks/manifest/useLoadSaving';
 import { useCompetition } from '@/hooks/useRecords';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { getServerNow } from '@/store/clockStore';
-import { generateId } from '@/utils/generateId';
 import { goBack } from '@/utils/navigation';
 import { ConflictDialog } from './ConflictDialog';
 import { SlotEditor } from './SlotEditor';
 
-/** Edits `load`, or creates a load when it is undefined. */
-export function LoadForm({ load, fleet }: { load: Load | undefined; fleet: Aircraft[] }): ReactElement {
+const NEW_LOAD_VERSION = 1;
+
+interface LoadFormProps {
+  /** Undefined to create a load. */
+  load: Load | undefined;
+  fleet: Aircraft[];
+}
+
+export function LoadForm({ load: openedLoad, fleet }: LoadFormProps): ReactElement {
   const { t } = useTranslation();
   const competition = useCompetition();
   const deskHref = useDeskHref();
   const { loads } = useDesk().manifest;
+  const [recoveredLoadId, setRecoveredLoadId] = useState<string | null>(null);
+  const load = openedLoad ?? loads.find(({ id }) => id === recoveredLoadId);
   const [newLoad] = useState(() => ({
-    clientId: generateId(),
+    version: NEW_LOAD_VERSION,
     aircraft: loads.at(-1)?.aircraft ?? fleet[0]?.name ?? '',
     callTime: suggestCallTime(loads, competition, getServerNow()),
     status: 'planned' as const,
@@ -36,24 +44,25 @@ export function LoadForm({ load, fleet }: { load: Load | undefined; fleet: Aircr
   const { values, edits, hasConflict, editFields, discardEdits } = useLoadDraft(load ?? newLoad);
   const [isResolvingConflict, setIsResolvingConflict] = useState(false);
   const { allowLeaving } = useUnsavedChangesGuard(edits !== null);
-  const request = useDeskRequest(() => {
-    allowLeaving();
-    goBack(deskHref);
+  const request = useLoadSaving({
+    onRecovered: setRecoveredLoadId,
+    onSaved() {
+      allowLeaving();
+      goBack(deskHref);
+    },
   });
   const isSaving = request.isPending || request.isSuccess;
   const isCallTimeValid = loadInputSchema.shape.callTime.safeParse(values.callTime).success;
 
-  function sendLoad(version: number | undefined): void {
+  function sendLoad(version: number): void {
     setIsResolvingConflict(false);
-    if (load)
-      request.mutate({ method: 'PATCH', subpath: `loads/${load.id}`, data: { ...edits?.fields, version } });
-    else request.mutate({ method: 'POST', subpath: 'loads', data: values });
+    request.mutate({ loadId: load?.id, version, fields: load && edits ? edits.fields : values });
   }
 
   function handleSave(): void {
     if (!isCallTimeValid) return;
     if (hasConflict) setIsResolvingConflict(true);
-    else sendLoad(edits?.version);
+    else sendLoad(edits?.version ?? NEW_LOAD_VERSION);
   }
 
   function acceptTheirVersion(): void {
