@@ -4,6 +4,7 @@ import { createCompetition } from '../test/factories';
 import type { TestServer } from '../test/testServer';
 import { seedCredentials } from './deviceState';
 import { expect, test, WIDE_VIEWPORT } from './fixtures';
+import { pressButtons } from './pressButtons';
 
 const UNSCORED_ENTRANTS = 'name,r1\nAna,\nBen,';
 
@@ -13,10 +14,6 @@ async function openJudgingPage(page: Page, server: TestServer, subpath: string, 
   await seedCredentials(page, meet.organiser);
   await page.goto(`${meet.path}/organise/judging/${discipline.id}${subpath}`);
   return discipline;
-}
-
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).last().click();
 }
 
 test('an organiser adds a discipline with a cut and chooses its entrants', async ({ page, server }) => {
@@ -48,6 +45,27 @@ test('scores typed on the keypad survive a lost connection and a reload', async 
 
   await expect.poll(() => discipline.listRanks()).toEqual(['1 Ben', '2 Ana']);
   await expect(page.getByText('Unsaved', { exact: true })).toHaveCount(0);
+});
+
+test('unsaved scores are sent after the judge has left the desk', async ({ page, server }) => {
+  const discipline = await openJudgingPage(page, server, '/scores', UNSCORED_ENTRANTS);
+  await page.route('**/api/**/scores', (route) => route.abort());
+  await pressButtons(page, '2', 'Save', '0', 'Save');
+
+  await page.goto('/settings');
+  await page.unrouteAll();
+
+  await expect.poll(() => discipline.listRanks()).toEqual(['1 Ben', '2 Ana']);
+});
+
+test('a jump-off is entered for the tied entrants only', async ({ page, server }) => {
+  const discipline = await openJudgingPage(page, server, '/ties', 'name,r1\nAna,1\nCy,9\nBen,1', {
+    rounds: 1,
+  });
+
+  await pressButtons(page, 'Jump-off', '3', 'Save', '2', 'Save');
+
+  await expect.poll(() => discipline.listRanks()).toEqual(['1 Ben', '2 Ana', '3 Cy']);
 });
 
 test('a second judge on one cell gets a conflict and overrules it with a reason', async ({

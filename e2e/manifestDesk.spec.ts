@@ -5,6 +5,7 @@ import type { TestServer } from '../test/testServer';
 import { seedCredentials } from './deviceState';
 import { expect, test, WIDE_VIEWPORT } from './fixtures';
 import { advanceClocks, controlDevice, STALE_BANNER_PATTERN } from './manifestLink';
+import { pressButtons } from './pressButtons';
 
 test.use({ viewport: WIDE_VIEWPORT });
 
@@ -12,10 +13,6 @@ async function createSignedInDesk(page: Page, server: TestServer) {
   const desk = await createManifestDesk(server);
   await seedCredentials(page, desk.organiser);
   return { ...desk, deskPath: `${desk.path}/organise/manifest` };
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 test('a clerk adds an aircraft and plans a round, and a cancelled load is still to jump', async ({
@@ -26,17 +23,17 @@ test('a clerk adds an aircraft and plans a round, and a cancelled load is still 
   const entrantIds = [(await desk.addTeam('Spain', 2)).id, (await desk.addTeam('Italy', 2)).id];
   await desk.organiser.post(`${desk.path}/disciplines`, { name: '2-way', preset: 'formation', entrantIds });
   await page.goto(desk.deskPath);
-  await pressButton(page, 'Add aircraft');
+  await pressButtons(page, 'Add aircraft');
   await page.getByRole('textbox', { name: 'Name' }).fill('Porter');
   await page.getByRole('textbox', { name: 'Capacity (jumpers)' }).fill('3');
-  await pressButton(page, 'Save');
+  await pressButtons(page, 'Save');
 
-  await pressButton(page, 'Plan a round');
+  await pressButtons(page, 'Plan a round');
   await expect(page.getByText('Porter · 2 jumpers')).toHaveCount(2);
-  await pressButton(page, 'Create loads');
-  await pressButton(page, 'Cancel load, Load 2');
+  await pressButtons(page, 'Create loads');
+  await pressButtons(page, 'Cancel load, Load 2');
   await page.getByRole('textbox', { name: 'Reason' }).fill('Refuelling');
-  await pressButton(page, 'Cancel load');
+  await pressButtons(page, 'Cancel load');
   await expect(page.getByRole('button', { name: /^Load 2, Porter, Cancelled, Refuelling/ })).toBeVisible();
   await expect(page.getByTestId('still-to-jump')).toContainText(/Round 1.*Italy/);
 });
@@ -45,9 +42,9 @@ test('one tap advances a load, and Undo takes it back', async ({ page, server })
   const desk = await createSignedInDesk(page, server);
   await desk.addLoad();
   await page.goto(desk.deskPath);
-  await pressButton(page, 'Start boarding, Load 1');
+  await pressButtons(page, 'Start boarding, Load 1');
   await expect(page.getByRole('button', { name: 'Mark airborne, Load 1' })).toBeVisible();
-  await pressButton(page, 'Undo');
+  await pressButtons(page, 'Undo');
   await expect.poll(() => desk.getManifest()).toMatchObject({ loads: [{ status: 'planned', version: 3 }] });
 });
 
@@ -56,34 +53,47 @@ test('a clerk builds a load, moves a team to it and calls it earlier', async ({ 
   const firstLoad = await desk.addLoad({ slots: buildTeamSlots(await desk.addTeam('Spain', 1)) });
   await desk.addTeam('Italy', 1);
   await page.goto(desk.deskPath);
-  await pressButton(page, 'New load');
-  await pressButton(page, 'Add jumpers');
-  await pressButton(page, 'Add, Italy');
+  await pressButtons(page, 'New load');
+  await pressButtons(page, 'Add jumpers');
+  await pressButtons(page, 'Add, Italy');
   await page.getByRole('dialog').getByRole('searchbox').fill('Jo Camera');
-  await pressButton(page, 'Add as a guest');
-  await pressButton(page, 'Done');
-  await pressButton(page, 'Save');
+  await pressButtons(page, 'Add as a guest');
+  await pressButtons(page, 'Done');
+  await pressButtons(page, 'Save');
 
   await page.getByRole('button', { name: /^Load 1,/ }).click();
-  await pressButton(page, 'Move Spain to another load');
+  await pressButtons(page, 'Move Spain to another load');
   await page.getByRole('radio', { name: /Load 2/ }).click();
   await expect(page.getByRole('button', { name: /^Load 2,.*3 jumpers/ })).toBeVisible();
-  await pressButton(page, 'Move earlier, Load 2');
+  await pressButtons(page, 'Move earlier, Load 2');
   const slots = [{ teamName: 'Italy' }, { jumperName: 'Jo Camera' }, { teamName: 'Spain' }];
   await expect
     .poll(() => desk.getManifest())
     .toMatchObject({ loads: [{ slots: [] }, { slots, callTime: firstLoad.callTime }] });
 });
 
+test('edits made after a lost answer are saved to the same new load', async ({ page, server }) => {
+  const desk = await createSignedInDesk(page, server);
+  for (const name of ['Caravan', 'Porter']) await desk.organiser.post(`${desk.path}/aircraft`, { name });
+  await page.goto(`${desk.deskPath}/load`);
+  await page.route('**/api/**/loads', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await pressButtons(page, 'Save');
+  await expect(page.getByText('No connection to the server')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Porter' }).click();
+  await pressButtons(page, 'Save');
+  await expect.poll(() => desk.getManifest()).toMatchObject({ loads: [{ aircraft: 'Porter' }] });
+});
+
 test('two clerks who edit one load get a conflict, and neither change is lost', async ({ page, server }) => {
   const desk = await createSignedInDesk(page, server);
   const load = await desk.addLoad();
   await page.goto(`${desk.deskPath}/load?loadId=${load.id}`);
-  await pressButton(page, 'Remove, Jumper 2');
+  await pressButtons(page, 'Remove, Jumper 2');
   const { callTime } = await desk.updateLoad(load, { callTime: desk.buildCallTime(50) });
   await expect(page.getByText('Another clerk changed this load')).toBeVisible();
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Save my changes');
+  await pressButtons(page, 'Save');
+  await pressButtons(page, 'Save my changes');
   await expect
     .poll(() => desk.getManifest())
     .toMatchObject({ loads: [{ callTime, slots: [{ jumperName: 'Jumper 1' }] }] });
@@ -93,12 +103,12 @@ test('a hold takes one tap, and resuming applies the previewed times', async ({ 
   const desk = await createSignedInDesk(page, server);
   await desk.addLoad({ callTime: desk.buildCallTime(10) });
   await page.goto(desk.deskPath);
-  await pressButton(page, 'Hold jumping, Wind');
-  await pressButton(page, 'Resume');
+  await pressButtons(page, 'Hold jumping, Wind');
+  await pressButtons(page, 'Resume');
   await page.getByRole('textbox', { name: 'Delay waiting calls by (minutes)' }).fill('25');
   const callTime = desk.buildCallTime(35);
   await expect(page.getByRole('dialog')).toContainText(getVenueTime(callTime, desk.competition.zone));
-  await pressButton(page, 'Resume');
+  await pressButtons(page, 'Resume');
   await expect.poll(() => desk.getManifest()).toMatchObject({ hold: null, loads: [{ callTime }] });
 });
 
@@ -108,7 +118,7 @@ test('an offline desk says so, and never sends the edit later', async ({ page, s
   await Promise.all([page.waitForResponse(/check-in/), page.goto(desk.deskPath)]);
   await expect(page.getByRole('button', { name: 'Start boarding, Load 1' })).toBeVisible();
   await context.setOffline(true);
-  await pressButton(page, 'Start boarding, Load 1');
+  await pressButtons(page, 'Start boarding, Load 1');
   await expect(page.getByText('No connection to the server')).toBeVisible();
   await expect(page.getByText('The desk is offline')).toBeVisible();
 
@@ -149,7 +159,7 @@ test('the load sheet has a page for each waiting load, with names as text', asyn
   await desk.updateLoad(await desk.addLoad(), { status: 'landed' });
   await desk.addLoad({ slots: [{ jumperName: '<b>Ana</b>', position: 1 }] });
   await page.goto(desk.deskPath);
-  await pressButton(page, 'Print load sheet');
+  await pressButtons(page, 'Print load sheet');
   const sheet = page.frameLocator('#print-frame');
   await expect(sheet.locator('h1')).toHaveText(['Load 2 · CASA 212']);
   await expect(sheet.locator('tbody')).toContainText('<b>Ana</b>');

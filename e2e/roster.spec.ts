@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { buildEntrySheet } from '../test/entrySheets';
-import { createCompetition } from '../test/factories';
+import { createCompetition, createEvent } from '../test/factories';
 import { seedCredentials } from './deviceState';
 import { expect, test } from './fixtures';
 
@@ -65,6 +65,36 @@ test('an organiser adds an athlete and a team by hand', async ({ page, server })
   expect(await organiser.get(`${path}/teams`)).toMatchObject([
     { athletes: [{ name: 'Ana Peña', classes: ['women'] }] },
   ]);
+});
+
+test('an athlete from another sport is entered, withdrawn, anonymised and removed', async ({
+  page,
+  server,
+}) => {
+  const { organiser, sports } = await createEvent(server, [{ name: 'Shooting' }, { name: 'Parachuting' }]);
+  const [shooting, parachuting] = sports;
+  await organiser.post(`${shooting.path}/athletes`, { name: 'Ana Peña' });
+  const listAthletes = () => organiser.get(`${parachuting.path}/athletes`);
+  async function confirmAction(name: string) {
+    await page.getByRole('button', { name }).click();
+    await page.getByRole('dialog').getByRole('button', { name }).click();
+  }
+  await seedCredentials(page, organiser);
+  await page.goto(`${parachuting.path}/organise/roster`);
+  await page.getByRole('button', { name: 'Add athlete' }).click();
+  await page.getByRole('button', { name: 'Choose from another sport' }).click();
+  await page.getByRole('radio', { name: 'Ana Peña' }).click();
+
+  await page.getByRole('link', { name: 'Ana Peña' }).click();
+  await confirmAction('Withdraw');
+  await expect(page.getByRole('button', { name: 'Reinstate' })).toBeVisible();
+  await confirmAction('Anonymise');
+  await expect.poll(listAthletes).toMatchObject([{ name: 'Anonymous', withdrawn: true }]);
+
+  await page.getByRole('link', { name: 'Anonymous' }).click();
+  await confirmAction('Remove');
+  await expect(page.getByText('No athletes yet')).toBeVisible();
+  expect(await organiser.get(`${shooting.path}/athletes`)).toHaveLength(1);
 });
 
 test('a substitution reaches a follower’s open team page', async ({ page, server, openDevice }) => {

@@ -122,12 +122,7 @@ async function seedOfficialDisciplines(
 ): Promise<void> {
   const athletes = await listAthletes(organiser, competition);
   for (const input of inputs) {
-    const discipline = await DemoDiscipline.create(
-      organiser,
-      competition,
-      { hasCombinedMedals: false, ...input },
-      athletes,
-    );
+    const discipline = await DemoDiscipline.create(organiser, competition, input, athletes);
     await discipline.finishOfficially();
   }
 }

@@ -15,7 +15,7 @@ function findNextScore(sheet: ScoreSheet, flownSlots: Slot[]): object | null {
       slot.round === round ? [slot.athleteId, slot.teamId] : [],
     );
     const entrant = listUnscoredEntrants(sheet, round).find(
-      ({ id, isRejump }) => !isRejump && flownIds.includes(id),
+      ({ id, cells }) => cells[round - 1] !== 'RJ' && flownIds.includes(id),
     );
     const value = entrant && generateScore(sheet, entrant, round);
     if (value) return { entrantId: entrant.id, round, value };

@@ -35,7 +35,7 @@ async function tryUpdateLoad(
 
 export async function planPendingRound(
   { organiser, path }: SimulatedDesk,
-  { disciplineId, round }: PendingRound,
+  { disciplineId, round, isJumpOff }: PendingRound,
   firstCallTime: string,
 ): Promise<Load[]> {
   const fleet = await organiser.get<Aircraft[]>(`${path}/aircraft`);
@@ -43,6 +43,7 @@ export async function planPendingRound(
   return organiser.post(`${path}/manifest/plan`, {
     disciplineId,
     round,
+    isJumpOff,
     aircraftIds,
     firstCallTime,
     intervalMinutes: CALL_INTERVAL_MINUTES,

@@ -11,8 +11,9 @@ export function formatJumperName(t: TFunction, name: string): string {
 /** "Accuracy · Round 6" */
 export function formatRound(
   t: TFunction,
-  { disciplineName, round }: Pick<Slot, 'disciplineName' | 'round'>,
+  { disciplineName, round, isJumpOff }: Pick<Slot, 'disciplineName' | 'round' | 'isJumpOff'>,
 ): string {
+  if (isJumpOff) return joinDetails(disciplineName, t('results.jumpOff', { round }));
   return joinDetails(disciplineName, round !== undefined && t('manifest.round', { round }));
 }
 

@@ -49,6 +49,7 @@ CREATE TABLE slots (
   team_id uuid REFERENCES teams ON DELETE SET NULL,
   discipline_id uuid REFERENCES disciplines ON DELETE SET NULL,
   round integer,
+  is_jump_off boolean NOT NULL DEFAULT false,
   PRIMARY KEY (load_id, sequence),
   CHECK (num_nonnulls(athlete_id, guest_name) = 1)
 );

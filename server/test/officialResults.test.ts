@@ -130,3 +130,13 @@ test('a corrected delegation reaches an official result', async () => {
 
   expect((await organiser.get(accuracy.path)).entrants[0].delegation).toBe('Spain');
 });
+
+test('a result is not declared while an entrant is in no class with medals', async () => {
+  const csv = 'name,class,r1\nAna,women,3\nBen,men,2\nCy,,0';
+  const accuracy = await createDiscipline(await createCompetition(server), csv);
+
+  expect(await accuracy.sendState('official')).toMatchObject({
+    status: 409,
+    body: { error: { code: 'entrant_without_class', details: { name: 'Cy' } } },
+  });
+});

@@ -15,7 +15,12 @@ async function createMeet(preset = 'formation', capacity = 5) {
   ];
   const interleavedAthletes = [0, 1].flatMap((index) => teams.map(({ athletes }) => athletes[index]));
   const entrantIds = (preset === 'formation' ? teams : interleavedAthletes).map(({ id }) => id);
-  const discipline = await organiser.post(`${path}/disciplines`, { name: 'Open', preset, entrantIds });
+  const discipline = await organiser.post(`${path}/disciplines`, {
+    name: 'Open',
+    preset,
+    rounds: 1,
+    entrantIds,
+  });
   const aircraft = await organiser.post(`${path}/aircraft`, { name: 'Porter', capacity });
   const plan = {
     disciplineId: discipline.id,
@@ -34,10 +39,10 @@ async function createMeet(preset = 'formation', capacity = 5) {
     ...desk,
     teams,
     listPendingNames,
-    sendPlan: () => organiser.send('POST', `${path}/manifest/plan`, plan),
-    enterScore: (team, value) =>
+    sendPlan: (fields = {}) => organiser.send('POST', `${path}/manifest/plan`, { ...plan, ...fields }),
+    enterScore: (team, value, previousValue = null) =>
       organiser.put(`${path}/disciplines/${discipline.id}/scores`, {
-        scores: [{ entrantId: team.id, round: 1, value }],
+        scores: [{ entrantId: team.id, round: 1, value, previousValue }],
       }),
   };
 }
@@ -107,6 +112,44 @@ describe('still to jump', () => {
     await meet.enterScore(meet.teams[0], 'RJ');
     expect(await meet.listPendingNames()).toEqual(['Spain']);
     await meet.sendPlan();
+    expect(await meet.listPendingNames()).toEqual([]);
+  });
+
+  async function createMeetWithLandedRejump() {
+    const meet = await createMeet();
+    await meet.updateLoad((await meet.sendPlan()).body[0], { status: 'landed' });
+    await meet.enterScore(meet.teams[0], 'RJ');
+    await meet.updateLoad((await meet.sendPlan()).body[0], { status: 'landed' });
+    return meet;
+  }
+
+  test('a rejump that waits for its score is not listed, even if RJ is resent', async () => {
+    const meet = await createMeetWithLandedRejump();
+    await meet.enterScore(meet.teams[0], 'RJ');
+    expect(await meet.listPendingNames()).toEqual([]);
+  });
+
+  test('RJ over RJ lists a second rejump', async () => {
+    const meet = await createMeetWithLandedRejump();
+    await meet.enterScore(meet.teams[0], 'RJ', 'RJ');
+    expect(await meet.listPendingNames()).toEqual(['Spain']);
+  });
+
+  test('RJ over the score of a rejump lists a second rejump', async () => {
+    const meet = await createMeetWithLandedRejump();
+    await meet.enterScore(meet.teams[0], 4, 'RJ');
+    await meet.enterScore(meet.teams[0], 'RJ', 4);
+    expect(await meet.listPendingNames()).toEqual(['Spain']);
+  });
+
+  test('teams tied for a medal are listed until their jump-off has a load', async () => {
+    const meet = await createMeet();
+    await meet.sendPlan();
+    for (const [index, score] of [20, 15, 20].entries()) await meet.enterScore(meet.teams[index], score);
+    expect(await meet.listPendingNames()).toEqual(['Spain', 'Qatar']);
+
+    const { body: loads } = await meet.sendPlan({ isJumpOff: true });
+    expect(loads[0].slots[0]).toMatchObject({ teamName: 'Spain', round: 1, isJumpOff: true });
     expect(await meet.listPendingNames()).toEqual([]);
   });
 });

@@ -35,6 +35,15 @@ test.each([
   ]);
 });
 
+test('a class such as "Junior women" reads as two classes', async () => {
+  const discipline = await createDiscipline(
+    await createCompetition(server),
+    'name,class,r1\nAna,Junior women,1',
+  );
+
+  expect(await discipline.getResults()).toMatchObject({ results: [{ category: 'junior, women' }] });
+});
+
 test('round columns are ordered by number, not as text', async () => {
   const { discipline } = await setUpDiscipline('name,r10,r2,r1,r11\nAna,10,2,1,11', { rounds: 11 });
 

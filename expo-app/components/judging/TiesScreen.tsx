@@ -1,6 +1,6 @@
 import type { ScoreSheet, StandingsRow } from '@loadcall/shared/models/results';
+import { listJumpOffEntrants } from '@loadcall/shared/scoring/jumpOffs';
 import { listSharedRanks } from '@loadcall/shared/scoring/sharedRanks';
-import { listJumpOffEntrants } from '@loadcall/shared/scoring/startList';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClassChips } from '@/components/results/ClassChips';

@@ -11,7 +11,7 @@ import { useScoreSheet } from '@/hooks/results/useScoreSheet';
 import { useStandingsView } from '@/hooks/results/useStandingsView';
 import { useLayout } from '@/hooks/useLayout';
 import { useSectionAccess } from '@/hooks/useSectionQuery';
-import { buildRowView, describeRow } from '@/utils/results/standingsView';
+import { buildRowView, describeRow, getStandingsTitle } from '@/utils/results/standingsView';
 import { RankBadge } from './RankBadge';
 import { StatusLine } from './StatusLine';
 
@@ -27,6 +27,7 @@ interface BoardStandingsProps {
 
 interface BoardPage {
   disciplineId: string;
+  className: string | null;
   startIndex: number;
   endIndex: number;
 }
@@ -34,12 +35,12 @@ interface BoardPage {
 function BoardTable({ sheet, page }: { sheet: ScoreSheet; page: BoardPage }): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
-  const view = useStandingsView(sheet);
+  const view = useStandingsView(sheet, page.className);
   return (
     <Card isPadded={false}>
       <View className="gap-1 p-4">
         <Text role="heading" aria-level={2} variant="title" size={24}>
-          {sheet.discipline.name}
+          {getStandingsTitle(t, view)}
         </Text>
         <StatusLine view={view} />
       </View>
@@ -60,7 +61,7 @@ function BoardTable({ sheet, page }: { sheet: ScoreSheet; page: BoardPage }): Re
             <Text variant="number" size={26}>
               {totalText}
             </Text>
-            <Flash value={row.total} itemId={page.disciplineId} />
+            <Flash value={row.total} itemId={`${page.disciplineId} ${page.className}`} />
           </View>
         );
       })}
@@ -87,17 +88,16 @@ export function BoardStandings({
   const { isLocked } = useSectionAccess(competition, 'results');
   const { data: disciplines = [] } = useDisciplineRanks(competition);
   const pageSize = Math.max(1, rowCount);
-  const pages = disciplines.flatMap(({ disciplineId, ranksByEntrantId }) => {
-    const rankedCount = Object.values(ranksByEntrantId).filter((rank) => rank !== null).length;
-    return Array.from(
-      { length: Math.ceil(Math.min(rankedCount, MAX_LISTED_COUNT) / pageSize) },
-      (_, index) => ({
+  const pages = disciplines.flatMap(({ disciplineId, medalClasses }) =>
+    medalClasses.flatMap(({ className, rankedCount }) =>
+      Array.from({ length: Math.ceil(Math.min(rankedCount, MAX_LISTED_COUNT) / pageSize) }, (_, index) => ({
         disciplineId,
+        className,
         startIndex: index * pageSize,
         endIndex: (index + 1) * pageSize,
-      }),
-    );
-  });
+      })),
+    ),
+  );
   const page = pages[pageIndex % pages.length];
   return page && !isLocked ? <LoadedBoardTable competition={competition} page={page} /> : null;
 }

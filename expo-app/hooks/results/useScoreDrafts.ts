@@ -1,5 +1,5 @@
 import type { ScoreSheet } from '@loadcall/shared/models/results';
-import { getCell, requiresReason } from '@loadcall/shared/scoring/cells';
+import { getCell, isCellChange, requiresReason } from '@loadcall/shared/scoring/cells';
 import { formatCell } from '@loadcall/shared/scoring/formatScore';
 import { parseCell } from '@loadcall/shared/scoring/parseScore';
 import { useShallow } from 'zustand/react/shallow';
@@ -45,7 +45,7 @@ export function commitDraft(
   }
   const previous = parseCell(draft.previousValue, discipline);
   const previousCell = previous.problem ? null : previous.cell;
-  if (typed.cell === previousCell) {
+  if (!isCellChange(previousCell, typed.cell)) {
     removeDraft(address);
     return 'accepted';
   }

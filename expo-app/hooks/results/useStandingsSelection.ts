@@ -1,9 +1,11 @@
 import type { ScoreSheet } from '@loadcall/shared/models/results';
-import { listClasses } from '@loadcall/shared/scoring/classes';
+import { findMainClass, listClasses } from '@loadcall/shared/scoring/classes';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import type { RoundColumn, StandingsView } from '@/utils/results/standingsView';
 import { useStandingsView } from './useStandingsView';
+
+const ALL_CLASSES_PARAM = 'all';
 
 export interface StandingsSelection {
   view: StandingsView;
@@ -14,19 +16,26 @@ export interface StandingsSelection {
   selectRound: (round: number | null) => void;
 }
 
-/** The class and round on screen. They are kept in the URL, so that a link or a reload shows the same. */
-export function useStandingsSelection(sheet: ScoreSheet): StandingsSelection {
+/**
+ * The class and round on screen. They are kept in the URL, so that a link or a reload shows the same.
+ * The default is the main class of the discipline, or of `entrantId`.
+ */
+export function useStandingsSelection(sheet: ScoreSheet, entrantId?: string): StandingsSelection {
   const params = useLocalSearchParams<{ class?: string; round?: string }>();
   const classNames = useMemo(() => listClasses(sheet.entrants), [sheet.entrants]);
+  const defaultClassName = useMemo(
+    () => (params.class === ALL_CLASSES_PARAM ? null : findMainClass(sheet, entrantId)),
+    [params.class, sheet, entrantId],
+  );
   const view = useStandingsView(
     sheet,
-    classNames.find((className) => className === params.class),
+    classNames.find((className) => className === params.class) ?? defaultClassName,
   );
   return {
     view,
     classNames,
     column: view.columns.find(({ round, isJumpOff }) => !isJumpOff && round === Number(params.round)) ?? null,
-    selectClass: (className) => router.setParams({ class: className ?? undefined }),
+    selectClass: (className) => router.setParams({ class: className ?? ALL_CLASSES_PARAM }),
     selectRound: (round) => router.setParams({ round: round ?? undefined }),
   };
 }

@@ -1,5 +1,6 @@
 import type { RoundAddress, ScoreSheet } from '@loadcall/shared/models/results';
 import { getCell, isOpenCell } from '@loadcall/shared/scoring/cells';
+import { listJumpOffEntrants, listPendingJumpOffs } from '@loadcall/shared/scoring/jumpOffs';
 import {
   acceptsScores,
   countJumpOffs,
@@ -7,7 +8,7 @@ import {
   listRoundAddresses,
 } from '@loadcall/shared/scoring/rounds';
 import { computeStandings } from '@loadcall/shared/scoring/standings';
-import { buildStartList, listJumpOffEntrants, type StartListEntry } from '@loadcall/shared/scoring/startList';
+import { buildStartList, type StartListEntry } from '@loadcall/shared/scoring/startList';
 
 /** The rounds that take scores. A further jump-off is offered while there is a tie that it could break. */
 export function listDeskRounds(sheet: ScoreSheet): RoundAddress[] {
@@ -32,14 +33,15 @@ export function findFirstOpenEntry(entries: StartListEntry[]): StartListEntry | 
   return entries.find((entry) => isExpectedToJump(entry) && isOpenCell(entry.cell)) ?? entries[0];
 }
 
-/** The open round, or the first jump-off once every round is complete. */
+/** The open round, or the pending jump-off once every round is complete. */
 export function findInitialRound(
   sheet: ScoreSheet,
   rounds: RoundAddress[],
   prefersJumpOff: boolean,
 ): RoundAddress {
   const { openRound, countedRounds } = computeStandings(sheet);
-  const jumpOff = rounds.find(({ isJumpOff }) => isJumpOff);
+  const jumpOffRound = listPendingJumpOffs(sheet)[0]?.round ?? 1;
+  const jumpOff = rounds.find((address) => address.isJumpOff && address.round === jumpOffRound);
   const round = { round: openRound?.round ?? countedRounds, isJumpOff: false };
   const skipsRounds = prefersJumpOff || !openRound || !acceptsScores(sheet.discipline, round);
   return skipsRounds && jumpOff ? jumpOff : round;

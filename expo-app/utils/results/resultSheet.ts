@@ -1,13 +1,12 @@
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { StandingsRow } from '@loadcall/shared/models/results';
 import type { TFunction } from 'i18next';
-import { getClassLabel } from '../athleteText';
 import { joinDetails } from '../bidi';
 import { html, type Html } from '../html';
 import type { PrintSheet } from '../printDocument';
 import { describeRules } from './explanations';
 import { describeIdentity, describeProgress } from './labels';
-import { buildRowView, type StandingsView } from './standingsView';
+import { buildRowView, getStandingsTitle, type StandingsView } from './standingsView';
 
 function renderRow(t: TFunction, view: StandingsView, row: StandingsRow): Html {
   const { name, cells, totalText } = buildRowView(t, view, row);
@@ -17,10 +16,6 @@ function renderRow(t: TFunction, view: StandingsView, row: StandingsRow): Html {
     ${cells.map(({ text }) => html`<td class="number">${text}</td>`)}
     <td class="number"><b>${totalText}</b></td>
   </tr>`;
-}
-
-function getStandingsTitle(t: TFunction, { sheet, className }: StandingsView): string {
-  return joinDetails(sheet.discipline.name, className && getClassLabel(t, className));
 }
 
 export function buildResultSheet(

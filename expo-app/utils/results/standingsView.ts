@@ -19,6 +19,8 @@ import {
 import { computeStandingsWithHistory } from '@loadcall/shared/scoring/standings';
 import { getStage } from '@loadcall/shared/scoring/totals';
 import type { TFunction } from 'i18next';
+import { getClassLabel } from '../athleteText';
+import { joinDetails } from '../bidi';
 import type { Formatter } from '../format';
 import { getDistinctDelegation, getPersonName, getRoundLabel } from './labels';
 import { BLANK_TEXT, createScoreFormat, type ScoreFormat } from './scoreFormat';
@@ -149,4 +151,9 @@ export function describeRow(
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+/** "Style · Women" */
+export function getStandingsTitle(t: TFunction, { sheet, className }: StandingsView): string {
+  return joinDetails(sheet.discipline.name, className && getClassLabel(t, className));
 }

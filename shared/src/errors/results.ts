@@ -13,4 +13,5 @@ export const RESULTS_ERROR_STATUSES = {
   discipline_under_protest: 409,
   discipline_in_use: 409,
   no_complete_round: 409,
+  entrant_without_class: 409,
 } as const;

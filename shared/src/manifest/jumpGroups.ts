@@ -1,14 +1,17 @@
 import type { Discipline } from '../models/discipline';
 import type { JumpGroup, Load, Slot } from '../models/manifest';
-import type { Identity } from '../models/results';
+import type { Identity, RoundAddress } from '../models/results';
 import type { Team, TeamMember } from '../models/roster';
+import { getRoundCount } from '../scoring/rounds';
 import { isAwaitingTakeoff } from './loadOrder';
 
-type UnscoredEntrant = Identity & { isRejump: boolean };
+export interface UnscoredEntrant extends Identity {
+  /** How many rejumps were granted in this round. 0 unless one is open. */
+  rejumpCount: number;
+}
 
-interface RoundInput {
-  discipline: Pick<Discipline, 'id' | 'name'>;
-  round: number;
+interface RoundInput extends RoundAddress {
+  discipline: Discipline;
   /** In jump order. */
   entrants: UnscoredEntrant[];
   /** An athlete who is in several teams jumps with the first. */
@@ -28,11 +31,12 @@ export function toAthleteSlot({ id, name, bib }: Identity): Slot {
 }
 
 /** The round's loads that are not cancelled, by the id of each athlete and team on them. */
-function indexLoads({ discipline, round, loads }: RoundInput): Map<string | undefined, Set<Load>> {
+function indexLoads({ discipline, round, isJumpOff, loads }: RoundInput): Map<string | undefined, Set<Load>> {
   const loadsByEntrantId = new Map<string | undefined, Set<Load>>();
   for (const load of loads.filter(({ status }) => status !== 'cancelled')) {
     const roundSlots = load.slots.filter(
-      (slot) => slot.disciplineId === discipline.id && slot.round === round,
+      (slot) =>
+        slot.disciplineId === discipline.id && slot.round === round && Boolean(slot.isJumpOff) === isJumpOff,
     );
     for (const entrantId of roundSlots.flatMap(({ athleteId, teamId }) => [athleteId, teamId])) {
       loadsByEntrantId.set(entrantId, (loadsByEntrantId.get(entrantId) ?? new Set<Load>()).add(load));
@@ -41,9 +45,9 @@ function indexLoads({ discipline, round, loads }: RoundInput): Map<string | unde
   return loadsByEntrantId;
 }
 
-/** A single load that has taken off carried the jump that a rejump replaces. */
-function isManifested({ isRejump }: UnscoredEntrant, entrantLoads: Load[]): boolean {
-  return entrantLoads.some(isAwaitingTakeoff) || entrantLoads.length > (isRejump ? 1 : 0);
+/** Each rejump replaces the jump of one load that has taken off. */
+function isManifested({ rejumpCount }: UnscoredEntrant, entrantLoads: Load[]): boolean {
+  return entrantLoads.some(isAwaitingTakeoff) || entrantLoads.length > rejumpCount;
 }
 
 function listEntrantSlots(entrant: Identity, team: Team | undefined, round: number): Slot[] {
@@ -55,12 +59,14 @@ function listEntrantSlots(entrant: Identity, team: Team | undefined, round: numb
 
 /** The unscored entrants that have no slot for the round, in jump order, with each team as one group. */
 export function listJumpGroups(input: RoundInput): JumpGroup[] {
-  const { discipline, round, entrants, teams } = input;
+  const { discipline, round, isJumpOff, entrants, teams } = input;
+  // A jump-off is jumped by the members of the last round.
+  const memberRound = isJumpOff ? getRoundCount(discipline) : round;
   const loadsByEntrantId = indexLoads(input);
   const teamsByEntrantId = new Map(
     [...teams]
       .reverse()
-      .flatMap((team) => [team, ...listMembers(team, round)].map(({ id }) => [id, team] as const)),
+      .flatMap((team) => [team, ...listMembers(team, memberRound)].map(({ id }) => [id, team] as const)),
   );
   const groupsById = new Map<string, JumpGroup>();
   for (const entrant of entrants) {
@@ -68,8 +74,8 @@ export function listJumpGroups(input: RoundInput): JumpGroup[] {
     const team = teamsByEntrantId.get(entrant.id);
     const { id, name } = team ?? entrant;
     const group = groupsById.get(id) ?? { id, name, isRejump: false, slots: [] };
-    group.isRejump ||= entrant.isRejump;
-    for (const slot of listEntrantSlots(entrant, team, round)) {
+    group.isRejump ||= entrant.rejumpCount > 0;
+    for (const slot of listEntrantSlots(entrant, team, memberRound)) {
       group.slots.push({
         ...slot,
         position: group.slots.length + 1,
@@ -78,6 +84,7 @@ export function listJumpGroups(input: RoundInput): JumpGroup[] {
         disciplineId: discipline.id,
         disciplineName: discipline.name,
         round,
+        isJumpOff,
       });
     }
     groupsById.set(id, group);

@@ -41,7 +41,7 @@ export const scoringSettingsSchema = z.object({
     .max(MAX_CUT_COUNT),
   tieBreaks: z.array(z.enum(TIE_BREAKS)).refine(hasDistinctItems, 'Tie-breaks must be distinct'),
   breaksAllTies: z.boolean(),
-  /** False where only the classes have medals. */
+  /** Adds a podium for all entrants where classes such as men and women already divide them. */
   hasCombinedMedals: z.boolean(),
   teamSize: memberCountSchema,
   countedMembers: memberCountSchema,

@@ -12,6 +12,7 @@ import {
   type LoadStatus,
 } from '../constants/manifest';
 import { clientIdSchema, idSchema, instantSchema, nameSchema } from './fields';
+import type { RoundAddress } from './results';
 
 export interface Aircraft {
   id: string;
@@ -32,6 +33,8 @@ export interface Slot {
   disciplineId?: string;
   disciplineName?: string;
   round?: number;
+  /** Whether `round` is the number of a jump-off. */
+  isJumpOff?: boolean;
 }
 
 export interface Load {
@@ -77,10 +80,9 @@ export interface JumpGroup {
   slots: Slot[];
 }
 
-export interface PendingRound {
+export interface PendingRound extends RoundAddress {
   disciplineId: string;
   disciplineName: string;
-  round: number;
   /** Whether anyone has a result or a slot in this round. */
   hasStarted: boolean;
   /** In jump order. */
@@ -109,6 +111,7 @@ const slotInputSchema = z
     teamId: idSchema.nullish(),
     disciplineId: idSchema.nullish(),
     round: roundSchema.nullish(),
+    isJumpOff: z.boolean().nullish(),
   })
   .refine((slot) => slot.athleteId ?? slot.jumperName, 'A slot needs jumperName or athleteId');
 export type SlotInput = z.output<typeof slotInputSchema>;
@@ -173,6 +176,7 @@ export type ResumeInput = z.output<typeof resumeInputSchema>;
 export const roundPlanSchema = z.object({
   disciplineId: idSchema,
   round: roundSchema,
+  isJumpOff: z.boolean().default(false),
   /** The aircraft take turns in this order. */
   aircraftIds: z.array(idSchema).min(1).max(MAX_AIRCRAFT_COUNT),
   firstCallTime: instantSchema,

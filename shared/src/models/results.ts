@@ -130,6 +130,8 @@ export interface DisciplineSummary {
 export interface DisciplineRanks {
   disciplineId: string;
   disciplineName: string;
+  medalClasses: { className: string | null; rankedCount: number }[];
+  /** Each entrant's rank in the first of `medalClasses` that they are in. */
   ranksByEntrantId: Record<string, number | null>;
 }
 

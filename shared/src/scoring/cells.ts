@@ -49,3 +49,8 @@ export function toSortValue(score: number, rules: ScoringRules): number {
 export function requiresReason(storedCell: Cell, newCell: Cell): boolean {
   return !isOpenCell(storedCell) && newCell !== storedCell && newCell !== 'RJ';
 }
+
+/** Entering what a cell already holds changes nothing, except that `RJ` over `RJ` grants a further rejump. */
+export function isCellChange(previousCell: Cell, newCell: Cell): boolean {
+  return newCell !== previousCell || newCell === 'RJ';
+}

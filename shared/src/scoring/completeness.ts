@@ -27,14 +27,25 @@ function markAsCut(row: StandingsRow, afterRound: number): void {
   row.scores.fill(null, afterRound);
 }
 
-/** Walks the rounds of one class up to the first incomplete one, and applies the cuts. Rows are unranked. */
-export function resolveRounds(entrants: Entrant[], rules: ScoringRules): Standings {
-  const rows = entrants.map((entrant) => createRow(entrant, rules));
+/**
+ * Walks the rounds of `groups` up to the first incomplete one, with a cut line for each group. Rows are unranked.
+ * `overlappingClasses` are cut alongside, which tells for which class a score after a cut was jumped.
+ */
+export function resolveRounds(
+  groups: Entrant[][],
+  overlappingClasses: Entrant[][],
+  rules: ScoringRules,
+): Standings {
+  const createRows = (entrants: Entrant[]): StandingsRow[] =>
+    entrants.map((entrant) => createRow(entrant, rules));
+  const rowsByGroup = groups.map(createRows);
+  const rowsByClass = [...rowsByGroup, ...overlappingClasses.map(createRows)];
+  const rows = rowsByGroup.flat();
   const eligibleRows = rows.filter(({ entrant }) => !entrant.disqualified);
   const roundCount = getRoundCount(rules);
 
   for (let index = 0; index < roundCount; index += 1) {
-    for (const row of findCutRows(eligibleRows, index, rules)) markAsCut(row, index);
+    for (const row of findCutRows(rowsByClass, index, rules)) markAsCut(row, index);
     const remainingRows = eligibleRows.filter((row) => row.cutAfterRound === null);
     // A withdrawn entrant's implied DNS neither starts a round nor keeps it open.
     const expectedCells = remainingRows.flatMap(({ entrant }) => {

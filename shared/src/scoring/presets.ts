@@ -17,7 +17,7 @@ const BASE_SETTINGS: ScoringSettings = {
   cuts: [],
   tieBreaks: [],
   breaksAllTies: false,
-  hasCombinedMedals: true,
+  hasCombinedMedals: false,
   teamSize: 5,
   countedMembers: 4,
   taskOrder: [...WINGSUIT_TASKS],

@@ -1,6 +1,6 @@
 import type { Entrant, ScoreSheet, Standings, StandingsRow } from '../models/results';
 import { toSortValue } from './cells';
-import { filterByClass } from './classes';
+import { filterByClass, listClasses, listDivisions } from './classes';
 import { resolveRounds } from './completeness';
 import { deriveOverallEntrants } from './overall';
 import { countJumpOffs } from './rounds';
@@ -22,6 +22,18 @@ function listScoredEntrants(sheet: ScoreSheet, className: string | null): Entran
     default:
       return entrants;
   }
+}
+
+/** Among all entrants together, those of each division keep the cut line of that division. */
+function resolveClassRounds(sheet: ScoreSheet, className: string | null): Standings {
+  const { discipline } = sheet;
+  const entrants = listScoredEntrants(sheet, className);
+  if (discipline.cuts.length === 0) return resolveRounds([entrants], [], discipline);
+  return resolveRounds(
+    className === null ? listDivisions(entrants) : [entrants],
+    listClasses(sheet.entrants).map((name) => listScoredEntrants(sheet, name)),
+    discipline,
+  );
 }
 
 /** Orders by stage reached, then total. Jump-offs and the jury settle only the latest standings. */
@@ -65,7 +77,7 @@ function discardUnfinishedRounds(row: StandingsRow, countedRounds: number): void
 /** The standings of one class, or of all entrants. Every rank in the app and the API comes from here. */
 export function computeStandings(sheet: ScoreSheet, className: string | null = null): Standings {
   const { discipline } = sheet;
-  const { rows, countedRounds, openRound } = resolveRounds(listScoredEntrants(sheet, className), discipline);
+  const { rows, countedRounds, openRound } = resolveClassRounds(sheet, className);
   const eligibleRows = rows.filter(({ entrant }) => !entrant.disqualified);
 
   for (const { row, rank, tieOutcome } of rankAfterRound(sheet, eligibleRows, countedRounds, true)) {

@@ -1,7 +1,5 @@
-import { MEDAL_RANK_COUNT } from '../constants/scoring';
 import type { Cell, Entrant, ScoreSheet } from '../models/results';
 import { listClasses } from './classes';
-import { listLevelTotals } from './sharedRanks';
 import { computeStandings } from './standings';
 
 export interface StartListEntry {
@@ -21,16 +19,4 @@ export function buildStartList(sheet: ScoreSheet, round: number): StartListEntry
     }
   }
   return sheet.entrants.map((entrant) => ({ entrant, cell: cellsById.get(entrant.id) ?? null }));
-}
-
-/** Those whose tie a jump-off can break, in any class, and those who already have a jump-off score. */
-export function listJumpOffEntrants(sheet: ScoreSheet): Entrant[] {
-  const { tieBreaks, breaksAllTies } = sheet.discipline;
-  if (!tieBreaks.includes('jump-off')) return [];
-  const tiedRows = [null, ...listClasses(sheet.entrants)]
-    .flatMap((className) => listLevelTotals(computeStandings(sheet, className)))
-    .filter((rows) => breaksAllTies || rows.some(({ rank }) => rank !== null && rank <= MEDAL_RANK_COUNT))
-    .flat();
-  const tiedIds = new Set(tiedRows.map(({ entrant }) => entrant.id));
-  return sheet.entrants.filter(({ id, jumpOffCells }) => tiedIds.has(id) || jumpOffCells.length > 0);
 }

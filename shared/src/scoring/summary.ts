@@ -8,7 +8,7 @@ import type {
   ScoreSheet,
   Standings,
 } from '../models/results';
-import { awardsMedals, listClasses } from './classes';
+import { listMedalClasses } from './classes';
 import { formatTotal } from './formatScore';
 import { getRoundCount } from './rounds';
 import { computeStandings } from './standings';
@@ -22,8 +22,7 @@ function listTopEntrants({ rows }: Standings, maxRank: number, rules: ScoringRul
 }
 
 function listPodiums(sheet: ScoreSheet): Podium[] {
-  const classNames = [null, ...listClasses(sheet.entrants)].filter((name) => awardsMedals(sheet, name));
-  return classNames.map((className) => ({
+  return listMedalClasses(sheet).map((className) => ({
     className,
     medallists: listTopEntrants(computeStandings(sheet, className), MEDAL_RANK_COUNT, sheet.discipline),
   }));
@@ -48,10 +47,25 @@ export function summarizeDiscipline(
   };
 }
 
-export function collectRanks(sheet: ScoreSheet, { rows } = computeStandings(sheet)): DisciplineRanks {
+export function collectRanks(
+  sheet: ScoreSheet,
+  combinedStandings = computeStandings(sheet),
+): DisciplineRanks {
+  const rankings = listMedalClasses(sheet).map((className) => ({
+    className,
+    rows: (className === null ? combinedStandings : computeStandings(sheet, className)).rows,
+  }));
+  // Reversed, so that the rank in an entrant's first class overwrites the others.
+  const medalRows = rankings.flatMap(({ rows }) => rows).reverse();
   return {
     disciplineId: sheet.discipline.id,
     disciplineName: sheet.discipline.name,
-    ranksByEntrantId: Object.fromEntries(rows.map(({ entrant, rank }) => [entrant.id, rank])),
+    medalClasses: rankings.map(({ className, rows }) => ({
+      className,
+      rankedCount: rows.filter(({ rank }) => rank !== null).length,
+    })),
+    ranksByEntrantId: Object.fromEntries(
+      [...combinedStandings.rows, ...medalRows].map(({ entrant, rank }) => [entrant.id, rank]),
+    ),
   };
 }

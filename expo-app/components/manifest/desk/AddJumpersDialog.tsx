@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '@loadcall/shared/constants/roster';
+import { getJumpKey } from '@loadcall/shared/manifest/slots';
 import type { JumpGroup, Slot } from '@loadcall/shared/models/manifest';
 import { matchesQuery } from '@loadcall/shared/text/normalize';
 import { FlashList } from '@shopify/flash-list';
@@ -28,19 +29,15 @@ interface AddJumpersDialogProps {
   onClose: () => void;
 }
 
-function getRoundKey(round: Pick<Slot, 'disciplineId' | 'round'> | undefined): string {
-  return round ? `${round.disciplineId} ${round.round}` : NO_ROUND_KEY;
-}
-
 export function AddJumpersDialog({ slots, occupancy, onAdd, onClose }: AddJumpersDialogProps): ReactElement {
   const { t } = useTranslation();
   const { data: pendingRounds = [] } = usePendingRounds();
   const rosterGroups = useRosterGroups();
   const [selectedRoundKey, setSelectedRoundKey] = useState<string | null>(null);
   const [query, setQuery] = useState('');
-  const roundKey = selectedRoundKey ?? getRoundKey(pendingRounds[0]);
+  const roundKey = selectedRoundKey ?? pendingRounds.map(getJumpKey)[0] ?? NO_ROUND_KEY;
   const addedJumpers = new Set(slots.map((slot) => slot.athleteId ?? slot.jumperName));
-  const candidates = (pendingRounds.find((round) => getRoundKey(round) === roundKey)?.groups ?? rosterGroups)
+  const candidates = (pendingRounds.find((round) => getJumpKey(round) === roundKey)?.groups ?? rosterGroups)
     .map((group) => ({
       ...group,
       slots: group.slots.filter((slot) => !addedJumpers.has(slot.athleteId ?? slot.jumperName)),
@@ -76,7 +73,7 @@ export function AddJumpersDialog({ slots, occupancy, onAdd, onClose }: AddJumper
   }
 
   const roundOptions = [
-    ...pendingRounds.map((round) => ({ value: getRoundKey(round), label: formatRound(t, round) })),
+    ...pendingRounds.map((round) => ({ value: getJumpKey(round), label: formatRound(t, round) })),
     { value: NO_ROUND_KEY, label: t('manifestDesk.noRound') },
   ];
   const header = (

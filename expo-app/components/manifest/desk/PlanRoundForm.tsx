@@ -1,5 +1,6 @@
 import { DEFAULT_INTERVAL_MINUTES, suggestCallTime } from '@loadcall/shared/manifest/callTimes';
 import { planRound } from '@loadcall/shared/manifest/planRound';
+import { getJumpKey } from '@loadcall/shared/manifest/slots';
 import { roundPlanSchema, type Aircraft, type PendingRound } from '@loadcall/shared/models/manifest';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -20,12 +21,10 @@ import { formatRound } from '@/utils/loadText';
 import { goBack } from '@/utils/navigation';
 import { PlanPreview } from './PlanPreview';
 
-const timingSchema = roundPlanSchema.omit({ disciplineId: true, round: true });
+const timingSchema = roundPlanSchema.omit({ disciplineId: true, round: true, isJumpOff: true });
 
-function findRound(rounds: PendingRound[], disciplineId?: string, round?: number): PendingRound | undefined {
-  return rounds.find(
-    (candidate) => candidate.disciplineId === disciplineId && candidate.round === (round ?? candidate.round),
-  );
+function findRound(rounds: PendingRound[], jumpKey: string | undefined): PendingRound | undefined {
+  return rounds.find((round) => getJumpKey(round) === jumpKey);
 }
 
 export function PlanRoundForm({
@@ -39,10 +38,8 @@ export function PlanRoundForm({
   const competition = useCompetition();
   const deskHref = useDeskHref();
   const { loads } = useDesk().manifest;
-  const params = useLocalSearchParams<{ disciplineId?: string; round?: string }>();
-  const [selection, setSelection] = useState(
-    findRound(pendingRounds, params.disciplineId, Number(params.round)) ?? pendingRounds[0],
-  );
+  const params = useLocalSearchParams<{ jump?: string }>();
+  const [selection, setSelection] = useState(findRound(pendingRounds, params.jump) ?? pendingRounds[0]);
   const request = useDeskRequest(() => goBack(deskHref));
   const { control, handleSubmit } = useZodForm(timingSchema, {
     aircraftIds: fleet.map(({ id }) => id),
@@ -50,8 +47,9 @@ export function PlanRoundForm({
     intervalMinutes: DEFAULT_INTERVAL_MINUTES,
   });
 
+  const selectedKey = selection && getJumpKey(selection);
   // Undefined once another clerk has planned the selected round, which must not select the next one.
-  const pendingRound = findRound(pendingRounds, selection?.disciplineId, selection?.round);
+  const pendingRound = findRound(pendingRounds, selectedKey);
   const timing = timingSchema.safeParse(useWatch({ control })).data;
   const selectedFleet =
     timing?.aircraftIds.flatMap((aircraftId) => fleet.filter(({ id }) => id === aircraftId)) ?? [];
@@ -62,7 +60,9 @@ export function PlanRoundForm({
     ({ disciplineId }) => disciplineId === selection?.disciplineId,
   );
   const createLoads = handleSubmit((values) => {
-    const data = { ...values, disciplineId: selection?.disciplineId, round: selection?.round };
+    if (!selection) return;
+    const { disciplineId, round, isJumpOff } = selection;
+    const data = { ...values, disciplineId, round, isJumpOff };
     request.mutate({ method: 'POST', subpath: 'manifest/plan', data });
   });
 
@@ -74,18 +74,20 @@ export function PlanRoundForm({
             label={t('manifestDesk.discipline')}
             options={[...disciplineNamesById].map(([value, label]) => ({ value, label }))}
             value={selection?.disciplineId}
-            onChange={(disciplineId) => setSelection(findRound(pendingRounds, disciplineId))}
+            onChange={(disciplineId) =>
+              setSelection(pendingRounds.find((round) => round.disciplineId === disciplineId))
+            }
           />
         </Field>
         <Field label={t('manifestDesk.round')}>
           <ChoiceChips
             label={t('manifestDesk.round')}
-            options={disciplineRounds.map(({ round }) => ({
-              value: round,
-              label: t('manifest.round', { round }),
+            options={disciplineRounds.map(({ disciplineName, ...round }) => ({
+              value: getJumpKey(round),
+              label: formatRound(t, round),
             }))}
-            value={selection?.round}
-            onChange={(round) => setSelection(findRound(pendingRounds, selection?.disciplineId, round))}
+            value={selectedKey}
+            onChange={(jumpKey) => setSelection(findRound(pendingRounds, jumpKey))}
           />
         </Field>
         <FormMultiChoiceChips

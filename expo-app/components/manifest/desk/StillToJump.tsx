@@ -1,3 +1,4 @@
+import { getJumpKey } from '@loadcall/shared/manifest/slots';
 import type { PendingRound } from '@loadcall/shared/models/manifest';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,13 +20,13 @@ const MAX_NAMED_GROUP_COUNT = 16;
 function PendingRoundRow({ pendingRound }: { pendingRound: PendingRound }): ReactElement {
   const { t } = useTranslation();
   const deskHref = useDeskHref();
-  const { disciplineId, round, groups, hasStarted } = pendingRound;
+  const { groups, hasStarted, isJumpOff } = pendingRound;
   const namedGroups = [...groups]
     .sort((first, second) => Number(second.isRejump) - Number(first.isRejump))
     .slice(0, MAX_NAMED_GROUP_COUNT);
   return (
     <Touchable
-      href={`${deskHref}/plan?disciplineId=${disciplineId}&round=${round}`}
+      href={`${deskHref}/plan?jump=${getJumpKey(pendingRound)}`}
       className="min-h-11 gap-2 border-t border-border px-4 py-3"
     >
       <View className="flex-row items-center gap-2">
@@ -37,7 +38,7 @@ function PendingRoundRow({ pendingRound }: { pendingRound: PendingRound }): Reac
         </View>
         <Icon name="chevron-forward" size={18} tone="muted" />
       </View>
-      {hasStarted && (
+      {(hasStarted || isJumpOff) && (
         <View className="flex-row flex-wrap gap-1.5">
           {namedGroups.map(({ id, name, isRejump }) => (
             <Chip
@@ -72,10 +73,7 @@ export function StillToJump(): ReactElement {
       >
         {(pendingRounds) =>
           pendingRounds.map((pendingRound) => (
-            <PendingRoundRow
-              key={`${pendingRound.disciplineId} ${pendingRound.round}`}
-              pendingRound={pendingRound}
-            />
+            <PendingRoundRow key={getJumpKey(pendingRound)} pendingRound={pendingRound} />
           ))
         }
       </QueryView>

@@ -27,7 +27,7 @@ import { TeamMembers } from './TeamMembers';
 
 function EntrantDetails({ sheet, entrantId }: { sheet: ScoreSheet; entrantId: string }): ReactElement {
   const { t } = useTranslation();
-  const { view, classNames, selectClass } = useStandingsSelection(sheet);
+  const { view, classNames, selectClass } = useStandingsSelection(sheet, entrantId);
   const row = view.rows.find(({ entrant }) => entrant.id === entrantId);
   if (!row) return <EmptyState icon="podium-outline" tone="muted" title={t('results.notEntered')} />;
   const ownClassNames = classNames.filter((className) => filterByClass([row.entrant], className).length > 0);

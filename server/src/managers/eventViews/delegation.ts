@@ -5,9 +5,8 @@ import type {
   DisciplineRank,
 } from '@loadcall/shared/models/eventViews';
 import type { ScoreSheet } from '@loadcall/shared/models/results';
-import { awardsMedals, listClasses } from '@loadcall/shared/scoring/classes';
+import { listMedalClasses } from '@loadcall/shared/scoring/classes';
 import { computeStandings } from '@loadcall/shared/scoring/standings';
-import { collectRanks } from '@loadcall/shared/scoring/summary';
 import { requireFound } from '../../errors';
 import { maskSheet } from '../results/identities';
 import { listResultTags } from '../results/resultReads';
@@ -19,18 +18,16 @@ import type { EventViewRequest } from './programme';
 /** Returns a lookup of an entrant's ranks in the standings of `sheet` that award medals. */
 function createRankLookup(sheet: ScoreSheet): (entrantId: string) => DisciplineRank[] {
   const { id, name } = sheet.discipline;
-  const rankings = [null, ...listClasses(sheet.entrants)]
-    .filter((className) => awardsMedals(sheet, className))
-    .map((className) => ({ className, ...collectRanks(sheet, computeStandings(sheet, className)) }));
+  const rankings = listMedalClasses(sheet).map((className) => ({
+    className,
+    ranksById: new Map(
+      computeStandings(sheet, className).rows.map(({ entrant, rank }) => [entrant.id, rank]),
+    ),
+  }));
   return (entrantId) => {
     const ranks = rankings
-      .filter(({ ranksByEntrantId }) => entrantId in ranksByEntrantId)
-      .map(({ className, ranksByEntrantId }) => ({
-        id,
-        name,
-        className,
-        rank: ranksByEntrantId[entrantId] ?? null,
-      }));
+      .filter(({ ranksById }) => ranksById.has(entrantId))
+      .map(({ className, ranksById }) => ({ id, name, className, rank: ranksById.get(entrantId) ?? null }));
     return ranks.length > 0 ? ranks : [{ id, name, className: null, rank: null }];
   };
 }

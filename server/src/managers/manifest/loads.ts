@@ -25,11 +25,13 @@ async function insertSlots(transaction: Queryable, loads: LoadSlots[]): Promise<
     slots.map((slot, sequence) => ({ ...slot, loadId: id, sequence })),
   );
   await transaction.query(
-    `INSERT INTO slots (load_id, sequence, position, athlete_id, guest_name, team_id, discipline_id, round)
+    `INSERT INTO slots (load_id, sequence, position, athlete_id, guest_name, team_id, discipline_id, round,
+                        is_jump_off)
      SELECT "loadId", sequence, position, "athleteId", CASE WHEN "athleteId" IS NULL THEN "jumperName" END,
-            "teamId", "disciplineId", round
+            "teamId", "disciplineId", round, coalesce("isJumpOff", false)
      FROM json_to_recordset($1) AS slot("loadId" uuid, sequence integer, position integer, "athleteId" uuid,
-                                        "jumperName" text, "teamId" uuid, "disciplineId" uuid, round integer)`,
+                                        "jumperName" text, "teamId" uuid, "disciplineId" uuid, round integer,
+                                        "isJumpOff" boolean)`,
     [JSON.stringify(rows)],
   );
 }

@@ -12,7 +12,8 @@ const SLOTS_SQL = `
            'jumperName', coalesce(athletes.name, slots.guest_name), 'position', slots.position,
            'athleteId', athletes.id, 'bib', athletes.bib, 'delegation', athletes.delegation,
            'teamId', teams.id, 'teamName', teams.name,
-           'disciplineId', disciplines.id, 'disciplineName', disciplines.name, 'round', slots.round
+           'disciplineId', disciplines.id, 'disciplineName', disciplines.name, 'round', slots.round,
+           'isJumpOff', nullif(slots.is_jump_off, false)
          ) ORDER BY slots.position, slots.sequence), '[]'))
   FROM slots
   LEFT JOIN athletes ON athletes.id = slots.athlete_id

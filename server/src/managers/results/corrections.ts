@@ -1,4 +1,4 @@
-import type { Correction } from '@loadcall/shared/models/results';
+import type { Correction, RoundAddress } from '@loadcall/shared/models/results';
 import type { Queryable } from '../../database/database';
 import type { DisciplineWrite } from './scoringTransaction';
 
@@ -41,5 +41,20 @@ export function listCorrections(database: Queryable, filter: CorrectionFilter): 
       filter.includesAuthors,
       MAX_LISTED_CORRECTION_COUNT,
     ],
+  );
+}
+
+export interface JudgedRejump extends RoundAddress {
+  disciplineId: string;
+  entrantId: string;
+}
+
+/** One row for each `RJ` that a result or a further `RJ` has replaced. */
+export function listJudgedRejumps(database: Queryable, competitionId: string): Promise<JudgedRejump[]> {
+  return database.query(
+    `SELECT discipline_id AS "disciplineId", entrant_id AS "entrantId", round, is_jump_off AS "isJumpOff"
+     FROM corrections JOIN disciplines ON disciplines.id = discipline_id
+     WHERE competition_id = $1 AND old_value = 'RJ' AND new_value <> ''`,
+    [competitionId],
   );
 }

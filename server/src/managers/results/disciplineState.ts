@@ -1,6 +1,6 @@
 import type { StateChange } from '@loadcall/shared/models/discipline';
 import type { ScoreSheet } from '@loadcall/shared/models/results';
-import { listClasses } from '@loadcall/shared/scoring/classes';
+import { findEntrantWithoutPodium, listClasses } from '@loadcall/shared/scoring/classes';
 import { computeStandings } from '@loadcall/shared/scoring/standings';
 import { ApiError } from '../../errors';
 import { recordCorrections } from './corrections';
@@ -21,6 +21,12 @@ function assertCanBeOfficial(sheet: ScoreSheet): void {
   const classNames = [null, ...listClasses(sheet.entrants)];
   if (classNames.every((className) => computeStandings(sheet, className).countedRounds === 0)) {
     throw new ApiError('no_complete_round', 'No round is complete');
+  }
+  const entrant = findEntrantWithoutPodium(sheet);
+  if (entrant) {
+    throw new ApiError('entrant_without_class', `Entrant ${entrant.id} is in no class that awards medals`, {
+      name: entrant.name,
+    });
   }
 }
 

@@ -45,11 +45,11 @@ export async function loadDisciplineSummaries(
 }
 
 /** Those who still have to jump `round`, in jump order. */
-export function listUnscoredEntrants(sheet: ScoreSheet, round: number): (Entrant & { isRejump: boolean })[] {
+export function listUnscoredEntrants(sheet: ScoreSheet, round: number): Entrant[] {
   if (sheet.discipline.state === 'official' || sheet.discipline.preset === 'overall') return [];
   return buildStartList(sheet, round)
     .filter(({ entrant, cell }) => isOpenCell(cell) && !entrant.disqualified)
-    .map(({ entrant, cell }) => ({ ...entrant, isRejump: cell === 'RJ' }));
+    .map(({ entrant }) => entrant);
 }
 
 export function buildResultList(sheet: ScoreSheet, className: string | null): ResultList {

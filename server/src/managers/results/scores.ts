@@ -4,7 +4,7 @@ import type { Cell, CellChange, ScoreProblem, ScoreSheet } from '@loadcall/share
 import type { ScoresDelta } from '@loadcall/shared/protocol/resultsEvents';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import { applyDelta } from '@loadcall/shared/scoring/applyChanges';
-import { getCell, requiresReason } from '@loadcall/shared/scoring/cells';
+import { getCell, isCellChange, requiresReason } from '@loadcall/shared/scoring/cells';
 import { formatCell } from '@loadcall/shared/scoring/formatScore';
 import { parseCell } from '@loadcall/shared/scoring/parseScore';
 import { acceptsScores, getRoundKey } from '@loadcall/shared/scoring/rounds';
@@ -92,8 +92,9 @@ function planCellEdits({ discipline, entrants }: ScoreSheet, inputs: ScoreInput[
       throw new ApiError('invalid_input', `The discipline takes no score in ${getRoundKey(edit)}`);
     }
     const cell = requireCell(value, discipline);
-    if (cell === storedCell) return [];
+    if (!isCellChange(storedCell, cell)) return [];
     if (requireCell(previousValue, discipline) !== storedCell) {
+      if (cell === storedCell) return [];
       const storedValue = formatCell(storedCell, discipline);
       throw new ApiError('score_conflict', `The cell holds "${storedValue}", not previousValue`, {
         storedValue,
