@@ -17,7 +17,7 @@ async function buildServiceWorker(outputDirectory) {
     globPatterns: [
       'index.html',
       ...listEntryFiles(outputDirectory),
-      'assets/**/{inter-latin-wght,inter-european,orbitron}*.woff2',
+      'assets/**/{inter-latin.,inter-european,orbitron}*.woff2',
       'assets/**/*.ttf',
     ],
     // Lets the precache reuse what the page has just downloaded.
