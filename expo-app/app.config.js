@@ -1,95 +1,13 @@
-const { readdirSync } = require('node:fs');
-const path = require('node:path');
-const tokens = require('./constants/tokens.json');
-const english = require('./locales/en.json');
-const { version } = require('./package.json');
-
-const APPLICATION_ID = 'app.loadcall.mobile';
-const BACKGROUND_COLOR = tokens.dark.page;
-const FONT_FAMILIES = [
-  { fontFamily: 'Inter', packageName: 'inter', styles: ['400Regular', '500Medium', '700Bold'] },
-  {
-    fontFamily: 'Noto Sans Arabic',
-    packageName: 'noto-sans-arabic',
-    styles: ['400Regular', '500Medium', '700Bold'],
-  },
-  { fontFamily: 'Orbitron', packageName: 'orbitron', styles: ['700Bold'] },
-];
-
-const translatedLanguages = readdirSync(path.join(__dirname, 'locales'))
-  .map((fileName) => path.parse(fileName))
-  .filter(({ name, ext }) => ext === '.json' && name !== 'en')
-  .map(({ name }) => name);
-
-function buildPermissionTexts(language) {
-  const { camera, photos } = { ...english.permissions, ...require(`./locales/${language}.json`).permissions };
-  return { ios: { NSCameraUsageDescription: camera, NSPhotoLibraryUsageDescription: photos } };
-}
-
-function buildFontOptions() {
-  const families = FONT_FAMILIES.map(({ fontFamily, packageName, styles }) => ({
-    fontFamily,
-    fontDefinitions: styles.map((style) => ({
-      path: require.resolve(
-        `@expo-google-fonts/${packageName}/${style}/${fontFamily.replaceAll(' ', '')}_${style}.ttf`,
-      ),
-      weight: parseInt(style),
-    })),
-  }));
-  const fontPaths = families.flatMap(({ fontDefinitions }) => fontDefinitions.map((font) => font.path));
-  return { android: { fonts: families }, ios: { fonts: fontPaths } };
-}
+const createAppConfig = require('./createAppConfig');
+const withServerLinks = require('./plugins/withServerLinks');
 
 module.exports = ({ projectRoot }) => {
-  // Relative to the project, because the project in dev/ shares this file.
-  const getImagePath = (fileName) =>
-    path.relative(projectRoot, path.join(__dirname, 'assets/images', fileName));
-  const cameraOptions = { cameraPermission: english.permissions.camera, microphonePermission: false };
-  return {
+  const config = createAppConfig({
+    projectRoot,
     name: 'Loadcall',
-    slug: 'loadcall',
-    scheme: 'loadcall',
-    version,
-    platforms: ['ios', 'android', 'web'],
-    userInterfaceStyle: 'automatic',
-    backgroundColor: BACKGROUND_COLOR,
-    icon: getImagePath('icon.png'),
-    locales: Object.fromEntries(
-      translatedLanguages.map((language) => [language, buildPermissionTexts(language)]),
-    ),
-    ios: {
-      bundleIdentifier: APPLICATION_ID,
-      buildNumber: '1',
-      supportsTablet: true,
-      config: { usesNonExemptEncryption: false },
-    },
-    android: {
-      package: APPLICATION_ID,
-      versionCode: 1,
-      // A restored backup would give two devices one device id and one outbox.
-      allowBackup: false,
-      // The pass changes only the app's own brightness.
-      blockedPermissions: ['android.permission.WRITE_SETTINGS'],
-      adaptiveIcon: {
-        foregroundImage: getImagePath('adaptive-icon.png'),
-        monochromeImage: getImagePath('adaptive-icon.png'),
-        backgroundColor: BACKGROUND_COLOR,
-      },
-    },
-    web: { output: 'single', favicon: getImagePath('favicon.png'), themeColor: tokens.dark.surface },
-    plugins: [
-      ['expo-router', { sitemap: false }],
-      [
-        'expo-splash-screen',
-        { image: getImagePath('splash.png'), imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
-      ],
-      ['expo-font', buildFontOptions()],
-      // `supportsRTL` stays unset: on iOS it resets the direction to the device's at every launch.
-      ['expo-localization', { supportedLocales: ['en', ...translatedLanguages] }],
-      ['expo-camera', { ...cameraOptions, recordAudioAndroid: false }],
-      ['expo-image-picker', { ...cameraOptions, photosPermission: english.permissions.photos }],
-      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-      '@react-native-community/datetimepicker',
-    ],
-  };
+    applicationId: process.env.APPLICATION_ID ?? 'app.loadcall.mobile',
+    buildNumber: Number(process.env.BUILD_NUMBER ?? 1),
+  });
+  config.plugins.push([withServerLinks, { serverUrl: process.env.EXPO_PUBLIC_SERVER_URL }]);
+  return config;
 };

@@ -9,6 +9,8 @@ const IMAGES = [
   // Android's launcher may crop an adaptive icon to its central 61%.
   { fileName: 'adaptive-icon.png', size: 1024, padding: 190 },
   { fileName: 'splash.png', size: 1024, padding: 100 },
+  // Android draws only the alpha channel of a notification's icon.
+  { fileName: 'notification-icon.png', size: 96, padding: 0 },
   { fileName: 'favicon.png', size: 96, padding: 0, background: tokens.dark.page },
 ];
 
