@@ -98,7 +98,10 @@ export function PersonalCodes({ invitations }: { invitations: PersonalInvitation
       {selectedInvitation && (
         <PersonalCodeDialog
           invitation={selectedInvitation}
-          onPrint={() => printSlips([selectedInvitation])}
+          onPrint={() => {
+            setSelectedAthleteId(null);
+            printSlips([selectedInvitation]);
+          }}
           onClose={() => setSelectedAthleteId(null)}
         />
       )}

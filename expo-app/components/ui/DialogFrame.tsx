@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/useLayout';
 import { IsInsideBodyContext } from './bodyLayout';
 import { DirectionView } from './DirectionView';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
 import { MAX_HEADER_TEXT_SCALE } from './ScreenHeader';
 import { SCROLL_REGION_TAB_INDEX } from './ScrollBody';
 import { Text } from './Text';
@@ -36,15 +38,7 @@ export function DialogFrame({
   const actionRow = actions ? <View className="flex-row flex-wrap justify-end gap-2">{actions}</View> : null;
   const areActionsInBody = isLargeText && isScrollable;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <DirectionView
           className={`flex-1 items-center ${isWide ? 'justify-center pb-6' : 'justify-end'}`}
@@ -74,7 +68,7 @@ export function DialogFrame({
             </View>
             <IsInsideBodyContext value>
               {isScrollable ? (
-                <ScrollView
+                <FormScrollView
                   className="grow-0"
                   contentContainerClassName="gap-3 px-4 pb-4"
                   keyboardShouldPersistTaps="handled"
@@ -82,7 +76,7 @@ export function DialogFrame({
                 >
                   {children}
                   {areActionsInBody && actionRow}
-                </ScrollView>
+                </FormScrollView>
               ) : (
                 <View className="flex-1 gap-3 px-4 pb-4">{children}</View>
               )}
@@ -94,6 +88,6 @@ export function DialogFrame({
           {overlay}
         </DirectionView>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }

@@ -7,7 +7,7 @@ const useDialogStack = create<{ dialogIds: string[] }>(() => ({ dialogIds: [] })
 
 /**
  * Hosts the toasts and the confirmation in the topmost dialog, or at the root when `dialogId` is omitted.
- * A modal covers everything outside it, and iOS presents a second modal only from within the first.
+ * A dialog covers everything outside it.
  */
 export function Overlays({ dialogId }: { dialogId?: string }): ReactElement | null {
   const isTopmost = useDialogStack(({ dialogIds }) => dialogIds.at(-1) === dialogId);

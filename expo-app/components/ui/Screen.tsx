@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollBody, type ScrollBodyProps } from './ScrollBody';
 
-interface ScreenProps extends ScreenHeaderProps, Omit<ScrollBodyProps, 'ref'> {
+interface ScreenProps extends ScreenHeaderProps, ScrollBodyProps {
   /** Turn it off when `children` scroll by themselves, as a List does. */
   isScrollable?: boolean;
   /** Stays below the body and above the keyboard. */

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { IsInsideBodyContext, useBodyPadding, type BodyWidth } from './bodyLayout';
+import { FormScrollView } from './FormScrollView';
 import { useRefreshControl } from './useRefreshControl';
 
 /** Lets a keyboard scroll a region that has no control in it. */
@@ -10,15 +11,13 @@ export interface ScrollBodyProps {
   width?: BodyWidth;
   onRefresh?: () => unknown;
   children?: ReactNode;
-  ref?: Ref<ScrollView>;
 }
 
-export function ScrollBody({ width = 'regular', onRefresh, children, ref }: ScrollBodyProps): ReactElement {
+export function ScrollBody({ width = 'regular', onRefresh, children }: ScrollBodyProps): ReactElement {
   const padding = useBodyPadding(width);
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
-      ref={ref}
+    <FormScrollView
       className="flex-1"
       contentContainerClassName="grow"
       keyboardShouldPersistTaps="handled"
@@ -28,6 +27,6 @@ export function ScrollBody({ width = 'regular', onRefresh, children, ref }: Scro
       <View className="grow gap-3" style={padding}>
         <IsInsideBodyContext value>{children}</IsInsideBodyContext>
       </View>
-    </ScrollView>
+    </FormScrollView>
   );
 }
