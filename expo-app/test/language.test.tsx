@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { LANGUAGES } from '@loadcall/shared/constants/languages';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
@@ -51,6 +52,12 @@ test('the plural polyfill provides the six Arabic forms', () => {
     'many',
     'other',
   ]);
+});
+
+test.each(LANGUAGES)('i18next has the plural rules of %s', (language) => {
+  const { locale } = i18next.services.pluralResolver.getRule(language).resolvedOptions();
+
+  expect(locale).toBe(language.split('-')[0]);
 });
 
 describe('layout direction', () => {
@@ -109,11 +116,23 @@ describe('formats', () => {
     ['en', '2026-05-30T07:00Z', '2026-06-02T16:00Z', '30 May – 2 Jun'],
     ['en', '2025-05-12T07:00Z', '2025-05-17T16:00Z', '12–17 May 2025'],
     ['ar', '2026-05-12T07:00Z', '2026-05-17T16:00Z', '12–17 مايو'],
+    ['zh-Hans', '2028-05-02T07:00Z', '2028-05-05T16:00Z', '2028年5月2–5日'],
+    ['ko', '2026-05-12T07:00Z', '2026-05-17T16:00Z', '5월 12–17일'],
     ['zh-Hans', '2026-05-12T07:00Z', '2026-05-17T16:00Z', '5月12–17日'],
   ])('in %s, %s to %s is %s at the venue', (language, startsAt, endsAt, expectedText) => {
     expect(createFormatter(language, i18next.t).formatDateRange({ startsAt, endsAt }, zone)).toBe(
       expectedText,
     );
+  });
+
+  test('Arabic has Latin numerals on an engine that ignores the numbering system', () => {
+    const arabicFormat = new Intl.NumberFormat('ar-u-nu-arab');
+    const createFormat = jest.spyOn(Intl, 'NumberFormat').mockReturnValue(arabicFormat);
+
+    const text = createFormatter('ar', i18next.t).formatNumber(1234.5);
+    createFormat.mockRestore();
+
+    expect(text).toBe('1,234.5');
   });
 
   test('a timestamp shows its date only when that is not today at the venue', () => {

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@loadcall/shared/constants/durations';
+import { normalizeDigits } from '@loadcall/shared/text/normalize';
 import type { TimeRange } from '@loadcall/shared/time/status';
 import {
   getVenueDate,
@@ -61,19 +62,24 @@ function formatRemainingTime(t: TFunction, remainingMs: number): string {
 const numberFormats = new Map<string, Intl.NumberFormat>();
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
-function getNumberFormat(locale: string, options?: Intl.NumberFormatOptions): Intl.NumberFormat {
+/** Hermes on iOS ignores the numbering system that a locale requests. */
+function convertToLatinNumerals(text: string): string {
+  return normalizeDigits(text).replaceAll('٫', '.').replaceAll('٬', ',').replaceAll('٪', '%');
+}
+
+function formatNumber(locale: string, value: number, options?: Intl.NumberFormatOptions): string {
   const key = JSON.stringify([locale, options]);
   const format = numberFormats.get(key) ?? new Intl.NumberFormat(locale, options);
   numberFormats.set(key, format);
-  return format;
+  return convertToLatinNumerals(format.format(value));
 }
 
-function getDateFormat(locale: string, style: DateStyle): Intl.DateTimeFormat {
+function formatDay(locale: string, date: string, style: DateStyle): string {
   const key = `${locale} ${style}`;
   const format =
     dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
   dateFormats.set(key, format);
-  return format;
+  return convertToLatinNumerals(format.format(new Date(date)));
 }
 
 function formatDateRange(locale: string, { startsAt, endsAt }: TimeRange, zone: VenueZone): string {
@@ -81,30 +87,28 @@ function formatDateRange(locale: string, { startsAt, endsAt }: TimeRange, zone: 
   const lastDate = getVenueDate(Math.max(Date.parse(startsAt), Date.parse(endsAt) - 1), zone);
   const currentYear = getVenueDate(getServerNow(), zone).slice(0, 4);
   const isCurrentYear = firstDate.startsWith(currentYear) && lastDate.startsWith(currentYear);
-  const format = getDateFormat(locale, isCurrentYear ? 'short' : 'medium');
-  const first = new Date(firstDate);
-  const last = new Date(lastDate);
-  if (firstDate === lastDate) return format.format(first);
+  const style = isCurrentYear ? 'short' : 'medium';
+  const lastText = formatDay(locale, lastDate, style);
+  if (firstDate === lastDate) return lastText;
   if (firstDate.slice(0, 7) !== lastDate.slice(0, 7))
-    return `${format.format(first)} – ${format.format(last)}`;
-  return format
-    .formatToParts(last)
-    .map(({ type, value }) => (type === 'day' ? `${first.getUTCDate()}–${value}` : value))
-    .join('');
+    return `${formatDay(locale, firstDate, style)} – ${lastText}`;
+  // Hermes on iOS mislabels the parts of `formatToParts`. Every month has a 28th, and none is numbered 28.
+  const template = formatDay(locale, `${lastDate.slice(0, 7)}-28`, style);
+  return template.replace(/\b28\b/, `${new Date(firstDate).getUTCDate()}–${new Date(lastDate).getUTCDate()}`);
 }
 
 /** Every language gets Gregorian dates, the 24-hour clock and the digits that bibs and score sheets use. */
 export function createFormatter(language: string, t: TFunction): Formatter {
   const locale = `${REGIONAL_LOCALES[language] ?? language}-u-ca-gregory-nu-latn`;
   const formatter: Formatter = {
-    formatNumber: (value, options) => getNumberFormat(locale, options).format(value),
+    formatNumber: (value, options) => formatNumber(locale, value, options),
     formatFileSize: (byteCount) =>
       byteCount < 1e6
         ? t('common.kilobytes', { value: formatter.formatNumber(Math.ceil(byteCount / 1e3)) })
         : t('common.megabytes', {
             value: formatter.formatNumber(byteCount / 1e6, { maximumFractionDigits: 1 }),
           }),
-    formatDay: (date, style = 'short') => getDateFormat(locale, style).format(new Date(date)),
+    formatDay: (date, style = 'short') => formatDay(locale, date, style),
     formatDate: (instant, zone, style) => formatter.formatDay(getVenueDate(instant, zone), style),
     formatDateRange: (range, zone) => formatDateRange(locale, range, zone),
     formatDateTime: (instant, zone) =>

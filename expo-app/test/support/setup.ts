@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './hermes';
 import { beforeEach, jest } from '@jest/globals';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -19,7 +20,7 @@ jest.mock('expo-secure-store', () => {
 });
 jest.mock('expo-localization', () => {
   const getLocales = jest.fn(() => [{ languageTag: 'en-GB' }]);
-  return { getLocales, useLocales: getLocales };
+  return { getLocales, useLocales: getLocales, getCalendars: () => [{ timeZone: 'UTC' }] };
 });
 
 beforeEach(() => {
