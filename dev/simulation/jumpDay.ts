@@ -17,7 +17,7 @@ async function stepCompetition(
   );
   // The user may have deleted or closed the competition.
   if (status !== 200 || competition.status !== 'live' || !competition.hasAircraft) return;
-  await stepManifestDesk(organiser, competition, stepIndex);
+  await stepManifestDesk(organiser, competition);
   await stepJudgesDesk(organiser, competition, stepIndex);
 }
 

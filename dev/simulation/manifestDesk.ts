@@ -74,11 +74,7 @@ async function planMoreLoads(desk: SimulatedDesk, loadCount: number, firstCallTi
   else await planTrainingLoad(desk, loadCount, firstCallTime);
 }
 
-export async function stepManifestDesk(
-  organiser: ApiClient,
-  competition: Competition,
-  _stepIndex?: number,
-): Promise<void> {
+export async function stepManifestDesk(organiser: ApiClient, competition: Competition): Promise<void> {
   const desk = { organiser, path: `/competitions/${competition.id}` };
   await organiser.post(`${desk.path}/manifest/check-in`);
   const { hold, loads, updatedAt } = await organiser.get<Manifest>(`${desk.path}/manifest`);

@@ -2,6 +2,7 @@ import type { Route } from '../http/route';
 import { accessRoutes } from './access';
 import { activityRoutes } from './activities';
 import { administrationRoutes } from './administration';
+import { aircraftRoutes } from './aircraft';
 import { athleteRoutes } from './athletes';
 import { authRoutes } from './auth';
 import { channelRoutes } from './channels';
@@ -12,6 +13,7 @@ import { disciplineRoutes } from './disciplines';
 import { documentRoutes } from './documents';
 import { eventViewRoutes } from './eventViews';
 import { eventRoutes } from './events';
+import { loadRoutes } from './loads';
 import { manifestRoutes } from './manifest';
 import { noticeRoutes } from './notices';
 import { organiseRoutes } from './organise';
@@ -27,6 +29,7 @@ import { weatherRoutes } from './weather';
 // Express tries routes in order, so the most requested come first.
 export const routes: Route[] = [
   ...manifestRoutes,
+  ...loadRoutes,
   ...resultsRoutes,
   ...competitionRoutes,
   ...eventRoutes,
@@ -45,6 +48,7 @@ export const routes: Route[] = [
   ...passRoutes,
   ...confirmationRoutes,
   ...disciplineRoutes,
+  ...aircraftRoutes,
   ...organiseRoutes,
   ...staffRoutes,
   ...authRoutes,

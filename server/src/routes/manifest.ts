@@ -8,8 +8,6 @@ import { listPendingRounds } from '../managers/manifest/pendingRounds';
 import { createRoundLoads } from '../managers/manifest/rounds';
 import { getManifest, listManifestTags } from '../managers/manifest/snapshot';
 import { requireOrganiserWhileOpen, requireSection } from '../managers/policies';
-import { aircraftRoutes } from './aircraft';
-import { loadRoutes } from './loads';
 
 export const manifestRoutes: Route[] = [
   defineRoute({
@@ -58,6 +56,4 @@ export const manifestRoutes: Route[] = [
     handle: ({ context, competition, request }) =>
       createRoundLoads(context, competition, roundPlanSchema.parse(request.body)),
   }),
-  ...loadRoutes,
-  ...aircraftRoutes,
 ];

@@ -13,16 +13,12 @@ import {
   type DisciplineState,
   type Preset,
 } from '../constants/scoring';
-import { idSchema, nameSchema } from './fields';
+import { hasDistinctItems, idSchema, nameSchema } from './fields';
 
 const MAX_TEAM_SIZE = 20;
 const MAX_SOURCE_COUNT = 10;
 const MAX_SCORES_PER_REQUEST = 500;
 const MAX_TIED_ENTRANT_COUNT = 100;
-
-function hasDistinctItems(items: unknown[]): boolean {
-  return new Set(items).size === items.length;
-}
 
 const roundCountSchema = z.int().min(1).max(MAX_ROUND_COUNT);
 const memberCountSchema = z.int().min(1).max(MAX_TEAM_SIZE);

@@ -11,7 +11,7 @@ import {
   type HoldReason,
   type LoadStatus,
 } from '../constants/manifest';
-import { clientIdSchema, idSchema, instantSchema, nameSchema } from './fields';
+import { clientIdSchema, hasDistinctItems, idSchema, instantSchema, nameSchema } from './fields';
 import type { RoundAddress } from './results';
 
 export interface Aircraft {
@@ -89,10 +89,6 @@ export interface PendingRound extends RoundAddress {
   groups: JumpGroup[];
 }
 
-function areUnique(values: unknown[]): boolean {
-  return new Set(values).size === values.length;
-}
-
 const versionSchema = z.int32().min(0);
 const roundSchema = z.int().min(1).max(999);
 
@@ -119,7 +115,10 @@ export type SlotInput = z.output<typeof slotInputSchema>;
 const slotsSchema = z
   .array(slotInputSchema)
   .max(MAX_SLOT_COUNT)
-  .refine((slots) => areUnique(slots.flatMap((slot) => slot.athleteId ?? [])), 'An athleteId is repeated');
+  .refine(
+    (slots) => hasDistinctItems(slots.flatMap((slot) => slot.athleteId ?? [])),
+    'An athleteId is repeated',
+  );
 
 export const loadInputSchema = z.object({
   aircraft: nameSchema,
@@ -147,7 +146,7 @@ export const loadOrderSchema = z.object({
     .array(loadReferenceSchema)
     .min(2)
     .max(MAX_LOAD_COUNT)
-    .refine((loads) => areUnique(loads.map(({ id }) => id)), 'A load id is repeated'),
+    .refine((loads) => hasDistinctItems(loads.map(({ id }) => id)), 'A load id is repeated'),
 });
 
 export const slotMoveSchema = z
