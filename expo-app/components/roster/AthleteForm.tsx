@@ -85,7 +85,7 @@ export function AthleteForm({
             <FormTextField
               control={control}
               name="name"
-              label={t('common.name')}
+              label={t('entryImport.fields.name')}
               autoCapitalize="words"
               autoCorrect={false}
             />
