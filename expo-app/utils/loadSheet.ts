@@ -36,7 +36,7 @@ export function buildLoadSheet(
         <thead>
           <tr>
             <th>${t('manifestDesk.slot')}</th>
-            <th>${t('common.name')}</th>
+            <th>${t('entryImport.fields.name')}</th>
             <th>${t('manifestDesk.bib')}</th>
             <th>${t('manifestDesk.team')}</th>
             <th>${t('manifestDesk.round')}</th>
