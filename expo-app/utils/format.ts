@@ -94,7 +94,9 @@ function formatDateRange(locale: string, { startsAt, endsAt }: TimeRange, zone: 
     return `${formatDay(locale, firstDate, style)} – ${lastText}`;
   // Hermes on iOS mislabels the parts of `formatToParts`. Every month has a 28th, and none is numbered 28.
   const template = formatDay(locale, `${lastDate.slice(0, 7)}-28`, style);
-  return template.replace(/\b28\b/, `${new Date(firstDate).getUTCDate()}–${new Date(lastDate).getUTCDate()}`);
+  const [firstDay, lastDay] = [firstDate, lastDate].map((date) => new Date(date).getUTCDate());
+  // `$1` is the dot of an ordinal, as in "12.–17. Mai".
+  return template.replace(/\b28\b(\.?)/, `${firstDay}$1–${lastDay}$1`);
 }
 
 /** Every language gets Gregorian dates, the 24-hour clock and the digits that bibs and score sheets use. */
