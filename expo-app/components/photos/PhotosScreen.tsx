@@ -21,7 +21,7 @@ function ReviewButton(): ReactElement | null {
       icon="eye"
       label={t('review.waiting', { count })}
       href={`/competitions/${competition.id}/organise/review`}
-      className="grow"
+      className="grow md:grow-0"
     />
   );
 }
@@ -38,7 +38,7 @@ export function PhotosScreen(): ReactElement {
         icon="cloud-upload"
         label={t('photos.upload')}
         href={`/competitions/${competition.id}/upload`}
-        className="grow"
+        className="grow md:grow-0"
       />
     </>
   );

@@ -38,7 +38,7 @@ export function StandingsControls({
       <View className={`gap-1 ${isWide ? 'flex-row flex-wrap items-center justify-between' : ''}`}>
         {disciplineChips}
         <View className={`max-w-full gap-1 ${isLargeText ? '' : 'flex-row items-center'}`}>
-          <View className="shrink grow">
+          <View className="shrink grow md:grow-0">
             <SegmentedControl
               label={t('results.view')}
               options={[

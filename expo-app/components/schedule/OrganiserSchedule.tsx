@@ -41,14 +41,14 @@ export function OrganiserSchedule({ query, day }: CompetitionSchedule): ReactEle
         icon="add"
         label={t('activity.new')}
         href={`/competitions/${competitionId}/organise/activity?day=${day.date}`}
-        className="grow"
+        className="grow md:grow-0"
       />
       {delayStart && (
         <Button
           variant="secondary"
           label={t('activity.delayDay')}
           onPress={() => setDialog({ kind: 'delay', activityId: delayStart.id })}
-          className="grow"
+          className="grow md:grow-0"
         />
       )}
     </View>
