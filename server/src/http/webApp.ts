@@ -26,6 +26,13 @@ export function createWebAppRouter(webDirectory: string): Router {
       },
     }),
   );
+  // Phones verify app links here, and require JSON also of Apple's file, which has no extension.
+  router.use(
+    '/.well-known',
+    express.static(path.join(webDirectory, '.well-known'), {
+      setHeaders: (response) => response.setHeader('Content-Type', 'application/json'),
+    }),
+  );
   router.use(
     expressStaticGzip(webDirectory, {
       enableBrotli: true,
