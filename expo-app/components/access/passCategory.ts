@@ -1,6 +1,10 @@
 import { DEFAULT_PASS_CATEGORY } from '@loadcall/shared/constants/access';
 import type { TFunction } from 'i18next';
+import { getClassLabel } from '@/utils/athleteText';
+import { joinDetails } from '@/utils/bidi';
 
+/** `category` is the default one, or the holder's classes separated by commas. */
 export function translatePassCategory(t: TFunction, category: string): string {
-  return category === DEFAULT_PASS_CATEGORY ? t('pass.athlete') : category;
+  if (category === DEFAULT_PASS_CATEGORY) return t('pass.athlete');
+  return joinDetails(...category.split(', ').map((className) => getClassLabel(t, className.toLowerCase())));
 }

@@ -11,8 +11,7 @@ import { getAccessibilityProps } from './accessibilityProps';
 const Ionicons = createIconSet(glyphs, 'IoniconsSubset', iconFont);
 
 const MAX_ICON_SCALE = 1.6;
-const DIRECTIONAL_ICON_PATTERN =
-  /^(chevron|arrow|play-skip)-(back|forward|undo|redo)|^(send|log-in|log-out|backspace)/;
+const DIRECTIONAL_ICON_PATTERN = /^(chevron|arrow|play-skip)-(back|forward|undo|redo)|^(send|log-in|log-out)/;
 
 interface IconProps {
   name: IconName;

@@ -31,6 +31,7 @@ export function TextField({
   const isRtl = useLanguageStore((state) => state.isRtl);
   const size = Math.max(MIN_INPUT_FONT_SIZE, TEXT_VARIANTS[variant].size);
   const { lineHeight, ...textStyle } = useTextStyle({ ...TEXT_VARIANTS[variant], size });
+  const isAlignedByScript = props.multiline && Boolean(props.value);
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} className={className}>
       <TextInput
@@ -43,9 +44,8 @@ export function TextField({
         className={`w-full text-foreground ${getInputClasses(error)} ${inputClassName}`}
         style={[
           textStyle,
-          props.multiline
-            ? { minHeight: 120, textAlignVertical: 'top' }
-            : { textAlign: isRtl ? 'right' : 'left' },
+          props.multiline && { minHeight: 120, textAlignVertical: 'top' },
+          !isAlignedByScript && { textAlign: isRtl ? 'right' : 'left' },
           style,
         ]}
         {...props}

@@ -7,7 +7,7 @@ import { useColors } from '@/hooks/useTheme';
 
 const SIZE = 120;
 const TICK_DEGREES = Array.from({ length: 35 }, (_, index) => (index + 1) * 10).filter(
-  (degrees) => degrees > 10 && degrees < 350,
+  (degrees) => degrees > 20 && degrees < 340,
 );
 
 /** The arrow flies with the wind. Adjacent text gives the direction to the screen reader. */

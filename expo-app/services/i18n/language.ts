@@ -6,17 +6,19 @@ import { initReactI18next } from 'react-i18next';
 import english from '@/locales/en.json';
 import { useLanguageStore } from '@/store/languageStore';
 import { useSettingsStore } from '@/store/settingsStore';
-import { isolateText } from '@/utils/bidi';
+import { isolateText, markDirection } from '@/utils/bidi';
 import { CATALOGUE_LOADERS } from './catalogues';
 import { applyDirection } from './direction';
 
-void i18next.use(initReactI18next).init({
+i18next.use(initReactI18next).use({ type: 'postProcessor', name: 'direction', process: markDirection });
+void i18next.init({
   lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: english } },
   initAsync: false,
   // React escapes markup. The hook is used to keep a Latin name or a time in order inside Arabic text.
   interpolation: { escape: isolateText },
+  postProcess: 'direction',
 });
 
 function getBaseLanguage(languageTag: string): string {
