@@ -1,5 +1,7 @@
 body {
   -webkit-font-smoothing: antialiased;
+  /* Large text hyphenates only the words that may not fit on a line. */
+  hyphenate-limit-chars: 10 3 3;
 }
 
 * {
@@ -15,4 +17,14 @@ div[dir='auto'] {
 html :focus-visible {
   outline: 2px solid rgb(var(--color-info));
   outline-offset: -2px;
+}
+
+/* The ring has too little contrast inside a solid button. */
+html .bg-accent:focus-visible {
+  outline-offset: 2px;
+}
+
+/* Tailwind's default grey is too pale in the light theme. */
+html :is(input, textarea)::placeholder {
+  color: rgb(var(--color-muted));
 }

@@ -9,6 +9,7 @@ export interface TextVariantStyle {
   /** Set in Orbitron, which has Latin letters only. */
   isDisplay?: boolean;
   isUppercase?: boolean;
+  isTabular?: boolean;
 }
 
 export const TEXT_VARIANTS = {
@@ -18,7 +19,8 @@ export const TEXT_VARIANTS = {
   caption: { size: 13, weight: 'regular' },
   small: { size: 12, weight: 'medium' },
   label: { size: 12, weight: 'bold', isUppercase: true },
-  numberSmall: { size: 14, weight: 'bold', isDisplay: true },
+  // Not in Orbitron, whose 0, 6 and 8 look alike at this size.
+  numberSmall: { size: 15, weight: 'bold', isTabular: true },
   number: { size: 22, weight: 'bold', isDisplay: true, maxScale: 2.2 },
   numberLarge: { size: 42, weight: 'bold', isDisplay: true, maxScale: 1.6 },
 } satisfies Record<string, TextVariantStyle>;

@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 import { useLanguageStore } from '@/store/languageStore';
 import { MAX_TEXT_SCALE, useSettingsStore } from '@/store/settingsStore';
+import { useIsLargeText } from './useIsLargeText';
 
 const MIN_WIDE_WIDTH = 768;
 const MIN_SIDE_PANEL_CONTENT_WIDTH = 900;
-const MIN_LARGE_TEXT_SCALE = 1.5;
 const RAIL_WIDTH = 232;
 const LARGE_TEXT_RAIL_WIDTH = 320;
 
@@ -28,7 +28,7 @@ export function useLayout(): Layout {
   );
   const isRtl = useLanguageStore((state) => state.isRtl);
   const isWide = width >= MIN_WIDE_WIDTH;
-  const isLargeText = textScale >= MIN_LARGE_TEXT_SCALE;
+  const isLargeText = useIsLargeText();
   const railWidth = isLargeText ? LARGE_TEXT_RAIL_WIDTH : RAIL_WIDTH;
   const contentWidth = isWide ? width - railWidth : width;
   const hasSidePanel = contentWidth >= MIN_SIDE_PANEL_CONTENT_WIDTH * textScale;

@@ -3,6 +3,7 @@ import { PixelRatio, Platform, type TextStyle } from 'react-native';
 import { FONT_WEIGHTS, type TextVariantStyle } from '@/constants/typography';
 import { useLanguageStore } from '@/store/languageStore';
 import { MAX_TEXT_SCALE, useSettingsStore } from '@/store/settingsStore';
+import { useIsLargeText } from './useIsLargeText';
 
 // Spacing breaks Arabic joins, Korean and Chinese have no capitals, and Greek capitals drop their accents.
 const LANGUAGES_WITHOUT_UPPERCASE: Language[] = ['ar', 'el', 'ko', 'zh-Hans'];
@@ -25,7 +26,9 @@ export function useTextStyle(variant: TextVariantStyle): TextStyle {
   const textScale = useSettingsStore((settings) => settings.textScale);
   // React Native multiplies by the system's font scale, so only the remainder is applied here.
   const fontSize = size * Math.max(1, Math.min(textScale, maxScale) / Math.max(1, PixelRatio.getFontScale()));
-  const hasCapitals = isUppercase && !LANGUAGES_WITHOUT_UPPERCASE.includes(language);
+  const isLargeText = useIsLargeText();
+  // Spaced capitals are a third wider, for which large text has no room.
+  const hasCapitals = isUppercase && !isLargeText && !LANGUAGES_WITHOUT_UPPERCASE.includes(language);
   return {
     fontFamily: getFontFamily(language, isDisplay),
     fontWeight: FONT_WEIGHTS[weight],

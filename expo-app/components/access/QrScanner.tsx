@@ -3,11 +3,13 @@ import type { CameraView } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { useDistinctScans } from '@/hooks/useDistinctScans';
 import { loadCamera } from '@/services/camera';
+import { FormIntro } from './FormIntro';
 import { Viewfinder } from './Viewfinder';
 
 interface QrScannerProps {
@@ -50,10 +52,10 @@ export function QrScanner({ hint, onScan }: QrScannerProps): ReactElement {
     );
   if (hasMountError || access?.granted === false) {
     return (
-      <View className="gap-3">
-        <Banner icon="camera-outline" message={t('scanner.unavailable')} />
-        <Button variant="secondary" label={t('scanner.allow')} onPress={retryAccess} />
-      </View>
+      <Card role="alert" variant="dashed" className="gap-2">
+        <FormIntro icon="camera-outline" message={t('scanner.unavailable')} />
+        <Button label={t('scanner.allow')} onPress={retryAccess} />
+      </Card>
     );
   }
   return (

@@ -21,7 +21,7 @@ export function RankBadge({ rank, hasMedalColor = true, size = 32 }: RankBadgePr
       className={`items-center justify-center rounded-lg px-1 ${medalClass ?? ''}`}
       style={{ minWidth: sideLength, minHeight: sideLength }}
     >
-      <Text variant="numberSmall" size={size * 0.44} tone={medalClass ? 'on-medal' : 'muted'} align="center">
+      <Text variant="numberSmall" size={size * 0.47} tone={medalClass ? 'on-medal' : 'muted'} align="center">
         {rank ?? BLANK_TEXT}
       </Text>
     </View>

@@ -50,7 +50,7 @@ export function Banner({
     >
       {!isLargeText && <Icon name={icon} tone={tone} size={18} />}
       <View className="shrink grow gap-0.5">
-        <Text variant="caption" weight="bold" tone={tone} maxScale={maxScale}>
+        <Text variant="caption" weight={tone === 'muted' ? 'medium' : 'bold'} tone={tone} maxScale={maxScale}>
           {message}
         </Text>
         {detail ? (

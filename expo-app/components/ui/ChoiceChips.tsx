@@ -23,7 +23,7 @@ export function ToggleChip({
       label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      className="min-h-11 min-w-11 max-w-full justify-center rounded-xl"
+      className="min-h-11 min-w-11 max-w-full justify-center rounded-xl py-1"
     >
       <Chip
         label={label}

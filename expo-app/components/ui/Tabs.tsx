@@ -65,7 +65,7 @@ export function Tabs<Value extends string>({
               className={`min-h-11 flex-row items-center gap-1.5 border-b-2 px-3 py-2 ${isSelected ? 'border-accent' : 'border-transparent'}`}
             >
               {tab.isLocked && <Icon name="lock-closed" size={13} tone={tone} label={t('errors.reserved')} />}
-              <Text tone={tone} weight={isSelected ? 'bold' : 'medium'} maxScale={2}>
+              <Text size={14} tone={tone} weight={isSelected ? 'bold' : 'medium'} maxScale={2}>
                 {tab.label}
               </Text>
               <CountBadge count={tab.count ?? 0} />

@@ -11,8 +11,10 @@ import {
   type TextVariant,
   type TextVariantStyle,
 } from '@/constants/typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { useLanguageStore } from '@/store/languageStore';
+import { getWordFitScale } from './textFit';
 
 const COLOR_CLASSES = {
   foreground: 'text-foreground',
@@ -70,16 +72,23 @@ export function Text({
     weight: weight ?? defaults.weight,
     maxScale: maxScale ?? defaults.maxScale,
   };
+  // Headings and labels stop growing before a word would break. Running text grows on and is hyphenated.
+  if (variantStyle.weight !== 'regular' && typeof props.children === 'string') {
+    const wordFitScale = getWordFitScale(props.children, variantStyle.size);
+    variantStyle.maxScale = Math.min(wordFitScale, variantStyle.maxScale ?? wordFitScale);
+  }
   const textStyle = useTextStyle(variantStyle);
+  const isLargeText = useIsLargeText();
   const isRtl = useLanguageStore((state) => state.isRtl);
   return (
     <NativeText
       maxFontSizeMultiplier={variantStyle.maxScale}
-      className={`max-w-full ${COLOR_CLASSES[tone]} ${className}`}
+      android_hyphenationFrequency={isLargeText ? 'normal' : 'none'}
+      className={`max-w-full ${isLargeText ? 'web:hyphens-auto' : ''} ${COLOR_CLASSES[tone]} ${className}`}
       style={[
         textStyle,
         !isUserText && { textAlign: getTextAlign(align, isRtl) },
-        isTabular && { fontVariant: ['tabular-nums'] },
+        (isTabular ?? defaults.isTabular) && { fontVariant: ['tabular-nums'] },
         style,
       ]}
       {...props}
