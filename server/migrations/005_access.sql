@@ -18,12 +18,15 @@ CREATE INDEX ON invitation_codes (competition_id);
 CREATE INDEX ON invitation_codes (athlete_id);
 CREATE UNIQUE INDEX ON invitation_codes (athlete_id) WHERE revoked_at IS NULL AND excluded_sport_ids = '{}';
 
--- The competitions that each active code opens.
-CREATE VIEW code_grants (invitation_code_id, competition_id) AS
-  SELECT id, competition_id FROM invitation_codes WHERE revoked_at IS NULL AND competition_id IS NOT NULL
-  UNION ALL
-  SELECT id, entries.competition_id FROM invitation_codes JOIN entries USING (athlete_id)
-  WHERE revoked_at IS NULL AND entries.competition_id <> ALL(excluded_sport_ids);
+-- Each code that is not revoked, with the competitions that it opens.
+CREATE VIEW active_codes AS
+  SELECT id, code, athlete_id, pass_payload,
+         CASE WHEN athlete_id IS NULL THEN ARRAY[competition_id]
+              ELSE ARRAY(SELECT competition_id FROM entries
+                         WHERE athlete_id = codes.athlete_id AND competition_id <> ALL(excluded_sport_ids)
+                         ORDER BY 1)
+         END AS competition_ids
+  FROM invitation_codes codes WHERE revoked_at IS NULL;
 
 -- One row per redemption. A repeated device_id gets a new row, because a device id proves nothing.
 CREATE TABLE participants (

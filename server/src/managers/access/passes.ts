@@ -12,9 +12,7 @@ const HOLDER_COLUMNS = `
   coalesce(nullif(initcap(array_to_string(athletes.classes, ', ')), ''), '${DEFAULT_PASS_CATEGORY}') AS category`;
 
 const VALID_PASSES = `
-  invitation_codes codes
-  JOIN athletes ON athletes.id = codes.athlete_id
-   AND EXISTS (SELECT FROM code_grants WHERE invitation_code_id = codes.id)`;
+  active_codes codes JOIN athletes ON athletes.id = codes.athlete_id AND codes.competition_ids <> '{}'`;
 
 /** Participants of shared codes have no pass. */
 export function listPasses(database: Queryable, participantIds: string[]): Promise<EventPass[]> {
@@ -28,7 +26,7 @@ export function listPasses(database: Queryable, participantIds: string[]): Promi
                   WHERE athlete_id = athletes.id AND last_round IS NULL ORDER BY team_id) AS "teamIds",
             (SELECT json_agg(json_build_object('id', id, 'name', name, 'sport', sport) ORDER BY created_at)
              FROM competitions
-             WHERE id IN (SELECT competition_id FROM code_grants WHERE invitation_code_id = codes.id)) AS sports
+             WHERE id = ANY(codes.competition_ids)) AS sports
      FROM ${VALID_PASSES} JOIN participants ON participants.invitation_code_id = codes.id
      WHERE participants.id = ANY($1) ORDER BY participants.granted_at`,
     [participantIds],

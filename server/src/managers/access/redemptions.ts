@@ -32,8 +32,7 @@ type Participant = Pick<Access, 'participantId' | 'grantedAt' | 'token'>;
 
 function findActiveCode(database: Queryable, request: RedemptionRequest): Promise<ActiveCode | undefined> {
   return database.queryFirst<ActiveCode>(
-    `SELECT id, code, athlete_id AS "athleteId" FROM invitation_codes
-     JOIN code_grants ON invitation_code_id = id WHERE code = $1 AND code_grants.competition_id = $2`,
+    `SELECT id, code, athlete_id AS "athleteId" FROM active_codes WHERE code = $1 AND $2 = ANY(competition_ids)`,
     [parseCode(request.code), request.competition.id],
   );
 }

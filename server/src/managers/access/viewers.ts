@@ -10,14 +10,10 @@ function listParticipations(context: ServerContext, accessTokens: string[]): Pro
   return context.cache.getOrLoad(key, [RIGHTS_TAG], () =>
     context.database.query<Participation>(
       `SELECT participants.id AS "participantId", codes.athlete_id AS "athleteId",
-              coalesce(athletes.event_id, competitions.event_id) AS "eventId",
-              ARRAY(SELECT competition_id FROM code_grants WHERE invitation_code_id = codes.id ORDER BY 1)
-                AS "competitionIds"
-       FROM participants
-       JOIN invitation_codes codes ON codes.id = participants.invitation_code_id
-       LEFT JOIN competitions ON competitions.id = codes.competition_id
-       LEFT JOIN athletes ON athletes.id = codes.athlete_id
-       WHERE token_hash = ANY($1) AND codes.revoked_at IS NULL
+              (SELECT event_id FROM competitions WHERE id = codes.competition_ids[1]) AS "eventId",
+              codes.competition_ids AS "competitionIds"
+       FROM participants JOIN active_codes codes ON codes.id = participants.invitation_code_id
+       WHERE token_hash = ANY($1)
        ORDER BY array_position($1, token_hash)`,
       [accessTokens.map(hashToken)],
     ),

@@ -19,7 +19,9 @@ export async function getOrganiseSummary(
               (SELECT count(*) FROM activities WHERE competition_id = $1 OR event_id = $2) AS "activityCount",
               (SELECT count(*) FROM roles WHERE competition_id = $1) AS "staffCount",
               (SELECT count(*) FROM photos WHERE competition_id = $1 AND state = 'pending') AS "pendingPhotoCount",
-              (SELECT count(*) FROM code_grants WHERE competition_id = $1) AS "invitationCodeCount"`,
+              (SELECT count(*) FROM invitation_codes WHERE competition_id = $1 AND revoked_at IS NULL)
+              + (SELECT count(*) FROM entries JOIN active_codes USING (athlete_id)
+                 WHERE competition_id = $1) AS "invitationCodeCount"`,
       [competition.id, competition.eventId],
     ),
     countUnansweredThreads(context.database, competition.id),

@@ -105,12 +105,12 @@ export async function importEntries(
   const target = await getImportTarget(context, viewer, competition);
   const fields = layout.columns.map(({ field }) => field);
   const parsed = await parseEntryRows(layout.hasNameColumn ? rows : [], fields, target);
-  const merged = mergeRows(parsed.athletes);
+  const merged = await mergeRows(parsed.athletes);
 
   return runRosterTransaction(context.database, competition, async (transaction) => {
     const roster = await loadStoredRoster(transaction, viewer, target);
-    const athletePlan = planAthletes(merged.athletes, roster.athletes);
-    const teamPlan = planTeams(athletePlan.athletes, roster.teams);
+    const athletePlan = await planAthletes(merged.athletes, roster.athletes);
+    const teamPlan = await planTeams(athletePlan.athletes, roster.teams);
     const errors = [parsed, merged, athletePlan, teamPlan].flatMap((step) => step.errors);
     if (!options.preview) {
       assertNoRowErrors(errors);

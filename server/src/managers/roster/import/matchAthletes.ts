@@ -1,6 +1,7 @@
 import type { EntryRowError } from '@loadcall/shared/models/entryImport';
 import { getBibKey } from '@loadcall/shared/roster/rosterKeys';
 import { foldText } from '@loadcall/shared/text/normalize';
+import { iterateInSlices } from '../../../services/iterateInSlices';
 import { buildRowError } from './entryRowErrors';
 import type { SheetAthlete } from './entryRows';
 import { getSportTeamKey } from './mergeRows';
@@ -67,9 +68,12 @@ const OTHER_SPORT_RULE: MatchRule = {
 /** From the strongest evidence to the weakest. */
 const MATCH_RULES = [BIB_RULE, TEAM_RULE, DELEGATION_RULE, SPORT_RULE, OTHER_SPORT_RULE];
 
-function indexByKey(athletes: Iterable<StoredAthlete>, rule: MatchRule): Map<string, Set<StoredAthlete>> {
+async function indexByKey(
+  athletes: Iterable<StoredAthlete>,
+  rule: MatchRule,
+): Promise<Map<string, Set<StoredAthlete>>> {
   const athletesByKey = new Map<string, Set<StoredAthlete>>();
-  for (const athlete of athletes) {
+  for await (const athlete of iterateInSlices(athletes)) {
     for (const key of rule.listStoredKeys(athlete)) {
       athletesByKey.set(key, (athletesByKey.get(key) ?? new Set<StoredAthlete>()).add(athlete));
     }
@@ -90,18 +94,18 @@ function findCandidates(athletesByKey: Map<string, Set<StoredAthlete>>, keys: st
 }
 
 /** Pairs rows with stored athletes, one to one. A row without a match is a new athlete. */
-export function matchAthletes(
+export async function matchAthletes(
   rows: SheetAthlete[],
   storedAthletes: StoredAthlete[],
-): { matches: Map<SheetAthlete, StoredAthlete>; errors: EntryRowError[] } {
+): Promise<{ matches: Map<SheetAthlete, StoredAthlete>; errors: EntryRowError[] }> {
   const matches = new Map<SheetAthlete, StoredAthlete>();
   const errors: EntryRowError[] = [];
   const unmatchedRows = new Set(rows);
   const unmatchedAthletes = new Set(storedAthletes);
   for (const rule of MATCH_RULES) {
     if (unmatchedRows.size === 0 || unmatchedAthletes.size === 0) break;
-    const athletesByKey = indexByKey(unmatchedAthletes, rule);
-    for (const row of unmatchedRows) {
+    const athletesByKey = await indexByKey(unmatchedAthletes, rule);
+    for await (const row of iterateInSlices(unmatchedRows)) {
       const [match, otherMatch] = findCandidates(athletesByKey, rule.listRowKeys(row));
       if (!match) continue;
       unmatchedRows.delete(row);

@@ -3,6 +3,7 @@ import type { EntryRowError } from '@loadcall/shared/models/entryImport';
 import { isGenderClass, mergeClasses } from '@loadcall/shared/roster/classes';
 import { getBibKey, getTeamKey } from '@loadcall/shared/roster/rosterKeys';
 import { foldText } from '@loadcall/shared/text/normalize';
+import { iterateInSlices } from '../../../services/iterateInSlices';
 import { buildRowError } from './entryRowErrors';
 import type { SheetAthlete, TeamReference } from './entryRows';
 
@@ -38,10 +39,12 @@ function hasConflict(first: SheetAthlete, second: SheetAthlete): boolean {
  * Joins the rows of one person: those with the same name and bib or, without a bib, with the same name and
  * delegation. Rows that could be either one person or two are an error.
  */
-export function mergeRows(rows: SheetAthlete[]): { athletes: SheetAthlete[]; errors: EntryRowError[] } {
+export async function mergeRows(
+  rows: SheetAthlete[],
+): Promise<{ athletes: SheetAthlete[]; errors: EntryRowError[] }> {
   const groupsByKey = new Map<string, { athlete: SheetAthlete; entryKeys: Set<string> }>();
   const errors: EntryRowError[] = [];
-  for (const row of rows) {
+  for await (const row of iterateInSlices(rows)) {
     const key = getIdentityKey(row);
     const rowEntryKeys = listEntryKeys(row);
     const group = groupsByKey.get(key);

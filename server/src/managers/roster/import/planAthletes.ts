@@ -4,6 +4,8 @@ import { MAX_CLASS_COUNT } from '@loadcall/shared/constants/roster';
 import type { EntryRowError } from '@loadcall/shared/models/entryImport';
 import { mergeClasses } from '@loadcall/shared/roster/classes';
 import { foldText } from '@loadcall/shared/text/normalize';
+import { iterateInSlices } from '../../../services/iterateInSlices';
+import { mapInSlices } from '../../../services/mapInSlices';
 import { buildRowError } from './entryRowErrors';
 import type { SheetAthlete } from './entryRows';
 import { listSportBibKeys, matchAthletes } from './matchAthletes';
@@ -53,10 +55,13 @@ function listClaimedBibKeys({ bib, stored, addedSportIds }: PlannedAthlete): str
   return listSportBibKeys({ bib, sportIds });
 }
 
-function listPlanErrors(athletes: PlannedAthlete[], storedAthletes: StoredAthlete[]): EntryRowError[] {
+async function listPlanErrors(
+  athletes: PlannedAthlete[],
+  storedAthletes: StoredAthlete[],
+): Promise<EntryRowError[]> {
   const takenBibKeys = new Set(storedAthletes.flatMap(listSportBibKeys));
   const errors: EntryRowError[] = [];
-  for (const athlete of athletes) {
+  for await (const athlete of iterateInSlices(athletes)) {
     const { rowNumber, name, bib, classes, stored, hasChangedDetails, addedSportIds } = athlete;
     const claimedBibKeys = listClaimedBibKeys(athlete);
     if (stored && !stored.isControlled && (hasChangedDetails || addedSportIds.length > 0)) {
@@ -71,15 +76,15 @@ function listPlanErrors(athletes: PlannedAthlete[], storedAthletes: StoredAthlet
   return errors;
 }
 
-export function planAthletes(
+export async function planAthletes(
   rows: SheetAthlete[],
   storedAthletes: StoredAthlete[],
-): { athletes: PlannedAthlete[]; errors: EntryRowError[] } {
-  const { matches, errors } = matchAthletes(rows, storedAthletes);
+): Promise<{ athletes: PlannedAthlete[]; errors: EntryRowError[] }> {
+  const { matches, errors } = await matchAthletes(rows, storedAthletes);
   const spellings = buildDelegationSpellings([...storedAthletes, ...rows]);
-  const athletes = rows.map((row) => {
+  const athletes = await mapInSlices(rows, (row) => {
     const delegation = spellings.get(foldText(row.delegation ?? '')) ?? null;
     return planAthlete({ ...row, delegation }, matches.get(row));
   });
-  return { athletes, errors: [...errors, ...listPlanErrors(athletes, storedAthletes)] };
+  return { athletes, errors: [...errors, ...(await listPlanErrors(athletes, storedAthletes))] };
 }

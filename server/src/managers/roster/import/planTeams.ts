@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_TEAM_SIZE } from '@loadcall/shared/constants/roster';
 import type { EntryRowError } from '@loadcall/shared/models/entryImport';
 import type { MemberRow, TeamRow } from '../rosterInserts';
+import { iterateInSlices } from '../../../services/iterateInSlices';
 import { buildRowError } from './entryRowErrors';
 import { getSportTeamKey } from './mergeRows';
 import type { PlannedAthlete } from './planAthletes';
@@ -29,14 +30,14 @@ function buildKeyAliases(storedTeams: StoredTeam[]): Map<string, string> {
 }
 
 /** Adds teams and members in the order of the sheet. No member is removed. */
-export function planTeams(athletes: PlannedAthlete[], storedTeams: StoredTeam[]): TeamPlan {
+export async function planTeams(athletes: PlannedAthlete[], storedTeams: StoredTeam[]): Promise<TeamPlan> {
   const teamsByKey = new Map<string, PlannedTeam>(
     storedTeams.map((team) => [getSportTeamKey(team), { ...team, isNew: false }]),
   );
   const keyAliases = buildKeyAliases(storedTeams);
   const addedMembers: MemberRow[] = [];
   const errors: EntryRowError[] = [];
-  for (const { id: athleteId, rowNumber, delegation, teams } of athletes) {
+  for await (const { id: athleteId, rowNumber, delegation, teams } of iterateInSlices(athletes)) {
     for (const reference of teams) {
       const sheetKey = getSportTeamKey(reference);
       const key = keyAliases.get(sheetKey) ?? sheetKey;
