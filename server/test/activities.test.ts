@@ -159,6 +159,19 @@ describe('calendar file', () => {
     return String(await server.follower.get(`${path}/calendar`)).split('\r\n');
   }
 
+  test('the activities are inside the calendar', async () => {
+    const { path } = await createScheduledCompetition();
+    const boundaryLines = (await getCalendarLines(path)).filter((line) => /^(BEGIN|END):/.test(line));
+    expect(boundaryLines).toEqual(['BEGIN:VCALENDAR', 'BEGIN:VEVENT', 'END:VEVENT', 'END:VCALENDAR']);
+  });
+
+  test('a second export shows a change made after the first', async () => {
+    const { organiser, path, activityPath } = await createScheduledCompetition();
+    await getCalendarLines(path);
+    await organiser.patch(activityPath, { title: 'Prize giving' });
+    expect(await getCalendarLines(path)).toContain('SUMMARY:Prize giving');
+  });
+
   test('a cancelled activity keeps its id and has a higher sequence number', async () => {
     const { organiser, path, activity, activityPath } = await createScheduledCompetition();
     await organiser.patch(activityPath, { cancelled: true });

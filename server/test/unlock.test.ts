@@ -186,7 +186,7 @@ describe('failure limit per IP address', () => {
   async function createAddressWithFailures(failureCount) {
     const ipAddress = '192.0.2.1';
     const key = `${FAILURES_PER_IP_ADDRESS.name}:${hashToken(ipAddress)}`;
-    await server.context.rateLimiter.consume(FAILURES_PER_IP_ADDRESS, ipAddress);
+    await server.context.rateLimiter.consumeQuota(FAILURES_PER_IP_ADDRESS, ipAddress);
     await server.database.query('UPDATE rate_limits SET points = $2 WHERE key = $1', [key, failureCount]);
     onTestFinished(() => server.database.query('DELETE FROM rate_limits WHERE key = $1', [key]));
     return async (typedCode) => {

@@ -87,7 +87,7 @@ export const photoRoutes: Route[] = [
     status: 201,
     async handle({ context, request, ...grant }) {
       const { caption } = photoInputSchema.parse(request.body);
-      await context.rateLimiter.consume(UPLOAD_RATE_LIMIT, grant.account.id);
+      await context.rateLimiter.consumeQuota(UPLOAD_RATE_LIMIT, grant.account.id);
       return createPhoto(context, grant, requireUploadedFile(request, FILE_FIELD_NAME), caption);
     },
   }),

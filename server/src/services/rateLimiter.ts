@@ -12,9 +12,9 @@ export interface RateLimit {
 
 export interface RateLimiter {
   /** Counts one use by `key`, and throws `rate_limited` when that exceeds the limit. */
-  consume: (limit: RateLimit, key: string) => Promise<void>;
-  /** Reverses one `consume`. */
-  refund: (limit: RateLimit, key: string) => Promise<void>;
+  consumeQuota: (limit: RateLimit, key: string) => Promise<void>;
+  /** Reverses one `consumeQuota`. */
+  refundQuota: (limit: RateLimit, key: string) => Promise<void>;
 }
 
 /** Counters are stored in PostgreSQL, so a limit holds across servers and restarts. */
@@ -37,7 +37,7 @@ export function createRateLimiter(pool: pg.Pool): RateLimiter {
     return limiter;
   }
 
-  async function consume(limit: RateLimit, key: string): Promise<void> {
+  async function consumeQuota(limit: RateLimit, key: string): Promise<void> {
     try {
       await getLimiter(limit).consume(hashToken(key));
     } catch (rejection) {
@@ -52,9 +52,9 @@ export function createRateLimiter(pool: pg.Pool): RateLimiter {
     }
   }
 
-  async function refund(limit: RateLimit, key: string): Promise<void> {
+  async function refundQuota(limit: RateLimit, key: string): Promise<void> {
     await getLimiter(limit).reward(hashToken(key));
   }
 
-  return { consume, refund };
+  return { consumeQuota, refundQuota };
 }

@@ -97,7 +97,7 @@ export async function redeemCode(context: ServerContext, request: RedemptionRequ
   const { database, rateLimiter } = context;
   const now = context.clock.now();
   // Counted before the lookup and refunded on success, so that parallel guesses cannot exceed the limit.
-  await rateLimiter.consume(FAILURES_PER_IP_ADDRESS, request.ipAddress);
+  await rateLimiter.consumeQuota(FAILURES_PER_IP_ADDRESS, request.ipAddress);
   // A wrong code is returned and not thrown, because a rollback would discard the recorded failure.
   const { access, lockoutEnd } = await database.runTransaction(async (transaction) => {
     await assertDeviceNotLocked(transaction, request.deviceId, now);
@@ -112,7 +112,7 @@ export async function redeemCode(context: ServerContext, request: RedemptionRequ
     throw new ApiError('invalid_code', 'Code not valid for this competition', details);
   }
   await rateLimiter
-    .refund(FAILURES_PER_IP_ADDRESS, request.ipAddress)
+    .refundQuota(FAILURES_PER_IP_ADDRESS, request.ipAddress)
     .catch((error: Error) => context.logger.warn(`Refunding an unlock attempt failed: ${error.message}`));
   return access;
 }

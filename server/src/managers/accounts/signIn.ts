@@ -37,8 +37,8 @@ export async function mailSignInCode(
   context: ServerContext,
   { email, language, ipAddress }: { email: string; language: Language; ipAddress: string },
 ): Promise<void> {
-  await context.rateLimiter.consume(MAILS_PER_IP_ADDRESS, ipAddress);
-  await context.rateLimiter.consume(MAILS_PER_EMAIL, email);
+  await context.rateLimiter.consumeQuota(MAILS_PER_IP_ADDRESS, ipAddress);
+  await context.rateLimiter.consumeQuota(MAILS_PER_EMAIL, email);
   const { mailer } = context;
   const account = await findAccountByEmail(context.database, email);
   if (!account || !mailer) return;

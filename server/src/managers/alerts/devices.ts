@@ -15,7 +15,7 @@ export async function registerDevice(
   { deviceId, pushToken, locale }: Device,
   networkAddress: string,
 ): Promise<void> {
-  await context.rateLimiter.consume(REGISTRATION_RATE_LIMIT, networkAddress);
+  await context.rateLimiter.consumeQuota(REGISTRATION_RATE_LIMIT, networkAddress);
   await context.database.query(
     `WITH expired AS (
        DELETE FROM devices WHERE registered_at < $4::timestamptz - make_interval(days => $5) AND device_id <> $1

@@ -50,7 +50,7 @@ export async function sendMessage(
   );
   if (existingMessage) return existingMessage;
   if (senderRole === 'organiser' && participantId) await assertThreadExists(context.database, thread);
-  await context.rateLimiter.consume(MESSAGE_RATE_LIMITS[senderRole], senderId);
+  await context.rateLimiter.consumeQuota(MESSAGE_RATE_LIMITS[senderRole], senderId);
 
   return context.database.runTransaction(async (transaction) => {
     // The update changes nothing. It makes RETURNING yield the row that a concurrent resend inserted.

@@ -63,17 +63,17 @@ export function assertScoresFit({ discipline, entrants }: ScoreSheet, rules: Sco
     const shortestText = formatCell(score, discipline).replace(/(\.\d*?)0+$/, '$1');
     return !parseCell(shortestText, rules).problem;
   };
-  const misfit = entrants.find(
+  const incompatibleEntrant = entrants.find(
     ({ cells, jumpOffCells }) =>
       rules.entrantKind !== discipline.entrantKind ||
       cells.length > getRoundCount(rules) ||
       [...cells, ...jumpOffCells].some((cell) => typeof cell === 'number' && !isScoreValid(cell)),
   );
-  if (misfit) {
+  if (incompatibleEntrant) {
     throw new ApiError(
       'scores_do_not_fit',
-      `Entrant ${misfit.id} or its scores do not fit the new settings`,
-      { name: misfit.name },
+      `Entrant ${incompatibleEntrant.id} or its scores do not fit the new settings`,
+      { name: incompatibleEntrant.name },
     );
   }
 }

@@ -55,7 +55,7 @@ export async function addWindReading(
   competitionId: string,
   wind: Wind,
 ): Promise<WindReading> {
-  await context.rateLimiter.consume(READING_RATE_LIMIT, competitionId);
+  await context.rateLimiter.consumeQuota(READING_RATE_LIMIT, competitionId);
   return context.database.runTransaction((transaction) => {
     transaction.announceChange(buildTopic('weather', competitionId));
     return transaction.queryOne<WindReading>(
