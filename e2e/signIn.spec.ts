@@ -42,6 +42,20 @@ test('signing out ends the session and drops cached codes', async ({ page, serve
   await expect.poll(async () => (await organiser.send('GET', `${path}/staff`)).status).toBe(401);
 });
 
+test('signing out offline ends the session once the server answers', async ({ page, context, server }) => {
+  const { organiser, path } = await createCompetition(server);
+  await seedCredentials(page, organiser);
+  await page.goto('/settings');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await context.setOffline(true);
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('link', { name: 'Sign in' })).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect.poll(async () => (await organiser.send('GET', `${path}/staff`)).status).toBe(401);
+});
+
 test.describe('without a mail server', () => {
   test.use({ serverOptions: { services: { mailer: null } } });
 

@@ -14,9 +14,11 @@ export function useDocuments(competition: Competition): UseQueryResult<Competiti
   const savedDocuments = useSavedDocumentStore((state) => state.documents).filter(
     ({ competitionId }) => competitionId === competition.id,
   );
+  // A cached list can predate a document that another browser tab has saved.
+  const fetchedDocuments = query.isFetchedAfterMount && query.isSuccess ? query.data : undefined;
   useEffect(() => {
-    if (query.data) syncSavedDocuments(competition.id, query.data);
-  }, [competition.id, query.data]);
+    if (fetchedDocuments) syncSavedDocuments(competition.id, fetchedDocuments);
+  }, [competition.id, fetchedDocuments]);
 
   const [lastSaved] = savedDocuments;
   if (!query.isLoadingError || !isTransientError(query.error) || !lastSaved) return query;

@@ -6,7 +6,6 @@ import { buildTopic } from '@loadcall/shared/protocol/topics';
 import { getStatus } from '@loadcall/shared/time/status';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { buildQueryOptions, refreshPath } from '@/services/queryClient';
-import { useConnectionStore } from '@/store/connectionStore';
 import { useViewerStore } from '@/store/viewerStore';
 import { useNow } from './useClock';
 import { useUnconfirmedNotices } from './useNoticeConfirmations';
@@ -15,18 +14,10 @@ import { useTopics } from './useTopics';
 import { useUnreadCount } from './useUnreadNotices';
 
 const RECENT_PARAMS = { recent: true };
-const POLL_INTERVAL_MS = MINUTE_MS;
 
 /** The pinned and newest notices, which are few enough to be kept on the device. */
 export function useRecentNotices(competition: Competition, enabled = true): UseQueryResult<Notice[]> {
-  const { topic } = useSectionAccess(competition, 'notices');
-  // Some networks pass HTTP and block WebSockets.
-  const isLinkDown = useConnectionStore(({ liveTopics }) => topic !== null && !liveTopics.includes(topic));
-  return useSectionQuery<Notice[]>(competition, 'notices', {
-    params: RECENT_PARAMS,
-    enabled,
-    refetchInterval: isLinkDown && POLL_INTERVAL_MS,
-  });
+  return useSectionQuery<Notice[]>(competition, 'notices', { params: RECENT_PARAMS, enabled });
 }
 
 /** After the competition's end it counts the cached notices and makes no request. */

@@ -32,11 +32,9 @@ export function getAuthHeaders(): Record<string, string> {
 
 /** Sends a request with the device's credentials. `config.url` is relative to `/api`. */
 export async function sendRequest<Data>(config: AxiosRequestConfig): Promise<Data> {
-  const { sessionToken } = useCredentialsStore.getState();
+  const headers: AxiosRequestConfig['headers'] = { ...getAuthHeaders(), ...config.headers };
   const sentAtMs = Date.now();
-  const response = await httpClient
-    .request<unknown>({ ...config, headers: { ...getAuthHeaders(), ...config.headers } })
-    .catch(() => null);
+  const response = await httpClient.request<unknown>({ ...config, headers }).catch(() => null);
 
   // A captive portal or a proxy answers too, but without this header.
   const serverTimeMs = Number(response?.headers[SERVER_TIME_HEADER]);
@@ -47,7 +45,8 @@ export async function sendRequest<Data>(config: AxiosRequestConfig): Promise<Dat
   if (response.status < 400) return response.data as Data;
 
   const error = new RequestError(parseErrorBody(response.data).error);
-  if (error.code === 'unauthenticated' && useCredentialsStore.getState().sessionToken === sessionToken) {
+  // The refused token can belong to an earlier session.
+  if (error.code === 'unauthenticated' && headers.authorization === getAuthHeaders().authorization) {
     useCredentialsStore.setState({ sessionToken: null });
   }
   throw error;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import { addRightsReductionListener } from './rights';
 
 const KEY_PREFIX = 'loadcall.query.1.';
 const WRITE_DELAY_MS = 250;
@@ -36,10 +37,28 @@ export class QueryPersistence {
   async start(): Promise<() => void> {
     // Storage that cannot be read costs only the cache.
     await this.restoreQueries().catch(() => this.removeAll());
-    return this.client.getQueryCache().subscribe((event) => {
+    const unsubscribe = this.client.getQueryCache().subscribe((event) => {
       const isDataChange = event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
       if (isDataChange || event.type === 'removed') this.scheduleWrite(event.query);
     });
+    const removeListener = addRightsReductionListener(() =>
+      this.enqueueFlush(() => this.removeUntrackedValues()),
+    );
+    return () => {
+      unsubscribe();
+      removeListener();
+    };
+  }
+
+  private enqueueFlush(flush: () => Promise<void>): void {
+    this.lastFlush = this.lastFlush.then(flush).catch(() => this.removeAll());
+  }
+
+  /** Another browser tab stored these, so resetting this tab's queries does not remove them. */
+  private async removeUntrackedValues(): Promise<void> {
+    for (const key of await this.listKeys()) {
+      if (!this.byteCountsByKey.has(key)) await AsyncStorage.removeItem(key);
+    }
   }
 
   private async listKeys(): Promise<string[]> {
@@ -67,9 +86,7 @@ export class QueryPersistence {
   private scheduleWrite(query: Query): void {
     if (query.meta?.isMemoryOnly) return;
     if (this.pendingQueryHashes.size === 0) {
-      setTimeout(() => {
-        this.lastFlush = this.lastFlush.then(() => this.flushWrites()).catch(() => this.removeAll());
-      }, WRITE_DELAY_MS);
+      setTimeout(() => this.enqueueFlush(() => this.flushWrites()), WRITE_DELAY_MS);
     }
     this.pendingQueryHashes.add(query.queryHash);
   }

@@ -3,10 +3,12 @@ import type { SignInResult } from '@loadcall/shared/models/account';
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { Query } from '@tanstack/react-query';
 import { getCredentials, useCredentialsStore } from '@/store/credentialsStore';
+import { removeFollow } from '@/store/followStore';
 import { useViewerStore } from '@/store/viewerStore';
 import { api } from './api';
 import { queryClient, refreshQueries } from './queryClient';
 import { hasErrorCode } from './requestError';
+import { startSignOutQueue } from './signOutQueue';
 
 const reductionListeners = new Set<() => void>();
 
@@ -47,13 +49,17 @@ function handleViewerChange(viewer: Viewer, previousViewer: Viewer): void {
   }
 }
 
-/** Drops a follower's cached data of a competition in which another section has become reserved. */
+/** Drops a follower's cached data when a section becomes reserved, and refreshes it when one is opened. */
 export function handleCompetitionChange(competition: Competition, previous: Competition): void {
-  const hasNewReservation = competition.reservedSections.some(
-    (section) => !previous.reservedSections.includes(section),
-  );
-  if (!hasNewReservation || getAudience(useViewerStore.getState(), competition.id) !== 'follower') return;
-  dropCachedData(({ queryKey }) => queryKey[1] === competition.id || queryKey[1] === competition.eventId);
+  const { id, eventId, reservedSections } = competition;
+  if (getAudience(useViewerStore.getState(), id) !== 'follower') return;
+  const isAffected = (query: Query): boolean =>
+    !isRecordQuery(query) && (query.queryKey[1] === id || query.queryKey[1] === eventId);
+  if (reservedSections.some((section) => !previous.reservedSections.includes(section))) {
+    dropCachedData(isAffected);
+  } else if (reservedSections.length < previous.reservedSections.length) {
+    void refreshQueries({ predicate: isAffected });
+  }
 }
 
 export function storeSession({ token, ...account }: SignInResult): void {
@@ -105,19 +111,29 @@ export async function refreshRights(): Promise<void> {
   await Promise.all([refreshViewer(), refreshQueries({ predicate: isRecordQuery })]);
 }
 
+function dropDeletedRecord(recordId: string): void {
+  removeFollow(recordId);
+  dropCachedData(({ queryKey }) => queryKey[1] === recordId);
+  void refreshViewer();
+}
+
 function handleQueryError(query: Query, error: unknown): void {
+  const wasCachedRecord = isRecordQuery(query) && query.state.data !== undefined;
   if (hasErrorCode(error, 'reserved', 'forbidden', 'closed', 'not_found'))
     query.setState({ data: undefined });
   if (hasErrorCode(error, 'reserved', 'forbidden', 'closed')) void refreshRights();
+  if (hasErrorCode(error, 'not_found') && wasCachedRecord) dropDeletedRecord(String(query.queryKey[1]));
 }
 
-/** Keeps the cache to what the device may see. */
+/** Keeps the device's rights in step with the server's, and the cache to what the device may see. */
 export function startRightsMonitor(): () => void {
   const stopFunctions = [
     useViewerStore.subscribe(handleViewerChange),
     useCredentialsStore.subscribe(({ sessionToken }) => {
-      if (!sessionToken) useViewerStore.setState({ account: null });
+      // Every write is persisted, so a needless one would overwrite what another browser tab has just stored.
+      if (!sessionToken && useViewerStore.getState().account) useViewerStore.setState({ account: null });
     }),
+    startSignOutQueue(),
     queryClient.getQueryCache().subscribe((event) => {
       if (event.type === 'updated' && event.action.type === 'error')
         handleQueryError(event.query, event.action.error);

@@ -21,3 +21,21 @@ export function registerServiceWorker(): void {
   // A private window may refuse the registration, which costs only the offline start.
   window.addEventListener('load', () => void navigator.serviceWorker.register('/sw.js').catch(() => null));
 }
+
+function waitForActivation(worker: ServiceWorker): Promise<void> {
+  return new Promise((resolve) => {
+    worker.addEventListener('statechange', () => {
+      if (worker.state === 'activated' || worker.state === 'redundant') resolve();
+    });
+  });
+}
+
+/** Installs the server's current release, if it is newer, so that the next reload starts it. */
+export async function updateServiceWorker(): Promise<void> {
+  if (!('serviceWorker' in navigator) || !navigator.serviceWorker.controller) return;
+  const registration = await navigator.serviceWorker.ready;
+  // Without a connection, the installed release stays.
+  await registration.update().catch(() => null);
+  const newWorker = registration.installing ?? registration.waiting;
+  if (newWorker) await waitForActivation(newWorker);
+}

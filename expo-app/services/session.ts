@@ -1,6 +1,8 @@
 import type { SignInResult } from '@loadcall/shared/models/account';
+import { getCredentials } from '@/store/credentialsStore';
 import { api } from './api';
 import { clearSession, storeSession } from './rights';
+import { enqueueSignOut } from './signOutQueue';
 
 export function requestSignInCode(email: string, language: string): Promise<void> {
   return api.post('/auth/code', { email, language });
@@ -12,9 +14,9 @@ export async function signIn(credentials: { email: string; code: string }): Prom
   return result;
 }
 
-/** The device signs out even without a connection. Nobody then holds the token, and the session expires. */
+/** The device signs out even without a connection. */
 export async function signOut(): Promise<void> {
-  const request = api.post('/auth/logout');
+  const { token } = getCredentials();
   clearSession();
-  await request.catch(() => null);
+  if (token) await enqueueSignOut(token);
 }

@@ -2,7 +2,7 @@ import { afterEach, describe, expect, test } from '@jest/globals';
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
 import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { AlertSettings } from '@/components/alerts/AlertSettings';
 import { MessagingHost } from '@/components/alerts/MessagingHost';
 import { addStar } from '@/store/followStore';
@@ -13,7 +13,12 @@ import { advanceTime, renderScreen } from './support/renderApp';
 
 const [[handleBackgroundEvent]] = notifee.onBackgroundEvent.mock.calls;
 
+const getDefaultSettings = notifee.getNotificationSettings.getMockImplementation();
+
 afterEach(() => {
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockClear();
+  notifee.getNotificationSettings.mockImplementation(getDefaultSettings);
   notifee.displayNotification.mockClear();
   notifee.requestPermission.mockClear();
 });
@@ -24,6 +29,11 @@ function getTimestampIn(minuteCount) {
 
 function listNotificationTitles() {
   return notifee.displayNotification.mock.calls.map(([{ title }]) => title);
+}
+
+async function changeAppState(state) {
+  AppState.currentState = state;
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
 }
 
 /** Spain is starred, and is called for load 15 in 17 minutes. */
@@ -67,6 +77,15 @@ describe('calls', () => {
       'Load 15: call in 5 min',
       'Load 15 is boarding',
     ]);
+  });
+
+  test('without permission, a call that falls due in the background is shown on return', async () => {
+    const { advanceWithCheckIns } = await renderAlerts();
+    notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });
+    await changeAppState('background');
+    await advanceWithCheckIns(4);
+    await changeAppState('active');
+    expect(screen.getByText(/Load 15: call in 13 min/)).toBeOnTheScreen();
   });
 
   test('a hold is alerted, and no call is while it lasts', async () => {

@@ -8,6 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { useSectionQuery } from '@/hooks/useSectionQuery';
 import { buildQueryKey, queryClient } from '@/services/queryClient';
 import { QueryPersistence } from '@/services/queryPersistence';
+import { cacheCompetition } from '@/services/records';
+import { storeSession } from '@/services/rights';
+import { signOut } from '@/services/session';
 import { getServerNow, recordServerTime } from '@/store/clockStore';
 import { getCredentials } from '@/store/credentialsStore';
 import { useViewerStore } from '@/store/viewerStore';
@@ -80,6 +83,14 @@ describe('connectivity', () => {
     expect(await screen.findByText('Italy')).toBeOnTheScreen();
   });
 
+  test('a change is fetched within a minute on a network that blocks WebSockets', async () => {
+    const { api, socket } = await renderTeamNames();
+    await socket.dropConnection();
+    api.responses[teamsRoute] = ['Italy'];
+    await advanceTime(61_000);
+    expect(screen.getByText('Italy')).toBeOnTheScreen();
+  });
+
   test('two readers of a topic share one subscription', async () => {
     const { socket } = await renderScreen(
       <>
@@ -104,6 +115,25 @@ describe('rights', () => {
   test('a 401 signs the user out', async () => {
     await answerNextRead(new ErrorResponse(401, 'unauthenticated'));
     expect(useViewerStore.getState().account).toBeNull();
+  });
+
+  test('a 401 for a queued sign-out keeps the newer session', async () => {
+    const { api } = await renderTeamNames({ viewer: { account, participations: [] }, isOffline: true });
+    await act(signOut);
+    await act(async () => storeSession({ ...account, token: 'newer-token' }));
+    api.responses['POST /auth/logout'] = new ErrorResponse(401, 'unauthenticated');
+    api.isOffline = false;
+    await advanceTime(5000);
+    expect(api.requests.map(({ route }) => route)).toContain('POST /auth/logout');
+    expect(getCredentials().token).toBe('newer-token');
+  });
+
+  test("lifting a reservation refreshes a follower's masked data", async () => {
+    cacheCompetition({ ...competition, reservedSections: ['teams'] });
+    const { api } = await renderTeamNames();
+    api.responses[teamsRoute] = ['Italy'];
+    await act(async () => cacheCompetition(competition));
+    expect(await screen.findByText('Italy')).toBeOnTheScreen();
   });
 
   test('a 503 keeps the credentials', async () => {

@@ -4,6 +4,7 @@ import { Asset } from 'expo-asset';
 import { shareAsync } from 'expo-sharing';
 import { DocumentScreen } from '@/components/documents/DocumentScreen';
 import { DocumentsScreen } from '@/components/documents/DocumentsScreen';
+import { SavedDocumentSync } from '@/components/documents/SavedDocumentSync';
 import { CompetitionContext } from '@/hooks/useRecords';
 import { sanitizeFileName } from '@/services/files/sharedFile';
 import { cacheCompetition } from '@/services/records';
@@ -123,6 +124,19 @@ test('the replacement of a saved document is downloaded in its place', async () 
 test('a saved document that is no longer listed is deleted', async () => {
   saveDocument();
   await renderScreen(<DocumentsScreen />, { competition, responses: { [`GET ${listPath}`]: [] } });
+  expect(listSavedUris()).toEqual([]);
+});
+
+test('a saved document that is removed while another screen is open is deleted', async () => {
+  saveDocument();
+  const { api, socket } = await renderScreen(<SavedDocumentSync />, { competition, responses });
+  await advanceTime(10);
+  expect(listSavedUris()).toEqual([SAVED_URI]);
+
+  api.responses[`GET ${listPath}`] = [];
+  await socket.emitEvent('changed', { topic: `documents:${competition.id}` });
+  await advanceTime(10);
+
   expect(listSavedUris()).toEqual([]);
 });
 

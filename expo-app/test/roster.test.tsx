@@ -6,6 +6,7 @@ import { EntryImportScreen } from '@/components/entryImport/EntryImportScreen';
 import { OrganiseScreen } from '@/components/organise/OrganiseScreen';
 import { AthleteForm } from '@/components/roster/AthleteForm';
 import { TeamsScreen } from '@/components/teams/TeamsScreen';
+import { addStar } from '@/store/followStore';
 import { ErrorResponse } from './support/fakeApi';
 import { buildCompetition } from './support/records';
 import { advanceTime, renderScreen } from './support/renderApp';
@@ -42,6 +43,15 @@ test('Teams lists the athletes of a sport without teams', async () => {
   await renderScreen(<TeamsScreen />, { competition, responses });
 
   expect(await screen.findByText('Ana Peña')).toBeOnTheScreen();
+});
+
+test('Teams lists starred entries first', async () => {
+  const athletes = [ATHLETE, { ...ATHLETE, id: 'zoe', name: 'Zoe Peña' }];
+  addStar(competition.id, 'zoe');
+  const responses = { [`GET ${PATH}/teams`]: [], [`GET ${PATH}/athletes`]: athletes };
+  await renderScreen(<TeamsScreen />, { competition, responses });
+
+  expect((await screen.findAllByText(/Peña$/))[0]).toHaveTextContent('Zoe Peña');
 });
 
 test('Organise lists only the steps that are left', async () => {

@@ -1,4 +1,4 @@
-import { canOpenSection, findRole } from '@loadcall/shared/access/viewer';
+import { canOpenSection, findParticipation, findRole } from '@loadcall/shared/access/viewer';
 import type { Section } from '@loadcall/shared/constants/competition';
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
 import { router } from 'expo-router';
@@ -31,6 +31,8 @@ export function HubHeader({ section }: { section: Section | undefined }): ReactE
   const path = `/competitions/${id}`;
   const isCompact = !isWide || isLargeText;
   const isOrganiser = findRole(viewer, id) === 'organiser';
+  // A participant's code keeps the competition on Home and in the alerts, so unfollowing would do nothing.
+  const isParticipant = findParticipation(viewer, id) !== null;
   // A narrow header has room for one name, and beside Organise only for a short one.
   const placeNames = isCompact ? [(!isOrganiser && eventName) || venueName] : [eventName, venueName];
   const unreadCounts: Partial<Record<Section, number>> = {
@@ -63,10 +65,12 @@ export function HubHeader({ section }: { section: Section | undefined }): ReactE
       backHref={eventId ? `/events/${eventId}` : '/'}
       status={<StatusChip range={competition} maxScale={MAX_HEADER_TEXT_SCALE} />}
       actions={
-        <>
-          <FollowButton kind="competition" id={id} name={name} isCompact={isCompact} />
-          {isOrganiser && organiseButton}
-        </>
+        (!isParticipant || isOrganiser) && (
+          <>
+            {!isParticipant && <FollowButton kind="competition" id={id} name={name} isCompact={isCompact} />}
+            {isOrganiser && organiseButton}
+          </>
+        )
       }
       tabs={<Tabs label={t('hub.sections')} options={tabs} value={section} onChange={openSection} />}
     />

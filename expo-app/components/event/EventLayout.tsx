@@ -1,25 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PassTile } from '@/components/access/PassTile';
+import { PendingRecordScreen } from '@/components/navigation/PendingRecordScreen';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
-import { Screen } from '@/components/ui/Screen';
 import { EventContext } from '@/hooks/useEvent';
 import { useEventQuery } from '@/hooks/useRecords';
-import { PendingState } from './PendingState';
 
 export function EventLayout(): ReactElement {
   const { t } = useTranslation();
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
   const query = useEventQuery(eventId);
-  if (!query.data) {
-    return (
-      <Screen title={t('navigation.myEvent')} backHref="/">
-        {query.error && <PassTile />}
-        <PendingState query={query} />
-      </Screen>
-    );
-  }
+  if (!query.data) return <PendingRecordScreen title={t('navigation.myEvent')} query={query} />;
   return (
     <EventContext value={query.data}>
       <ScreenStack />

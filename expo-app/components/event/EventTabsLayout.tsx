@@ -7,6 +7,7 @@ import { Tabs } from '@/components/ui/Tabs';
 import { useEventFeed } from '@/hooks/event/useEventFeed';
 import { useEvent } from '@/hooks/useEvent';
 import { useUnreadCount } from '@/hooks/useUnreadNotices';
+import { ChooseSportsButton } from './ChooseSportsButton';
 import { EventHeader } from './EventHeader';
 
 function EventTabs(): ReactElement {
@@ -16,10 +17,16 @@ function EventTabs(): ReactElement {
   const notices = useEventFeed().data?.notices;
   const unreadCount = useUnreadCount(notices);
   const selectedTab = state.routes[state.index]?.name;
+  const hasOwnSportPrompt = selectedTab === 'today' || selectedTab === 'notices';
   const tabs = [
     { value: 'today', label: t('schedule.today') },
     { value: 'schedule', label: t('sections.schedule') },
-    { value: 'notices', label: t('sections.notices'), count: unreadCount },
+    {
+      value: 'notices',
+      label: t('sections.notices'),
+      count: unreadCount,
+      countLabel: t('hub.unread', { value: unreadCount }),
+    },
     { value: 'sports', label: t('event.sports') },
     { value: 'medals', label: t('medals.title') },
   ];
@@ -33,6 +40,7 @@ function EventTabs(): ReactElement {
       <EventHeader
         tabs={<Tabs label={t('hub.sections')} options={tabs} value={selectedTab} onChange={openTab} />}
       />
+      {!hasOwnSportPrompt && <ChooseSportsButton event={event} className="mx-4 mt-3 md:mx-6 md:self-start" />}
       <Navigator.Slot />
       <PriorityAnnouncement notices={notices ?? []} />
     </View>

@@ -1,6 +1,7 @@
 import type { MultiSportEvent } from '@loadcall/shared/models/event';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ChooseSportsButton } from '@/components/event/ChooseSportsButton';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Touchable } from '@/components/ui/Touchable';
@@ -20,6 +21,7 @@ export function EventCard({ event }: { event: MultiSportEvent }): ReactElement {
       <Touchable href={`/events/${event.id}`} className={`grow px-4 pt-4 ${hasJoinedSports ? '' : 'pb-4'}`}>
         <RecordSummary record={event} />
       </Touchable>
+      <ChooseSportsButton event={event} className="mx-4 mb-4" />
       {hasJoinedSports && (
         <View className="flex-row flex-wrap gap-x-2 px-4 pb-1.5">
           {joinedSports.map((sport) => (

@@ -3,8 +3,10 @@ import { Component, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { queryClient } from '@/services/queryClient';
+import { updateServiceWorker } from '@/services/serviceWorker';
+import { useConnectionStore } from '@/store/connectionStore';
 
-/** On the web, the script of a screen that was never opened may be missing from the cache. */
+/** On the web, a script that is not cached fails to load offline, and after a release has replaced it. */
 function isScriptLoadError(error: Error): boolean {
   return error.name === 'AsyncRequireError';
 }
@@ -12,11 +14,15 @@ function isScriptLoadError(error: Error): boolean {
 function ErrorScreen({ error, onReset }: { error: Error; onReset: () => void }): ReactElement {
   const { t } = useTranslation();
   const [isRetrying, setIsRetrying] = useState(false);
+  const isOnline = useConnectionStore((state) => state.isOnline);
 
   async function retryScreen(): Promise<void> {
     setIsRetrying(true);
-    // React remembers a failed import until the page is reloaded.
-    if (isScriptLoadError(error)) return reloadAppAsync();
+    if (isScriptLoadError(error)) {
+      await updateServiceWorker();
+      // React remembers a failed import until the page is reloaded.
+      return reloadAppAsync();
+    }
     // A damaged cache entry would make the screen throw again. Entries that the surrounding layouts
     // use are replaced instead of removed, because a layout without its record loses its route.
     queryClient.removeQueries({ type: 'inactive' });
@@ -36,7 +42,7 @@ function ErrorScreen({ error, onReset }: { error: Error; onReset: () => void }):
       icon="cloud-offline"
       tone="warning"
       title={t('states.loadFailed')}
-      message={t('errors.offline')}
+      message={isOnline ? undefined : t('errors.offline')}
       action={action}
     />
   ) : (

@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { ParticipantPrefetch } from '@/components/access/ParticipantPrefetch';
 import { MessagingHost } from '@/components/alerts/MessagingHost';
+import { SavedDocumentSync } from '@/components/documents/SavedDocumentSync';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { Overlays } from '@/components/ui/Overlays';
 import { useServices } from '@/hooks/useServices';
@@ -26,6 +28,8 @@ export function RootLayout(): ReactElement {
           ))}
         </ScreenStack>
         <MessagingHost pushGateway={pushGateway} />
+        <ParticipantPrefetch />
+        <SavedDocumentSync />
       </ErrorBoundary>
       <Overlays />
     </DirectionView>

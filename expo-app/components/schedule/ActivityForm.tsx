@@ -81,6 +81,7 @@ export function ActivityForm({ draft, editedActivity }: ActivityFormProps): Reac
       footer={
         <SaveBar
           isVisible={formState.isDirty || !editedActivity}
+          message={formState.isDirty ? undefined : ''}
           isSaving={save.isPending}
           onSave={handleSubmit((values) => save.mutate(values))}
         />

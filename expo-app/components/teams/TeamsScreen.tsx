@@ -12,8 +12,14 @@ import { useLayout } from '@/hooks/useLayout';
 import { useCompetition } from '@/hooks/useRecords';
 import { useAthletes, useTeams } from '@/hooks/useRoster';
 import { refreshPath } from '@/services/queryClient';
+import { useFollowStore } from '@/store/followStore';
 import { useViewerStore } from '@/store/viewerStore';
 import { EntryGrid } from './EntryGrid';
+
+function sortStarredFirst<Entry extends { id: string }>(entries: Entry[], starredIds: string[]): Entry[] {
+  const isStarred = ({ id }: Entry): boolean => starredIds.includes(id);
+  return [...entries.filter(isStarred), ...entries.filter((entry) => !isStarred(entry))];
+}
 
 export function TeamsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +32,8 @@ export function TeamsScreen(): ReactElement {
   const [category, setCategory] = useState<string | null>(null);
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
+  // Read once, so that a card does not move away while it is being starred.
+  const [starredIds] = useState(() => useFollowStore.getState().starredIds);
 
   const categories = listDistinctValues(teamsQuery.data?.map((team) => team.category) ?? []);
   const categoryOptions = [null, ...categories].map((value) => ({ value, label: value ?? t('common.all') }));
@@ -36,6 +44,8 @@ export function TeamsScreen(): ReactElement {
     const individuals = listAthletesWithoutTeam(athletesQuery.data ?? [], teams);
     return [...matchingTeams, ...searchAthletes(individuals, deferredSearchText)];
   }, [teamsQuery.data, athletesQuery.data, category, deferredSearchText]);
+
+  const sortedEntries = useMemo(() => sortStarredFirst(entries, starredIds), [entries, starredIds]);
 
   const filters = (
     <View className={hasSidePanel ? 'flex-row items-center gap-4' : 'gap-2'}>
@@ -74,7 +84,7 @@ export function TeamsScreen(): ReactElement {
       isEmpty={(items) => items.length === 0}
       empty={emptyState}
     >
-      {() => <EntryGrid entries={entries} header={filters} onRefresh={() => refreshPath(path)} />}
+      {() => <EntryGrid entries={sortedEntries} header={filters} onRefresh={() => refreshPath(path)} />}
     </QueryView>
   );
 }

@@ -7,10 +7,10 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayout } from '@/hooks/useLayout';
 import { dismissToast, useToastQueue, type Toast } from '@/store/toastStore';
 import { TONE_ICONS } from './Banner';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10_000;
@@ -30,15 +30,25 @@ function ToastCard({ toast: { id, tone, message, action } }: { toast: Toast }): 
     action?.onPress();
   }
 
-  const actionButton = action && <Button variant="ghost" label={action.label} onPress={runAction} />;
+  const actionButton = action && (
+    <Touchable
+      label={action.label}
+      onPress={runAction}
+      className={`min-h-11 min-w-11 justify-center ${isLargeText ? '' : 'max-w-[30%]'}`}
+    >
+      <Text weight="bold" tone="accent" align="center" maxScale={2}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <View
       role="alert"
       className={`rounded-xl border border-s-4 bg-surface py-1 ps-3 ${TONE_CLASSES[tone].border}`}
     >
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center">
         <Icon name={TONE_ICONS[tone]} tone={tone} />
-        <Text weight="medium" maxScale={2} className="min-w-0 flex-1 py-1">
+        <Text weight="medium" maxScale={2} className="min-w-0 flex-1 px-2 py-1">
           {message}
         </Text>
         {!isLargeText && actionButton}

@@ -10,6 +10,7 @@ import { showAlert } from '@/services/push/alerts';
 import { useFollowStore } from '@/store/followStore';
 import { joinDetails } from '@/utils/bidi';
 import { useNow } from '../useClock';
+import { useIsInBackground } from '../useIsInBackground';
 
 function getCallTitle(t: TFunction, { load: { number, status }, minutesUntilCall }: CallAlert): string {
   if (status === 'boarding') return t('alerts.callBoarding', { number });
@@ -22,6 +23,8 @@ export function useCallAlerts({ id, zone }: Competition, manifest: Manifest | un
   const { t } = useTranslation();
   const starredIds = useFollowStore((state) => state.starredIds);
   const nowMs = useNow(MINUTE_MS);
+  // A call that could not be shown in the background is shown on the user's return.
+  const isInBackground = useIsInBackground();
   useEffect(() => {
     if (!manifest) return;
     for (const call of listCallAlerts(manifest, starredIds, nowMs)) {
@@ -35,5 +38,5 @@ export function useCallAlerts({ id, zone }: Competition, manifest: Manifest | un
         path: `/competitions/${id}/manifest`,
       });
     }
-  }, [manifest, starredIds, nowMs, id, zone, t]);
+  }, [manifest, starredIds, nowMs, isInBackground, id, zone, t]);
 }

@@ -1,10 +1,12 @@
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
 import { MEGABYTE } from '@loadcall/shared/media/limits';
+import type { AxiosProgressEvent, AxiosRequestConfig } from 'axios';
 import { sendRequest } from '../api';
 import { isTransientError, RequestError } from '../requestError';
 
 // 25 MB at 50 kB/s.
 const TRANSFER_TIMEOUT_MS = 9 * MINUTE_MS;
+const IDLE_TIMEOUT_MS = MINUTE_MS;
 const MAX_RETRY_COUNT = 2;
 
 interface TransferOptions {
@@ -13,34 +15,49 @@ interface TransferOptions {
   timeoutMs?: number;
 }
 
+/** Aborts after IDLE_TIMEOUT_MS without progress, so that a stalled transfer is retried. */
+async function sendTransfer<Data>(
+  config: AxiosRequestConfig,
+  progressOption: 'onDownloadProgress' | 'onUploadProgress',
+  { onProgress, timeoutMs = TRANSFER_TIMEOUT_MS }: TransferOptions,
+): Promise<Data> {
+  const controller = new AbortController();
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function restartIdleTimer(): void {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
+  }
+
+  function handleProgress({ progress = 0 }: AxiosProgressEvent): void {
+    restartIdleTimer();
+    onProgress?.(progress);
+  }
+
+  restartIdleTimer();
+  try {
+    const { signal } = controller;
+    return await sendRequest({ ...config, signal, timeout: timeoutMs, [progressOption]: handleProgress });
+  } finally {
+    clearTimeout(idleTimer);
+  }
+}
+
 /** Downloads a record's `url` or `thumbUrl` with the device's credentials. */
-export function downloadFile(
-  url: string,
-  { onProgress, timeoutMs = TRANSFER_TIMEOUT_MS }: TransferOptions = {},
-): Promise<ArrayBuffer> {
-  return sendRequest({
-    url: url.replace(/^\/api/, ''),
-    responseType: 'arraybuffer',
-    timeout: timeoutMs,
-    onDownloadProgress: ({ progress = 0 }) => onProgress?.(progress),
-  });
+export function downloadFile(url: string, options: TransferOptions = {}): Promise<ArrayBuffer> {
+  const path = url.replace(/^\/api/, '');
+  return sendTransfer({ url: path, responseType: 'arraybuffer' }, 'onDownloadProgress', options);
 }
 
 export function uploadForm<Data>(
   method: 'POST' | 'PATCH',
   path: string,
   form: FormData,
-  { onProgress, timeoutMs = TRANSFER_TIMEOUT_MS }: TransferOptions,
+  options: TransferOptions,
 ): Promise<Data> {
-  return sendRequest({
-    method,
-    url: path,
-    data: form,
-    // Without it, axios labels a phone's FormData as URL-encoded. The platform adds the boundary.
-    headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: timeoutMs,
-    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
-  });
+  // Without it, axios labels a phone's FormData as URL-encoded. The platform adds the boundary.
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  return sendTransfer({ method, url: path, data: form, headers }, 'onUploadProgress', options);
 }
 
 /** The `retry` option of a mutation that transfers a file. */

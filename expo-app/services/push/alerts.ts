@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
+import { AppState } from 'react-native';
 import { markAlertHandled, useAlertStore, type AlertKind } from '@/store/alertStore';
 import { showToast } from '@/store/toastStore';
 import { localNotifier } from './localNotifier';
@@ -22,6 +23,8 @@ async function tryShowNotification(notification: LocalNotification): Promise<boo
 
 /** Shows each alert id once: as a notification, or as a toast when the system does not show it. */
 export async function showAlert(t: TFunction, { kind, isOnScreen, ...content }: Alert): Promise<void> {
+  // Nobody would see the toast. The alert stays unhandled, for another browser tab or the user's return.
+  if (AppState.currentState === 'background' && !(await localNotifier.hasPermission())) return;
   const { disabledKinds, handledIds } = useAlertStore.getState();
   if (handledIds.includes(content.id)) return;
   markAlertHandled(content.id);

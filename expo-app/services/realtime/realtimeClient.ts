@@ -10,6 +10,7 @@ import { refreshRights, refreshViewer } from '../rights';
 import type { RealtimeSocket, SocketFactory } from './socket';
 
 const SUBSCRIBE_RETRY_DELAY_MS = 5000;
+const POLL_INTERVAL_MS = 60_000;
 // Moving between screens releases every topic for a moment.
 const IDLE_CLOSE_DELAY_MS = 1000;
 
@@ -40,7 +41,9 @@ class RealtimeClient {
         for (const topic of topics) void this.joinTopic(topic);
       }),
     ];
+    const pollTimer = setInterval(() => this.pollTopics(), POLL_INTERVAL_MS);
     return () => {
+      clearInterval(pollTimer);
       removeFunctions.forEach((removeListener) => removeListener());
       this.closeSocket();
     };
@@ -48,7 +51,8 @@ class RealtimeClient {
 
   /**
    * Holds `topic` until the returned function is called. `onChange` runs when the topic's data may have
-   * changed unseen: on the `changed` event, and each time the subscription is established.
+   * changed unseen: on the `changed` event, each time the subscription is established, and at an interval
+   * while only HTTP works.
    */
   subscribe(topic: Topic, onChange: () => void): () => void {
     const listeners = this.changeListenersByTopic.get(topic) ?? new Set();
@@ -112,6 +116,12 @@ class RealtimeClient {
   private handleOutage(): void {
     useConnectionStore.setState({ liveTopics: [] });
     void probeServer();
+  }
+
+  /** Some networks pass HTTP and block WebSockets. */
+  private pollTopics(): void {
+    if (this.isConnected || !useConnectionStore.getState().isOnline) return;
+    for (const topic of this.changeListenersByTopic.keys()) this.notifyChange(topic);
   }
 
   private joinAllTopics(): void {

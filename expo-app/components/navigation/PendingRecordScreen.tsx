@@ -1,0 +1,34 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PassTile } from '@/components/access/PassTile';
+import { PendingState } from '@/components/event/PendingState';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { hasErrorCode } from '@/services/requestError';
+
+interface PendingRecordScreenProps {
+  title: string;
+  query: UseQueryResult<unknown>;
+}
+
+/** Replaces the screens of a competition or an event whose record is loading, unreachable or deleted. */
+export function PendingRecordScreen({ title, query }: PendingRecordScreenProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={title} backHref="/">
+      {query.error && <PassTile />}
+      {hasErrorCode(query.error, 'not_found') ? (
+        <EmptyState
+          icon="compass"
+          title={t('states.notFoundTitle')}
+          message={t('errors.not_found')}
+          action={{ icon: 'search', label: t('common.search'), onPress: () => router.replace('/search') }}
+        />
+      ) : (
+        <PendingState query={query} />
+      )}
+    </Screen>
+  );
+}
