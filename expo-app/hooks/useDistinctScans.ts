@@ -1,4 +1,5 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 const REPEAT_DELAY_MS = 3000;
 
@@ -9,15 +10,10 @@ const REPEAT_DELAY_MS = 3000;
 export function useDistinctScans(onScan: (payload: string) => void): (scan: { data: string }) => void {
   const lastSeenMsByPayload = useRef(new Map<string, number>());
   // On the web, the camera keeps calling the handler of its first render.
-  const onScanRef = useRef(onScan);
-  useLayoutEffect(() => {
-    onScanRef.current = onScan;
-  });
-
-  return useCallback(({ data: payload }) => {
+  return useLatestCallback(({ data: payload }: { data: string }) => {
     const nowMs = performance.now();
     const lastSeenMs = lastSeenMsByPayload.current.get(payload) ?? -Infinity;
     lastSeenMsByPayload.current.set(payload, nowMs);
-    if (nowMs - lastSeenMs > REPEAT_DELAY_MS) onScanRef.current(payload);
-  }, []);
+    if (nowMs - lastSeenMs > REPEAT_DELAY_MS) onScan(payload);
+  });
 }

@@ -11,8 +11,8 @@ import { useServerMutation } from './useServerMutation';
 type DocumentDraft = DocumentFields & { file: PickedFile | null };
 
 interface DocumentMutations {
-  saving: UseMutationResult<unknown, Error, DocumentDraft>;
-  removal: UseMutationResult<unknown, Error, void>;
+  saveMutation: UseMutationResult<unknown, Error, DocumentDraft>;
+  removeMutation: UseMutationResult<unknown, Error, void>;
   uploadProgress: number;
 }
 
@@ -35,8 +35,8 @@ export function useDocumentChanges(competitionId: string, documentId: string | u
 
   const changedPaths = [listPath];
   return {
-    saving: useServerMutation({ changedPaths, mutationFn: saveDocument, retry: shouldRetryTransfer }),
-    removal: useServerMutation({ changedPaths, mutationFn: () => api.delete(documentPath) }),
+    saveMutation: useServerMutation({ changedPaths, mutationFn: saveDocument, retry: shouldRetryTransfer }),
+    removeMutation: useServerMutation({ changedPaths, mutationFn: () => api.delete(documentPath) }),
     uploadProgress,
   };
 }

@@ -64,24 +64,24 @@ export function useEntryImport(competition: Competition): EntryImport {
     return sendSheet(path, sheet, { preview, columns, headings: choices.hasHeadings });
   }
 
-  const reading = useServerMutation({
+  const parseMutation = useServerMutation({
     mutationFn: (sheet: SheetSource) => sendSheet<EntryImportSummary>(path, sheet, { preview: true }),
     onSuccess: ({ columns, hasKnownHeadings }, sheet) =>
       setState({ step: 'columns', sheet, choices: { columns, hasKnownHeadings, hasHeadings: true } }),
     onError: (requestError) => setError(requestError),
   });
-  const previewing = useServerMutation({
+  const previewMutation = useServerMutation({
     mutationFn: (request: ImportRequest) => sendImportRequest(request, true),
     onSuccess: (summary, request) => setState({ ...request, step: 'preview', summary }),
   });
-  const importing = useRosterMutation(competition, {
+  const importMutation = useRosterMutation(competition, {
     mutationFn: (request: ImportRequest) => sendImportRequest(request, false),
   });
 
   function goToNextStep(onImported: () => void): void {
-    if (state.step === 'preview') importing.mutate(state, { onSuccess: onImported });
-    else if (state.step === 'columns') previewing.mutate(state);
-    else if (state.sheet) reading.mutate(state.sheet);
+    if (state.step === 'preview') importMutation.mutate(state, { onSuccess: onImported });
+    else if (state.step === 'columns') previewMutation.mutate(state);
+    else if (state.sheet) parseMutation.mutate(state.sheet);
   }
 
   function goToPreviousStep(): void {
@@ -90,6 +90,6 @@ export function useEntryImport(competition: Competition): EntryImport {
     );
   }
 
-  const isPending = reading.isPending || previewing.isPending || importing.isPending;
+  const isPending = parseMutation.isPending || previewMutation.isPending || importMutation.isPending;
   return { state, setState, error, isPending, goToNextStep, goToPreviousStep };
 }

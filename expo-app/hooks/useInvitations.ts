@@ -1,5 +1,4 @@
 import type { Invitations } from '@loadcall/shared/models/access';
-import { buildTopic } from '@loadcall/shared/protocol/topics';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/services/api';
@@ -7,16 +6,13 @@ import { printSheet } from '@/services/printing';
 import { confirmAction } from '@/store/confirmStore';
 import type { InvitationSheetContext } from '@/utils/invitationSheets';
 import type { PrintSheet } from '@/utils/printDocument';
-import { useStatus } from './useClock';
+import { useOrganiserQuery } from './useOrganiserQuery';
 import { useCompetition } from './useRecords';
 import { useServerMutation } from './useServerMutation';
-import { useServerQuery } from './useServerQuery';
 import { usePublicOrigin } from './useSite';
 
 export function useInvitationsQuery(): UseQueryResult<Invitations> {
-  const competition = useCompetition();
-  const topic = useStatus(competition) === 'ended' ? null : buildTopic('organise', competition.id);
-  return useServerQuery<Invitations>(`/competitions/${competition.id}/invitations`, { topic });
+  return useOrganiserQuery(useCompetition(), 'invitations');
 }
 
 interface CodeActions {

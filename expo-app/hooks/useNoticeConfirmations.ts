@@ -27,7 +27,7 @@ function findConfirmationTarget(viewer: Viewer, notice: Notice): ConfirmationTar
   };
 }
 
-export type ConfirmationState =
+type ConfirmationState =
   | { status: 'unavailable' }
   | { status: 'required'; confirmNotice: () => void }
   | { status: 'queued'; confirmedAt: string; entry: QueuedConfirmation }

@@ -1,11 +1,8 @@
-import {
-  RECENT_PINNED_NOTICE_COUNT,
-  RECENT_UNPINNED_NOTICE_COUNT,
-} from '@loadcall/shared/constants/messaging';
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { Notice } from '@loadcall/shared/models/notice';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { hasOlderNotices } from '@/utils/notices/recentNotices';
 import { useRecentNotices } from './useNotices';
 import { useSectionQuery } from './useSectionQuery';
 
@@ -14,14 +11,6 @@ interface NoticeList {
   canLoadOlder: boolean;
   isLoadingOlder: boolean;
   loadOlder: () => void;
-}
-
-function isTruncated(recentNotices: Notice[]): boolean {
-  const pinnedCount = recentNotices.filter(({ pinned }) => pinned).length;
-  return (
-    pinnedCount >= RECENT_PINNED_NOTICE_COUNT ||
-    recentNotices.length - pinnedCount >= RECENT_UNPINNED_NOTICE_COUNT
-  );
 }
 
 /** The recent notices, and on request all of them. The full list is too large to persist. */
@@ -35,7 +24,7 @@ export function useNoticeList(competition: Competition): NoticeList {
   });
   return {
     query: fullQuery.data ? fullQuery : recentQuery,
-    canLoadOlder: !fullQuery.data && isTruncated(recentQuery.data ?? []),
+    canLoadOlder: !fullQuery.data && hasOlderNotices(recentQuery.data ?? []),
     isLoadingOlder: fullQuery.isFetching,
     loadOlder: () => (isFullListRequested ? void fullQuery.refetch() : setIsFullListRequested(true)),
   };

@@ -1,7 +1,6 @@
 import { PHOTO_PAGE_SIZE } from '@loadcall/shared/media/limits';
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { Photo, PhotoChanges, ReviewQueue } from '@loadcall/shared/models/photo';
-import { buildTopic } from '@loadcall/shared/protocol/topics';
 import {
   useInfiniteQuery,
   type InfiniteData,
@@ -12,11 +11,10 @@ import {
 import { useEffect } from 'react';
 import { api } from '@/services/api';
 import { buildQueryKey, queryClient, refreshQueries } from '@/services/queryClient';
-import { useStatus } from './useClock';
+import { useOrganiserQuery } from './useOrganiserQuery';
 import { useTopic } from './useRealtime';
 import { useSectionAccess } from './useSectionQuery';
 import { useServerMutation } from './useServerMutation';
-import { useServerQuery } from './useServerQuery';
 
 interface PhotoPages {
   query: UseQueryResult<Photo[]>;
@@ -60,19 +58,15 @@ export function usePhotoPages(
   return { query, loadNextPage };
 }
 
-function getReviewQueuePath(competitionId: string): string {
-  return `/competitions/${competitionId}/photos/review-queue`;
-}
-
 export function useReviewQueue(competition: Competition): UseQueryResult<ReviewQueue> {
-  const topic = useStatus(competition) === 'ended' ? null : buildTopic('organise', competition.id);
-  return useServerQuery(getReviewQueuePath(competition.id), { topic });
+  return useOrganiserQuery(competition, 'photos/review-queue');
 }
 
 /** Shows the next photo without waiting for the queue to be fetched again. */
 function removeFromReviewQueue(photo: Photo): void {
   if (photo.state === 'pending') return;
-  queryClient.setQueryData<ReviewQueue>(buildQueryKey(getReviewQueuePath(photo.competitionId)), (queue) => {
+  const queryKey = buildQueryKey(`/competitions/${photo.competitionId}/photos/review-queue`);
+  queryClient.setQueryData<ReviewQueue>(queryKey, (queue) => {
     if (!queue?.photos.some(({ id }) => id === photo.id)) return undefined;
     return { pendingCount: queue.pendingCount - 1, photos: queue.photos.filter(({ id }) => id !== photo.id) };
   });

@@ -7,7 +7,7 @@ import { useViewerStore } from '@/store/viewerStore';
 import { useStatus } from './useClock';
 import { useServerQuery, type ServerQueryOptions } from './useServerQuery';
 
-export interface SectionAccess {
+interface SectionAccess {
   isLocked: boolean;
   /** Manifest and Weather after the end. */
   isClosed: boolean;

@@ -2,7 +2,7 @@ import { useColorScheme } from 'react-native';
 import tokens from '@/constants/tokens.json';
 import { useSettingsStore } from '@/store/settingsStore';
 
-export type ThemeName = keyof typeof tokens;
+type ThemeName = keyof typeof tokens;
 export type ColorName = keyof typeof tokens.dark;
 
 export function useThemeName(): ThemeName {

@@ -45,3 +45,11 @@ export function useUnsavedChangesGuard(hasChanges: boolean): { allowLeaving: () 
   }
   return { allowLeaving };
 }
+
+/** Wraps a dialog's `onClose`, so that it asks first while `hasChanges`. */
+export function useGuardedClose(hasChanges: boolean, onClose: () => void): () => Promise<void> {
+  const { t } = useTranslation();
+  return async () => {
+    if (!hasChanges || (await confirmDiscard(t))) onClose();
+  };
+}

@@ -10,7 +10,7 @@ import { useSettingsStore } from '@/store/settingsStore';
 import { joinDetails } from '@/utils/bidi';
 import { useFormat } from './useFormat';
 
-export interface WeatherFormatter {
+interface WeatherFormatter {
   windUnit: WindUnit;
   windUnitLabel: string;
   temperatureUnitLabel: string;

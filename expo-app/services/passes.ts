@@ -1,5 +1,5 @@
 import type { EventPass, PassSync } from '@loadcall/shared/models/pass';
-import { useConnectionStore } from '@/store/connectionStore';
+import { addOnlineListener } from '@/store/connectionStore';
 import { addStar } from '@/store/followStore';
 import { listRecentPassPayloads, removePasses, savePass, usePassStore } from '@/store/passStore';
 import { useViewerStore } from '@/store/viewerStore';
@@ -38,9 +38,7 @@ export async function syncPasses(): Promise<void> {
 export function startPassSync(): () => void {
   const stopFunctions = [
     addRightsReductionListener(() => void syncPasses()),
-    useConnectionStore.subscribe(({ isOnline }, previousState) => {
-      if (isOnline && !previousState.isOnline) void syncPasses();
-    }),
+    addOnlineListener(() => void syncPasses()),
   ];
   void syncPasses();
   return () => stopFunctions.forEach((stop) => stop());

@@ -1,7 +1,7 @@
 import type { ErrorCode, ErrorDetails } from '@loadcall/shared/errors/errorCode';
 
 /** `offline` means that no answer from our server arrived. */
-export type RequestErrorCode = ErrorCode | 'offline';
+type RequestErrorCode = ErrorCode | 'offline';
 
 const TRANSIENT_CODES: RequestErrorCode[] = ['offline', 'unavailable', 'internal', 'rate_limited'];
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface ConfirmOptions {
+interface ConfirmOptions {
   title: string;
   message?: string;
   confirmLabel: string;

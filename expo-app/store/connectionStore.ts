@@ -9,3 +9,10 @@ interface ConnectionState {
 }
 
 export const useConnectionStore = create<ConnectionState>(() => ({ isOnline: true, liveTopics: [] }));
+
+/** Calls `listener` each time the server answers again after an outage. Returns a function that removes it. */
+export function addOnlineListener(listener: () => void): () => void {
+  return useConnectionStore.subscribe(({ isOnline }, previousState) => {
+    if (isOnline && !previousState.isOnline) listener();
+  });
+}

@@ -9,7 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { FormNumberField, FormTextField } from '@/components/ui/form/FormFields';
 import { FormVenueDateTime } from '@/components/ui/form/FormVenueDateTime';
 import { useZodForm } from '@/components/ui/form/useZodForm';
-import { advanceTime, renderScreen } from './support/renderApp';
+import { pressButton } from './support/actions';
+import { renderScreen } from './support/renderApp';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -44,11 +45,6 @@ async function renderForm() {
   return onSubmit;
 }
 
-async function pressSave() {
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await advanceTime(0);
-}
-
 function pickTime(time: string) {
   fireEvent.press(screen.getByRole('button', { name: /^Start: time/ }));
   const picker = Platform.OS === 'android' ? DateTimePickerAndroid.open : DateTimePicker;
@@ -61,7 +57,7 @@ test('a picked time is on the venue clock', async () => {
   const onSubmit = await renderForm();
 
   pickTime('09:15');
-  await pressSave();
+  await pressButton('Save');
 
   expect(onSubmit).toHaveBeenCalledWith(expect.objectContaining({ startsAt: '2026-03-29T07:15:00.000Z' }));
 });
@@ -70,7 +66,7 @@ test('a time that the clock change skips is refused', async () => {
   const onSubmit = await renderForm();
 
   pickTime('02:30');
-  await pressSave();
+  await pressButton('Save');
 
   expect(screen.getByText(/no such time at the venue/)).toBeOnTheScreen();
   expect(onSubmit).not.toHaveBeenCalled();
@@ -80,7 +76,7 @@ test.each(['7.5', '7,5', ' ٧٫٥ '])('a number field reads "%s" as 7.5', async 
   const onSubmit = await renderForm();
 
   fireEvent.changeText(screen.getByLabelText('Wind'), text);
-  await pressSave();
+  await pressButton('Save');
 
   expect(onSubmit).toHaveBeenCalledWith(expect.objectContaining({ windMs: 7.5 }));
 });
@@ -94,7 +90,7 @@ test.each([
   await renderForm();
 
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await pressSave();
+  await pressButton('Save');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });

@@ -5,8 +5,9 @@ import { ThreadView } from '@/components/channels/ThreadView';
 import { NoticesScreen } from '@/components/notices/NoticesScreen';
 import { useUnreadNoticeCount } from '@/hooks/useNotices';
 import { startOutbox } from '@/services/outbox/outbox';
+import { pressButton } from './support/actions';
 import { ErrorResponse } from './support/fakeApi';
-import { buildCompetition } from './support/records';
+import { buildCompetition, buildNotice } from './support/records';
 import { advanceTime, renderScreen } from './support/renderApp';
 
 const PATH = '/competitions/sierra-open';
@@ -14,28 +15,10 @@ const PARTICIPANT = {
   account: null,
   participations: [{ participantId: 'ana', competitionIds: ['sierra-open'], eventId: null, athleteId: null }],
 };
-const NOTICE = {
-  id: 'landing',
-  competitionId: 'sierra-open',
-  eventId: null,
-  number: 1,
-  title: 'Landing area moved',
-  body: 'North field',
-  priority: true,
-  pinned: true,
-  audience: 'all',
-  version: 1,
-  publishedAt: '2026-05-14T08:20:00.000Z',
-  amendedAt: null,
-};
+const NOTICE = buildNotice();
 
 function renderAsParticipant(element, responses) {
   return renderScreen(element, { competition: buildCompetition(), viewer: PARTICIPANT, responses });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
 }
 
 describe('Notices', () => {

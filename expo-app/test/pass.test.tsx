@@ -5,8 +5,9 @@ import { AppState } from 'react-native';
 import { PassScreen } from '@/components/access/PassScreen';
 import { useFollowStore } from '@/store/followStore';
 import { savePass } from '@/store/passStore';
+import { changeAppState } from './support/actions';
 import { ErrorResponse } from './support/fakeApi';
-import { buildPass } from './support/passes';
+import { buildPass } from './support/records';
 import { advanceTime, renderScreen } from './support/renderApp';
 
 const mockDisplay = { systemBrightness: 0.4, brightness: 0.4 };
@@ -76,8 +77,7 @@ describe('brightness', () => {
     jest.mocked(AppState.addEventListener).mockClear();
     await renderPass();
 
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
-      act(() => listener('background'));
+    await changeAppState('background');
     await advanceTime(10);
     expect(mockDisplay.brightness).toBe(mockDisplay.systemBrightness);
   });

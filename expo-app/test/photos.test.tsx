@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { MEGABYTE } from '@loadcall/shared/media/limits';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { PhotoPager } from '@/components/photos/PhotoPager';
@@ -9,8 +9,9 @@ import { ReviewScreen } from '@/components/photos/ReviewScreen';
 import { UploadScreen } from '@/components/photos/UploadScreen';
 import { clearSession } from '@/services/rights';
 import { usePhotoUploadStore } from '@/store/photoUploadStore';
+import { pressButton } from './support/actions';
 import { ErrorResponse } from './support/fakeApi';
-import { buildCompetition } from './support/records';
+import { buildCompetition, buildOrganiser } from './support/records';
 import { advanceTime, renderScreen } from './support/renderApp';
 
 const mockImage = {
@@ -49,13 +50,7 @@ const photo = {
 };
 
 function renderAsOrganiser(element, responses) {
-  const account = { id: 'organiser', roles: [{ competitionId: competition.id, role: 'organiser' }] };
-  return renderScreen(element, { competition, responses, viewer: { account, participations: [] } });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(10);
+  return renderScreen(element, { competition, responses, viewer: buildOrganiser(competition.id) });
 }
 
 beforeEach(() => {

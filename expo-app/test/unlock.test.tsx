@@ -9,9 +9,9 @@ import { UnlockScreen } from '@/components/access/UnlockScreen';
 import { getCredentials } from '@/store/credentialsStore';
 import { useFollowStore } from '@/store/followStore';
 import { usePassStore } from '@/store/passStore';
+import { pressButton } from './support/actions';
 import { ErrorResponse } from './support/fakeApi';
-import { buildPass } from './support/passes';
-import { buildCompetition } from './support/records';
+import { buildCompetition, buildPass } from './support/records';
 import { advanceTime, renderScreen } from './support/renderApp';
 
 jest.mock('expo-camera', () => ({
@@ -27,12 +27,6 @@ const WRONG_CODE_RESPONSE = new ErrorResponse(403, 'invalid_code');
 
 function renderUnlock(response) {
   return renderScreen(<UnlockScreen />, { competition, responses: { [ACCESS_ROUTE]: response } });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(10);
-  await advanceTime(10);
 }
 
 async function submitTypedCode() {

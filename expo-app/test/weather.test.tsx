@@ -2,12 +2,8 @@ import { expect, test } from '@jest/globals';
 import { HOUR_MS, MINUTE_MS } from '@loadcall/shared/constants/durations';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { WeatherScreen } from '@/components/weather/WeatherScreen';
-import { buildCompetition } from './support/records';
+import { buildCompetition, getTimestampIn } from './support/records';
 import { renderScreen } from './support/renderApp';
-
-function getPastInstant(ageMs: number) {
-  return new Date(Date.now() - ageMs).toISOString();
-}
 
 function buildForecast(ageMs = MINUTE_MS) {
   const values = {
@@ -21,13 +17,13 @@ function buildForecast(ageMs = MINUTE_MS) {
   };
   const points = Array.from({ length: 24 }, (_, index) => ({
     ...values,
-    time: getPastInstant(ageMs - index * HOUR_MS),
+    time: getTimestampIn(index * HOUR_MS - ageMs),
   }));
-  return { source: { name: 'Test model', url: null }, fetchedAt: getPastInstant(ageMs), points };
+  return { source: { name: 'Test model', url: null }, fetchedAt: getTimestampIn(-ageMs), points };
 }
 
 function buildReading(ageMs: number) {
-  return { id: 'reading-1', windMs: 3.2, gustMs: null, windFromDeg: 90, measuredAt: getPastInstant(ageMs) };
+  return { id: 'reading-1', windMs: 3.2, gustMs: null, windFromDeg: 90, measuredAt: getTimestampIn(-ageMs) };
 }
 
 function renderWeather(report, competition = buildCompetition()) {
@@ -78,7 +74,7 @@ test.each([
 });
 
 test('after the end it is closed, with no request or subscription', async () => {
-  const { api, socket } = await renderWeather({}, buildCompetition({ endsAt: getPastInstant(HOUR_MS) }));
+  const { api, socket } = await renderWeather({}, buildCompetition({ endsAt: getTimestampIn(-HOUR_MS) }));
   expect(screen.getByText('Weather closed')).toBeOnTheScreen();
   expect([...api.requests, ...socket.requests]).toEqual([]);
 });

@@ -47,7 +47,7 @@ export function PassCheckScreen(): ReactElement {
   const { t } = useTranslation();
   const competition = useCompetition();
   const path = `/competitions/${competition.id}`;
-  const check = useMutation({
+  const checkMutation = useMutation({
     mutationFn: (qrPayload: string) => api.post<PassCheck>(`${path}/passes/check`, { qrPayload }),
   });
   return (
@@ -57,12 +57,17 @@ export function PassCheckScreen(): ReactElement {
       backHref={`${path}/organise`}
       width="narrow"
     >
-      <QrScanner hint={check.isPending ? t('common.loading') : t('passCheck.hint')} onScan={check.mutate} />
-      {check.isSuccess && <PassCheckResult result={check.data} sportName={competition.name} />}
-      {check.isError && (
+      <QrScanner
+        hint={checkMutation.isPending ? t('common.loading') : t('passCheck.hint')}
+        onScan={checkMutation.mutate}
+      />
+      {checkMutation.isSuccess && (
+        <PassCheckResult result={checkMutation.data} sportName={competition.name} />
+      )}
+      {checkMutation.isError && (
         <Banner
-          message={getErrorMessage(t, check.error)}
-          action={{ label: t('common.retry'), onPress: () => check.mutate(check.variables) }}
+          message={getErrorMessage(t, checkMutation.error)}
+          action={{ label: t('common.retry'), onPress: () => checkMutation.mutate(checkMutation.variables) }}
         />
       )}
     </Screen>

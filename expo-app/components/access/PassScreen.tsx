@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { usePasses } from '@/hooks/usePasses';
 import { syncPasses } from '@/services/passes';
 import { PassCard } from './PassCard';
-import { getScopePath } from './passScope';
+import { getScopeHref } from './passScope';
 
 export function PassScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function PassScreen(): ReactElement {
   useEffect(() => void syncPasses(), []);
 
   return (
-    <Screen title={t('pass.title')} backHref={getScopePath({ eventId, competitionId }) || '/'} width="narrow">
+    <Screen title={t('pass.title')} backHref={getScopeHref({ eventId, competitionId }) || '/'} width="narrow">
       {pass && passes.length > 1 && (
         <ChoiceChips
           label={t('pass.title')}

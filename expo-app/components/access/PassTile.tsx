@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePasses, type PassScope } from '@/hooks/usePasses';
 import { translatePassCategory } from './passCategory';
-import { getScopePath } from './passScope';
+import { getScopeHref } from './passScope';
 
 /**
  * Renders nothing when the device has no pass in `scope`. With an empty scope it opens `/pass`, which
@@ -20,7 +20,7 @@ export function PassTile(scope: PassScope): ReactElement | null {
         icon="qr-code"
         title={t('pass.title')}
         subtitle={t('pass.tileSubtitle', { category: translatePassCategory(t, pass.category) })}
-        href={`${getScopePath(scope)}/pass`}
+        href={`${getScopeHref(scope)}/pass`}
       />
     </Card>
   );

@@ -1,7 +1,7 @@
 import type { PassScope } from '@/hooks/usePasses';
 
 /** The path that the scope's pass screen is below. It is empty for an empty scope. */
-export function getScopePath({ eventId, competitionId }: PassScope): string {
+export function getScopeHref({ eventId, competitionId }: PassScope): string {
   if (eventId) return `/events/${eventId}`;
   return competitionId ? `/competitions/${competitionId}` : '';
 }

@@ -7,7 +7,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
 import { useCompetition } from '@/hooks/useRecords';
 import { useServerMutation } from '@/hooks/useServerMutation';
-import { confirmDiscard } from '@/hooks/useUnsavedChangesGuard';
+import { useGuardedClose } from '@/hooks/useUnsavedChangesGuard';
 import { api } from '@/services/api';
 import { confirmAction } from '@/store/confirmStore';
 import { getErrorMessage } from '@/utils/errorMessage';
@@ -25,21 +25,22 @@ export function ChannelDialog({
   const initialName = channel?.name ?? '';
   const [name, setName] = useState(initialName);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const closeDialog = useGuardedClose(name !== initialName, onClose);
   const mutationOptions = { changedPaths: [channelsPath], onSuccess: onClose };
-  const saving = useServerMutation({
+  const saveMutation = useServerMutation({
     mutationFn: () =>
       channel ? api.patch(`${channelsPath}/${channel.id}`, { name }) : api.post(channelsPath, { name }),
     onError: (error) => setErrorMessage(getErrorMessage(t, error)),
     ...mutationOptions,
   });
-  const deletion = useServerMutation({
+  const deleteMutation = useServerMutation({
     mutationFn: (channelId: string) => api.delete(`${channelsPath}/${channelId}`),
     ...mutationOptions,
   });
 
   function saveChannel(): void {
     if (name.trim() === '') setErrorMessage(t('form.required'));
-    else saving.mutate();
+    else saveMutation.mutate();
   }
 
   async function deleteChannel(channelId: string): Promise<void> {
@@ -49,28 +50,24 @@ export function ChannelDialog({
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate(channelId);
-  }
-
-  async function requestClose(): Promise<void> {
-    if (name === initialName || (await confirmDiscard(t))) onClose();
+    if (isConfirmed) deleteMutation.mutate(channelId);
   }
 
   return (
     <Dialog
       title={channel ? t('channels.edit') : t('channels.new')}
-      onClose={requestClose}
+      onClose={closeDialog}
       actions={
         <>
           {channel && (
             <Button
               variant="danger"
               label={t('common.delete')}
-              isLoading={deletion.isPending}
+              isLoading={deleteMutation.isPending}
               onPress={() => deleteChannel(channel.id)}
             />
           )}
-          <Button label={t('common.save')} isLoading={saving.isPending} onPress={saveChannel} />
+          <Button label={t('common.save')} isLoading={saveMutation.isPending} onPress={saveChannel} />
         </>
       }
     >

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
-import { saveDraft, useDraftStore } from '@/store/draftStore';
+import { saveMessageDraft, useMessageDraftStore } from '@/store/messageDraftStore';
 
 const INPUT_STYLE = { minHeight: 44, maxHeight: 160 };
 
@@ -21,14 +21,14 @@ export function Composer({ threadKey, onSend }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { isLargeText } = useLayout();
-  const draft = useDraftStore(({ textsByThreadKey }) => textsByThreadKey[threadKey] ?? '');
+  const draft = useMessageDraftStore(({ textsByThreadKey }) => textsByThreadKey[threadKey] ?? '');
   const text = draft.trim();
   // The input has no maxLength, which would silently truncate pasted text.
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
 
   function sendDraft(): void {
     onSend(text);
-    saveDraft(threadKey, '');
+    saveMessageDraft(threadKey, '');
   }
 
   return (
@@ -41,7 +41,7 @@ export function Composer({ threadKey, onSend }: ComposerProps): ReactElement {
             isLabelHidden
             multiline
             value={draft}
-            onChangeText={(value) => saveDraft(threadKey, value)}
+            onChangeText={(value) => saveMessageDraft(threadKey, value)}
             style={INPUT_STYLE}
             className="min-w-0 flex-1"
             inputClassName="web:[field-sizing:content]"

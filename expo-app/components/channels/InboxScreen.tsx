@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useChannels, useInbox } from '@/hooks/useChannels';
 import { useLayout } from '@/hooks/useLayout';
 import { useCompetition } from '@/hooks/useRecords';
-import { buildThreadPath } from '@/utils/threadPath';
+import { getThreadHref } from '@/utils/threadPath';
 import { getChannelName, getParticipantName } from './channelLabels';
 import { InboxRow } from './InboxRow';
 import { ThreadView } from './ThreadView';
@@ -53,7 +53,7 @@ export function InboxScreen(): ReactElement {
 
   function openThread(thread: ThreadSummary): void {
     if (hasSidePanel) router.setParams({ channelId: thread.channelId, participantId: thread.participantId });
-    else router.push(buildThreadPath(thread));
+    else router.push(getThreadHref(thread));
   }
 
   function renderThread({ item: thread }: { item: ThreadSummary }): ReactElement {
@@ -86,7 +86,7 @@ export function InboxScreen(): ReactElement {
             <View className="min-w-0 flex-[2]">
               <List
                 data={threads}
-                keyExtractor={buildThreadPath}
+                keyExtractor={getThreadHref}
                 renderItem={renderThread}
                 width={hasSidePanel ? 'full' : 'regular'}
                 onRefresh={query.refetch}

@@ -1,9 +1,10 @@
-import { findParticipation, findRole } from '@loadcall/shared/access/viewer';
+import { findParticipation } from '@loadcall/shared/access/viewer';
 import { getZoneLabel } from '@loadcall/shared/time/venueTime';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
+import { useIsOrganiser } from '@/hooks/access/useRole';
 import { getThreadSeenKey, useChannels, useInbox, useOwnThreads } from '@/hooks/useChannels';
 import { useClockValue } from '@/hooks/useClock';
 import { useCompetition } from '@/hooks/useRecords';
@@ -87,7 +88,7 @@ function ParticipantThread({ channelId, participantId }: ThreadParams): ReactEle
 export function ThreadScreen(): ReactElement {
   const { id } = useCompetition();
   const { channelId, participantId } = useLocalSearchParams<ThreadParams>();
-  const isOrganiser = useViewerStore((viewer) => findRole(viewer, id) === 'organiser');
+  const isOrganiser = useIsOrganiser(id);
   const Thread = isOrganiser ? OrganiserThread : ParticipantThread;
   return <Thread channelId={channelId} participantId={participantId} />;
 }

@@ -8,10 +8,9 @@ import { View } from 'react-native';
 import type { BodyWidth } from '@/components/ui/bodyLayout';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { List } from '@/components/ui/List';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { PendingState } from '@/components/ui/PendingState';
 import { Text } from '@/components/ui/Text';
 import { useCompetition } from '@/hooks/useRecords';
 import { useThreadMessages, type ThreadItem } from '@/hooks/useThreadMessages';
@@ -57,7 +56,7 @@ export function ThreadView({ channelId, participantId, senderRole, width }: Thre
       return (
         <EmptyState icon="chatbubbles" title={t('channels.noMessages')} message={audienceHint || undefined} />
       );
-    return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />;
+    return <PendingState query={query} />;
   }
 
   const header = query.hasNextPage ? (

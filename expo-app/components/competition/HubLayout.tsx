@@ -2,16 +2,14 @@ import { canOpenSection } from '@loadcall/shared/access/viewer';
 import { SECTIONS } from '@loadcall/shared/constants/competition';
 import { Navigator } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ReservedState } from '@/components/access/ReservedState';
 import { ErrorBoundary } from '@/components/navigation/ErrorBoundary';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useCompetition } from '@/hooks/useRecords';
 import { useViewerStore } from '@/store/viewerStore';
 import { HubHeader } from './HubHeader';
 
 function Hub(): ReactElement {
-  const { t } = useTranslation();
   const competition = useCompetition();
   const { state } = Navigator.useContext();
   const section = SECTIONS.find((name) => name === state.routes[state.index]?.name);
@@ -21,16 +19,8 @@ function Hub(): ReactElement {
   return (
     <View className="flex-1 bg-page">
       <HubHeader section={section} />
-      {isLocked ? (
-        <EmptyState
-          icon="lock-closed"
-          title={t('errors.reserved')}
-          message={t('hub.lockedMessage')}
-          action={{
-            label: t('common.unlock'),
-            href: `/competitions/${competition.id}/unlock?section=${section}`,
-          }}
-        />
+      {section && isLocked ? (
+        <ReservedState section={section} />
       ) : (
         <ErrorBoundary key={section}>
           <Navigator.Slot />

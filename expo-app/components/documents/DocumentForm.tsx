@@ -37,7 +37,7 @@ export function DocumentForm({ document }: { document?: CompetitionDocument }): 
   const { field: fileField, fieldState: fileState } = useController({ control: form.control, name: 'file' });
   const { isDirty } = form.formState;
   const { allowLeaving } = useUnsavedChangesGuard(isDirty);
-  const { saving, removal, uploadProgress } = useDocumentChanges(competition.id, document?.id);
+  const { saveMutation, removeMutation, uploadProgress } = useDocumentChanges(competition.id, document?.id);
 
   function leaveForm(): void {
     allowLeaving();
@@ -57,7 +57,7 @@ export function DocumentForm({ document }: { document?: CompetitionDocument }): 
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) removal.mutate(undefined, { onSuccess: leaveForm });
+    if (isConfirmed) removeMutation.mutate(undefined, { onSuccess: leaveForm });
   }
 
   return (
@@ -69,7 +69,7 @@ export function DocumentForm({ document }: { document?: CompetitionDocument }): 
           error={fileState.error?.message}
           onChange={handleFileChange}
         />
-        {saving.isPending && <ProgressBar label={t('upload.uploading')} fraction={uploadProgress} />}
+        {saveMutation.isPending && <ProgressBar label={t('upload.uploading')} fraction={uploadProgress} />}
         <FormTextField control={form.control} name="title" label={t('common.title')} />
         <FormSwitch
           control={form.control}
@@ -82,7 +82,7 @@ export function DocumentForm({ document }: { document?: CompetitionDocument }): 
             variant="danger"
             icon="trash-outline"
             label={t('common.remove')}
-            isLoading={removal.isPending}
+            isLoading={removeMutation.isPending}
             onPress={removeDocument}
             className="mt-3"
           />
@@ -90,9 +90,9 @@ export function DocumentForm({ document }: { document?: CompetitionDocument }): 
       </ScrollBody>
       <SaveBar
         isVisible={isDirty}
-        isSaving={saving.isPending}
+        isSaving={saveMutation.isPending}
         saveLabel={document ? undefined : t('documents.publish')}
-        onSave={form.handleSubmit((draft) => saving.mutate(draft, { onSuccess: leaveForm }))}
+        onSave={form.handleSubmit((draft) => saveMutation.mutate(draft, { onSuccess: leaveForm }))}
       />
     </>
   );

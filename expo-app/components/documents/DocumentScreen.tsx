@@ -23,12 +23,16 @@ export function DocumentScreen(): ReactElement {
   const { isLocked } = useSectionAccess(competition, 'documents');
   const query = useDocuments(competition);
   const document = query.data?.find(({ id }) => id === documentId);
-  const sharing = useServerMutation({ mutationFn: shareDocument });
+  const shareMutation = useServerMutation({ mutationFn: shareDocument });
 
   function renderDocument(): ReactElement {
     if (!document) return query.isFetching ? <Skeleton /> : <UnavailableState section="documents" />;
     return (
-      <DocumentContent key={document.url} document={document} onShare={() => sharing.mutate(document)} />
+      <DocumentContent
+        key={document.url}
+        document={document}
+        onShare={() => shareMutation.mutate(document)}
+      />
     );
   }
 
@@ -42,8 +46,8 @@ export function DocumentScreen(): ReactElement {
           <IconButton
             icon="share-outline"
             label={t('common.share')}
-            disabled={sharing.isPending}
-            onPress={() => sharing.mutate(document)}
+            disabled={shareMutation.isPending}
+            onPress={() => shareMutation.mutate(document)}
           />
         )
       }

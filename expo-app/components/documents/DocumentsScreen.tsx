@@ -1,4 +1,3 @@
-import { findRole } from '@loadcall/shared/access/viewer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -6,16 +5,16 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
+import { useIsOrganiser } from '@/hooks/access/useRole';
 import { useDocuments } from '@/hooks/useDocuments';
 import { useCompetition } from '@/hooks/useRecords';
-import { useViewerStore } from '@/store/viewerStore';
 import { DocumentRow } from './DocumentRow';
 
 export function DocumentsScreen(): ReactElement {
   const { t } = useTranslation();
   const competition = useCompetition();
   const query = useDocuments(competition);
-  const isOrganiser = useViewerStore((viewer) => findRole(viewer, competition.id) === 'organiser');
+  const isOrganiser = useIsOrganiser(competition.id);
   const addAction: ButtonProps | undefined = isOrganiser
     ? { label: t('documents.add'), icon: 'add', href: `/competitions/${competition.id}/organise/document` }
     : undefined;

@@ -21,7 +21,7 @@ export function SheetStep({ sheet, onChange }: SheetStepProps): ReactElement {
   const { t } = useTranslation();
   const { eventId } = useCompetition();
   const headings = eventId ? [...TEMPLATE_HEADINGS, 'Sport'] : TEMPLATE_HEADINGS;
-  const download = useServerMutation({
+  const downloadMutation = useServerMutation({
     mutationFn: () =>
       shareFile({
         fileName: 'entries.csv',
@@ -37,7 +37,7 @@ export function SheetStep({ sheet, onChange }: SheetStepProps): ReactElement {
         variant="secondary"
         icon="download-outline"
         label={t('entryImport.template')}
-        onPress={() => download.mutate()}
+        onPress={() => downloadMutation.mutate()}
         className="self-start"
       />
     </>

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GroupedRow } from '@/components/roster/GroupedRow';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { List } from '@/components/ui/List';
@@ -24,17 +25,15 @@ interface Section {
   rows: ReactElement[];
 }
 
-/** One slice of a section's card. The list is virtualized by row, because a sport can have hundreds. */
+/** The list is virtualized by row, because a sport can have hundreds. */
 function SectionRow({ section, rowIndex }: { section: Section; rowIndex: number }): ReactElement {
-  const isFirst = rowIndex === 0;
-  const isLast = rowIndex === section.rows.length - 1;
-  const edgeClasses = `${isFirst ? 'rounded-t-xl border-t' : ''} ${isLast ? 'mb-4 rounded-b-xl' : ''}`;
+  const rowCount = section.rows.length;
   return (
-    <View className="gap-3">
-      {isFirst && <SectionLabel label={section.label} tone={section.tone} />}
-      <View className={`overflow-hidden border-x border-b border-border bg-surface ${edgeClasses}`}>
+    <View className={`gap-3 ${rowIndex === rowCount - 1 ? 'pb-4' : ''}`}>
+      {rowIndex === 0 && <SectionLabel label={section.label} tone={section.tone} />}
+      <GroupedRow index={rowIndex} rowCount={rowCount}>
         {section.rows[rowIndex]}
-      </View>
+      </GroupedRow>
     </View>
   );
 }

@@ -29,10 +29,9 @@ function LeaderRow({ lead: { discipline, className, leaders } }: { lead: Lead })
   const stateText = isUnderWay
     ? describeCountedRounds(t, countedRounds, roundCount)
     : t(`results.states.${state}`);
-  const classQuery = className ? `&class=${encodeURIComponent(className)}` : '';
   return (
     <Touchable
-      href={`${getResultsHref(discipline)}${classQuery}`}
+      href={getResultsHref(discipline, className)}
       className={`min-h-11 gap-x-3 px-4 py-2 web:hover:bg-raised/40 ${isLargeText ? 'items-start' : 'flex-row items-center'}`}
     >
       <View className="w-10 items-center">

@@ -2,7 +2,7 @@ import type { ScoreSheet } from '@loadcall/shared/models/results';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '@/components/ui/QueryView';
+import { PendingState } from '@/components/ui/PendingState';
 import { Screen } from '@/components/ui/Screen';
 import { useScoreSheet } from '@/hooks/results/useScoreSheet';
 import { useCompetition } from '@/hooks/useRecords';
@@ -24,7 +24,7 @@ export function DisciplinePage({ allowsOfficial, children }: DisciplinePageProps
   if (!sheet) {
     return (
       <Screen title={t('judging.title')} backHref={getJudgingListHref(competition.id)}>
-        <QueryView query={query}>{() => null}</QueryView>
+        <PendingState query={query} />
       </Screen>
     );
   }

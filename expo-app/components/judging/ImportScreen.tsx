@@ -48,10 +48,10 @@ function ScoreImport({ sheet: { discipline } }: { sheet: ScoreSheet }): ReactEle
   const [source, setSource] = useState<SheetSource | null>(null);
   const { allowLeaving } = useUnsavedChangesGuard(source !== null);
   const path = `${getDisciplinePath(discipline)}/scores/import`;
-  const preview = useMutation({
+  const previewMutation = useMutation({
     mutationFn: (sheet: SheetSource) => sendSheet<ImportSummary>(path, sheet, { preview: true }),
   });
-  const save = useDisciplineMutation(
+  const saveMutation = useDisciplineMutation(
     (sheet: SheetSource) => sendSheet(path, sheet),
     () => {
       showToast({ tone: 'success', message: t('common.saved') });
@@ -60,19 +60,19 @@ function ScoreImport({ sheet: { discipline } }: { sheet: ScoreSheet }): ReactEle
     },
   );
 
-  const footer = preview.data ? (
+  const footer = previewMutation.data ? (
     <StepButtons
-      onPrevious={preview.reset}
+      onPrevious={previewMutation.reset}
       nextLabel={t('judging.import.confirm')}
-      isLoading={save.isPending}
-      onNext={() => source && save.mutate(source)}
+      isLoading={saveMutation.isPending}
+      onNext={() => source && saveMutation.mutate(source)}
     />
   ) : (
     <StepButtons
       nextLabel={t('judging.import.preview')}
       isNextDisabled={!source}
-      isLoading={preview.isPending}
-      onNext={() => source && preview.mutate(source)}
+      isLoading={previewMutation.isPending}
+      onNext={() => source && previewMutation.mutate(source)}
     />
   );
   return (
@@ -83,9 +83,9 @@ function ScoreImport({ sheet: { discipline } }: { sheet: ScoreSheet }): ReactEle
       width="narrow"
       footer={footer}
     >
-      {preview.error && <ImportError error={preview.error} />}
-      {preview.data ? (
-        <ImportPreview summary={preview.data} />
+      {previewMutation.error && <ImportError error={previewMutation.error} />}
+      {previewMutation.data ? (
+        <ImportPreview summary={previewMutation.data} />
       ) : (
         <>
           <Text tone="muted">{t('judging.import.hint')}</Text>

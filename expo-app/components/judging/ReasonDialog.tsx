@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import { confirmDiscard } from '@/hooks/useUnsavedChangesGuard';
+import { useGuardedClose } from '@/hooks/useUnsavedChangesGuard';
 
 interface ReasonDialogProps {
   title: string;
@@ -27,14 +27,11 @@ export function ReasonDialog({
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const reason = text.trim();
+  const closeDialog = useGuardedClose(reason !== '', onClose);
 
   function submitReason(): void {
     setIsSubmitted(true);
     if (reason && !isDisabled) onSave(reason);
-  }
-
-  async function closeDialog(): Promise<void> {
-    if (!reason || (await confirmDiscard(t))) onClose();
   }
 
   return (

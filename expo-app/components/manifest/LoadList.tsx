@@ -43,8 +43,8 @@ export function LoadList({
   const { hasSidePanel } = useLayout();
   const { id: competitionId, zone } = useCompetition();
   const today = useClockValue((nowMs) => getVenueDate(nowMs, zone));
-  const [filterText, setFilterText] = useState('');
-  const query = useDeferredValue(filterText);
+  const [searchText, setSearchText] = useState('');
+  const deferredSearchText = useDeferredValue(searchText);
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);
   const [expansionByLoadId, setExpansionByLoadId] = useState<Record<string, boolean>>({});
   const onExpandedChange = useCallback(
@@ -54,14 +54,15 @@ export function LoadList({
   );
   const { loads, updatedAt } = manifest;
   const rows = useMemo(
-    () => listManifestRows(filterLoads(loads, query), { zone, today, isDoneExpanded }),
-    [loads, query, zone, today, isDoneExpanded],
+    () => listManifestRows(filterLoads(loads, deferredSearchText), { zone, today, isDoneExpanded }),
+    [loads, deferredSearchText, zone, today, isDoneExpanded],
   );
 
   function renderRow(row: ManifestRow, index: number): ReactElement {
     if (row.kind === 'load') {
       const isExpanded =
-        expansionByLoadId[row.load.id] ?? (query !== '' || isInitiallyExpanded?.(row.load) === true);
+        expansionByLoadId[row.load.id] ??
+        (deferredSearchText !== '' || isInitiallyExpanded?.(row.load) === true);
       return renderCard({ load: row.load, countdownMode, isExpanded, onExpandedChange });
     }
     if (row.kind === 'day')
@@ -85,7 +86,7 @@ export function LoadList({
     <>
       {!hasSidePanel && panel}
       {loads.length > 0 && (
-        <SearchField label={t('manifest.filter')} value={filterText} onChangeText={setFilterText} />
+        <SearchField label={t('manifest.filter')} value={searchText} onChangeText={setSearchText} />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReservedState } from '@/components/access/ReservedState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useCompetition } from '@/hooks/useRecords';
 import { useSectionAccess } from '@/hooks/useSectionQuery';
@@ -9,20 +10,13 @@ export function UnavailableState({ section }: { section: 'documents' | 'photos' 
   const { t } = useTranslation();
   const competition = useCompetition();
   const { isLocked } = useSectionAccess(competition, section);
-  const path = `/competitions/${competition.id}`;
-  return isLocked ? (
-    <EmptyState
-      icon="lock-closed"
-      title={t('errors.reserved')}
-      message={t('hub.lockedMessage')}
-      action={{ label: t('common.unlock'), href: `${path}/unlock?section=${section}` }}
-    />
-  ) : (
+  if (isLocked) return <ReservedState section={section} />;
+  return (
     <EmptyState
       icon="alert-circle"
       tone="muted"
       title={t('errors.not_found')}
-      action={{ label: t(`sections.${section}`), href: `${path}/${section}` }}
+      action={{ label: t(`sections.${section}`), href: `/competitions/${competition.id}/${section}` }}
     />
   );
 }

@@ -22,7 +22,7 @@ export function DeleteDialog({ path, record, warning, onDeleted, onClose }: Dele
   const { t } = useTranslation();
   const [typedName, setTypedName] = useState('');
   const deletedIds = 'sportIds' in record ? [record.id, ...record.sportIds] : [record.id];
-  const deletion = useServerMutation({
+  const deleteMutation = useServerMutation({
     mutationFn: () => deleteMeet(path, typedName, deletedIds),
     onSuccess: onDeleted,
   });
@@ -37,8 +37,8 @@ export function DeleteDialog({ path, record, warning, onDeleted, onClose }: Dele
             variant="danger"
             label={t('common.delete')}
             disabled={foldText(typedName) !== foldText(record.name)}
-            isLoading={deletion.isPending}
-            onPress={() => deletion.mutate()}
+            isLoading={deleteMutation.isPending}
+            onPress={() => deleteMutation.mutate()}
           />
         </>
       }

@@ -8,7 +8,7 @@ import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { MAX_HEADER_TEXT_SCALE } from '@/components/ui/ScreenHeader';
 import { StatusChip } from '@/components/ui/StatusChip';
-import { useCanEditEvent } from '@/hooks/useCanEditEvent';
+import { useCanEditEvent } from '@/hooks/access/useRole';
 import { useEvent } from '@/hooks/useEvent';
 import { EventFields } from './EventFields';
 import { buildEventValues, eventFormSchema } from './eventForm';

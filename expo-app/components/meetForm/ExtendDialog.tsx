@@ -22,7 +22,7 @@ export function ExtendDialog({ path, endsAt, zone, onClose }: ExtendDialogProps)
   const earliestDate = useClockValue((nowMs) => getVenueDate(Math.max(Date.parse(endsAt), nowMs), zone));
   const [lastDate, setLastDate] = useState(earliestDate);
   const isValid = lastDate >= earliestDate;
-  const extension = useServerMutation({
+  const extendMutation = useServerMutation({
     mutationFn: () =>
       sendMeetChange(path, { method: 'PATCH', data: { endsAt: getVenueDayEnd(lastDate, zone) } }),
     onSuccess() {
@@ -40,8 +40,8 @@ export function ExtendDialog({ path, endsAt, zone, onClose }: ExtendDialogProps)
           <Button
             label={t('meetForm.extend')}
             disabled={!isValid}
-            isLoading={extension.isPending}
-            onPress={() => extension.mutate()}
+            isLoading={extendMutation.isPending}
+            onPress={() => extendMutation.mutate()}
           />
         </>
       }

@@ -29,7 +29,7 @@ export function LifecycleActions({
   const { t } = useTranslation();
   const status = useStatus(record);
   const [openDialog, setOpenDialog] = useState<'extend' | 'delete' | null>(null);
-  const closing = useServerMutation({
+  const closeMutation = useServerMutation({
     mutationFn: () => sendMeetChange(path, { method: 'POST', url: `${path}/close` }),
   });
 
@@ -40,7 +40,7 @@ export function LifecycleActions({
       confirmLabel: t('meetForm.closeEarly'),
       isDestructive: true,
     });
-    if (isConfirmed) closing.mutate();
+    if (isConfirmed) closeMutation.mutate();
   }
 
   function handleDeleted(): void {

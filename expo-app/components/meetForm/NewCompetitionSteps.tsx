@@ -40,7 +40,7 @@ export function NewCompetitionSteps({ event }: { event?: MultiSportEvent }): Rea
   const step = STEPS[stepIndex] ?? STEPS[0];
   const isLastStep = stepIndex === STEPS.length - 1;
 
-  const creation = useServerMutation({
+  const createMutation = useServerMutation({
     changedPaths: ['/admin', '/events', '/search'],
     async mutationFn({ dates, ...fields }: CompetitionFormValues) {
       const range = await resolveDates(dates, form.setError);
@@ -59,7 +59,7 @@ export function NewCompetitionSteps({ event }: { event?: MultiSportEvent }): Rea
   });
 
   function handleValidForm(values: CompetitionFormValues): void {
-    if (isLastStep) creation.mutate(values);
+    if (isLastStep) createMutation.mutate(values);
     else setStepIndex(stepIndex + 1);
   }
 
@@ -88,7 +88,7 @@ export function NewCompetitionSteps({ event }: { event?: MultiSportEvent }): Rea
           onPrevious={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
           onNext={() => void submitStep()}
           nextLabel={isLastStep ? t('meetForm.createCompetition') : undefined}
-          isLoading={creation.isPending}
+          isLoading={createMutation.isPending}
         />
       }
     >

@@ -17,7 +17,7 @@ export function NewEventScreen(): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(eventFormSchema, buildEventValues());
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
-  const creation = useServerMutation({
+  const createMutation = useServerMutation({
     changedPaths: ['/admin', '/search'],
     async mutationFn({ name, dates }: EventFormValues) {
       const range = await resolveDates(dates, form.setError);
@@ -37,8 +37,8 @@ export function NewEventScreen(): ReactElement {
       footer={
         <StepButtons
           nextLabel={t('meetForm.createEvent')}
-          isLoading={creation.isPending}
-          onNext={form.handleSubmit((values) => creation.mutate(values))}
+          isLoading={createMutation.isPending}
+          onNext={form.handleSubmit((values) => createMutation.mutate(values))}
         />
       }
     >

@@ -35,7 +35,7 @@ export function useDetailsForm<Values extends DatesFormValues>(
     showToast({ tone: 'danger', message: t('errors.invalid_input') });
   }
 
-  const update = useServerMutation({
+  const updateMutation = useServerMutation({
     async mutationFn(values: Values) {
       const { dates, ...fields } = values;
       const changes = selectChangedFields(fields, storedValues);
@@ -55,8 +55,8 @@ export function useDetailsForm<Values extends DatesFormValues>(
     allowLeaving,
     saveBarProps: {
       isVisible: hasChanges,
-      isSaving: update.isPending,
-      onSave: form.handleSubmit((values) => update.mutate(values), reportInvalidForm),
+      isSaving: updateMutation.isPending,
+      onSave: form.handleSubmit((values) => updateMutation.mutate(values), reportInvalidForm),
       onDiscard: () => reset(storedValues),
     },
   };

@@ -9,8 +9,8 @@ import { FormChoiceChips, FormSwitch, FormTextField } from '@/components/ui/form
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useIsEventOrganiser } from '@/hooks/access/useRole';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsEventOrganiser } from '@/hooks/useIsEventOrganiser';
 import { useCompetition } from '@/hooks/useRecords';
 import { useServerMutation } from '@/hooks/useServerMutation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
@@ -51,7 +51,7 @@ export function NoticeForm({ notice }: { notice?: Notice }): ReactElement {
     return api.post(path, { ...fields, clientId: lastAttempt.current.clientId });
   }
 
-  const publishing = useServerMutation({
+  const publishMutation = useServerMutation({
     mutationFn: saveNotice,
     changedPaths: [listPath],
     onError(error) {
@@ -111,8 +111,8 @@ export function NoticeForm({ notice }: { notice?: Notice }): ReactElement {
       <SaveBar
         isVisible={formState.isDirty}
         saveLabel={t('noticeForm.publish')}
-        isSaving={publishing.isPending}
-        onSave={form.handleSubmit((values) => publishing.mutate(values))}
+        isSaving={publishMutation.isPending}
+        onSave={form.handleSubmit((values) => publishMutation.mutate(values))}
       />
     </>
   );

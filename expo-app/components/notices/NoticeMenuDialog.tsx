@@ -15,11 +15,14 @@ export function NoticeMenuDialog({ notice, onClose }: { notice: Notice; onClose:
   const competitionPath = `/competitions/${useCompetition().id}`;
   const noticePath = `${buildNoticesPath(notice)}/${notice.id}`;
   const mutationOptions = { changedPaths: [`${competitionPath}/notices`], onSuccess: onClose };
-  const pinning = useServerMutation({
+  const pinMutation = useServerMutation({
     mutationFn: () => api.patch(noticePath, { pinned: !notice.pinned }),
     ...mutationOptions,
   });
-  const withdrawal = useServerMutation({ mutationFn: () => api.delete(noticePath), ...mutationOptions });
+  const withdrawMutation = useServerMutation({
+    mutationFn: () => api.delete(noticePath),
+    ...mutationOptions,
+  });
 
   function openScreen(screenName: 'notice' | 'confirmations'): void {
     onClose();
@@ -33,7 +36,7 @@ export function NoticeMenuDialog({ notice, onClose }: { notice: Notice; onClose:
       confirmLabel: t('notices.withdraw'),
       isDestructive: true,
     });
-    if (isConfirmed) withdrawal.mutate();
+    if (isConfirmed) withdrawMutation.mutate();
   }
 
   return (
@@ -53,7 +56,7 @@ export function NoticeMenuDialog({ notice, onClose }: { notice: Notice; onClose:
             icon="pin"
             tone="warning"
             title={notice.pinned ? t('notices.unpin') : t('notices.pin')}
-            onPress={() => pinning.mutate()}
+            onPress={() => pinMutation.mutate()}
           />
         )}
         <ListRow icon="trash" tone="danger" title={t('notices.withdraw')} onPress={withdrawNotice} />

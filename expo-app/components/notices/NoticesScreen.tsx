@@ -1,4 +1,3 @@
-import { findRole } from '@loadcall/shared/access/viewer';
 import type { Notice } from '@loadcall/shared/models/notice';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +7,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { QueryView } from '@/components/ui/QueryView';
-import { useIsEventOrganiser } from '@/hooks/useIsEventOrganiser';
+import { useIsEventOrganiser, useIsOrganiser } from '@/hooks/access/useRole';
 import { useNoticeList } from '@/hooks/useNoticeList';
 import { useCompetition } from '@/hooks/useRecords';
 import { useMarkNoticesSeen } from '@/hooks/useUnreadNotices';
-import { useViewerStore } from '@/store/viewerStore';
 import { NoticeCard } from './NoticeCard';
 import { NoticeMenuDialog } from './NoticeMenuDialog';
 import { PriorityAnnouncement } from './PriorityAnnouncement';
@@ -20,7 +18,7 @@ import { PriorityAnnouncement } from './PriorityAnnouncement';
 export function NoticesScreen(): ReactElement {
   const { t } = useTranslation();
   const competition = useCompetition();
-  const isOrganiser = useViewerStore((viewer) => findRole(viewer, competition.id) === 'organiser');
+  const isOrganiser = useIsOrganiser(competition.id);
   const isEventOrganiser = useIsEventOrganiser(competition);
   const { query, canLoadOlder, isLoadingOlder, loadOlder } = useNoticeList(competition);
   const [menuNotice, setMenuNotice] = useState<Notice | null>(null);

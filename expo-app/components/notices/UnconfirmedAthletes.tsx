@@ -1,3 +1,4 @@
+import { groupByDelegation } from '@loadcall/shared/access/personalInvitations';
 import type { AthleteIdentity } from '@loadcall/shared/models/notice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,14 +11,8 @@ import { useOrganiserQuery } from '@/hooks/useOrganiserQuery';
 import { useCompetition } from '@/hooks/useRecords';
 import { joinDetails } from '@/utils/bidi';
 
-function groupNamesByDelegation(athletes: AthleteIdentity[]): [string | null, string[]][] {
-  const namesByDelegation = new Map<string | null, string[]>();
-  for (const { delegation, name, bib } of athletes) {
-    const names = namesByDelegation.get(delegation) ?? [];
-    names.push(bib ? `${name} (${bib})` : name);
-    namesByDelegation.set(delegation, names);
-  }
-  return [...namesByDelegation];
+function formatNameWithBib({ name, bib }: AthleteIdentity): string {
+  return bib ? `${name} (${bib})` : name;
 }
 
 export function UnconfirmedAthletes({ noticeId }: { noticeId: string }): ReactElement {
@@ -27,13 +22,13 @@ export function UnconfirmedAthletes({ noticeId }: { noticeId: string }): ReactEl
   return (
     <QueryView query={query} hasOfflineBanner={false}>
       {(athletes) =>
-        groupNamesByDelegation(athletes).map(([delegation, names]) => (
+        [...groupByDelegation(athletes)].map(([delegation, members]) => (
           <View key={delegation ?? ''} accessible className="gap-1 border-t border-border pt-3">
             <View className="flex-row flex-wrap items-center gap-2">
               <Text weight="bold">{delegation ?? t('confirmations.noDelegation')}</Text>
-              <Chip tone="warning" label={formatNumber(names.length)} />
+              <Chip tone="warning" label={formatNumber(members.length)} />
             </View>
-            <Text tone="muted">{joinDetails(...names)}</Text>
+            <Text tone="muted">{joinDetails(...members.map(formatNameWithBib))}</Text>
           </View>
         ))
       }

@@ -1,10 +1,8 @@
 import type { Competition } from '@loadcall/shared/models/competition';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
-import { useCanEditEvent } from '@/hooks/useCanEditEvent';
-import { buildEventQuery } from '@/services/records';
+import { useCanEditEvent, useOrganisedEvent } from '@/hooks/access/useRole';
 import { Section } from './Section';
 
 const LINKS = [
@@ -19,10 +17,10 @@ const LINKS = [
   { name: 'details', icon: 'options', subpath: 'details' },
 ] as const;
 
-export function ManageLinks({ competition: { id, eventId } }: { competition: Competition }): ReactElement {
+export function ManageLinks({ competition }: { competition: Competition }): ReactElement {
   const { t } = useTranslation();
-  const { data: event } = useQuery({ ...buildEventQuery(eventId ?? ''), enabled: eventId !== null });
-  const canEditEvent = useCanEditEvent(event);
+  const { id, eventId } = competition;
+  const canEditEvent = useCanEditEvent(useOrganisedEvent(competition));
   return (
     <Section label={t('organise.manage')}>
       <RowGroup>

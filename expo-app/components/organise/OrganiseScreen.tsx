@@ -1,5 +1,4 @@
 import type { OrganiseSummary } from '@loadcall/shared/models/organise';
-import { buildTopic } from '@loadcall/shared/protocol/topics';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +7,9 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { MAX_HEADER_TEXT_SCALE } from '@/components/ui/ScreenHeader';
 import { StatusChip } from '@/components/ui/StatusChip';
-import { useStatus } from '@/hooks/useClock';
 import { useLayout } from '@/hooks/useLayout';
+import { useOrganiserQuery } from '@/hooks/useOrganiserQuery';
 import { useCompetition } from '@/hooks/useRecords';
-import { useServerQuery } from '@/hooks/useServerQuery';
 import { joinDetails } from '@/utils/bidi';
 import { ActionTiles } from './ActionTiles';
 import { ManageLinks } from './ManageLinks';
@@ -22,12 +20,7 @@ export function OrganiseScreen(): ReactElement {
   const { t } = useTranslation();
   const { hasSidePanel } = useLayout();
   const competition = useCompetition();
-  const status = useStatus(competition);
-  const isFocused = useIsFocused();
-  const query = useServerQuery<OrganiseSummary>(`/competitions/${competition.id}/organise`, {
-    topic: status === 'ended' ? null : buildTopic('organise', competition.id),
-    enabled: isFocused,
-  });
+  const query = useOrganiserQuery<OrganiseSummary>(competition, 'organise', { enabled: useIsFocused() });
   return (
     <Screen
       title={t('common.organise')}

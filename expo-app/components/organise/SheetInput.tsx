@@ -20,7 +20,7 @@ interface SheetInputProps {
 
 export function SheetInput({ value, onChange }: SheetInputProps): ReactElement {
   const { t } = useTranslation();
-  const picker = useServerMutation({
+  const pickMutation = useServerMutation({
     mutationFn: pickSheet,
     onSuccess(sheet) {
       if (sheet) onChange(sheet);
@@ -46,7 +46,7 @@ export function SheetInput({ value, onChange }: SheetInputProps): ReactElement {
       <Card
         variant="dashed"
         label={t('sheet.chooseFile')}
-        onPress={() => picker.mutate()}
+        onPress={() => pickMutation.mutate()}
         className="items-center gap-2"
       >
         <IconTile icon="document-attach" />

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
 import { usePhotoDeletion, usePhotoUpdate } from '@/hooks/usePhotos';
-import { confirmDiscard } from '@/hooks/useUnsavedChangesGuard';
+import { useGuardedClose } from '@/hooks/useUnsavedChangesGuard';
 import { confirmAction } from '@/store/confirmStore';
 import { showToast } from '@/store/toastStore';
 import { goBack } from '@/utils/navigation';
@@ -15,23 +15,24 @@ export function PhotoEditDialog({ photo, onClose }: { photo: Photo; onClose: () 
   const { t } = useTranslation();
   const { id, competitionId } = photo;
   const [caption, setCaption] = useState(photo.caption);
+  const closeDialog = useGuardedClose(caption !== photo.caption, onClose);
 
   function returnToGrid(): void {
     onClose();
     goBack(`/competitions/${competitionId}/photos`);
   }
 
-  const update = usePhotoUpdate(competitionId, onClose);
-  const republishing = usePhotoUpdate(competitionId);
-  const unpublishing = usePhotoUpdate(competitionId, () => {
+  const updateMutation = usePhotoUpdate(competitionId, onClose);
+  const republishMutation = usePhotoUpdate(competitionId);
+  const unpublishMutation = usePhotoUpdate(competitionId, () => {
     const action = {
       label: t('common.undo'),
-      onPress: () => republishing.mutate({ id, state: 'published' }),
+      onPress: () => republishMutation.mutate({ id, state: 'published' }),
     };
     showToast({ tone: 'info', message: t('photos.unpublished'), action });
     returnToGrid();
   });
-  const deletion = usePhotoDeletion(photo, returnToGrid);
+  const deleteMutation = usePhotoDeletion(photo, returnToGrid);
 
   async function deletePhoto(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -40,11 +41,7 @@ export function PhotoEditDialog({ photo, onClose }: { photo: Photo; onClose: () 
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate();
-  }
-
-  async function closeDialog(): Promise<void> {
-    if (caption === photo.caption || (await confirmDiscard(t))) onClose();
+    if (isConfirmed) deleteMutation.mutate();
   }
 
   return (
@@ -54,8 +51,8 @@ export function PhotoEditDialog({ photo, onClose }: { photo: Photo; onClose: () 
       actions={
         <Button
           label={t('common.save')}
-          isLoading={update.isPending}
-          onPress={() => update.mutate({ id, caption })}
+          isLoading={updateMutation.isPending}
+          onPress={() => updateMutation.mutate({ id, caption })}
         />
       }
     >
@@ -70,23 +67,23 @@ export function PhotoEditDialog({ photo, onClose }: { photo: Photo; onClose: () 
           variant="secondary"
           icon="eye-off"
           label={t('photos.unpublish')}
-          isLoading={unpublishing.isPending}
-          onPress={() => unpublishing.mutate({ id, caption, state: 'rejected' })}
+          isLoading={unpublishMutation.isPending}
+          onPress={() => unpublishMutation.mutate({ id, caption, state: 'rejected' })}
         />
       ) : (
         <Button
           variant="secondary"
           icon="eye"
           label={t('documents.publish')}
-          disabled={update.isPending}
-          onPress={() => update.mutate({ id, caption, state: 'published' })}
+          disabled={updateMutation.isPending}
+          onPress={() => updateMutation.mutate({ id, caption, state: 'published' })}
         />
       )}
       <Button
         variant="danger"
         icon="trash-outline"
         label={t('common.delete')}
-        isLoading={deletion.isPending}
+        isLoading={deleteMutation.isPending}
         onPress={deletePhoto}
       />
     </Dialog>

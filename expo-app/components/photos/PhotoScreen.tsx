@@ -1,4 +1,3 @@
-import { findRole } from '@loadcall/shared/access/viewer';
 import type { Photo } from '@loadcall/shared/models/photo';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -8,6 +7,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useIsOrganiser } from '@/hooks/access/useRole';
 import { useFormat } from '@/hooks/useFormat';
 import { usePhotoPages } from '@/hooks/usePhotos';
 import { useCompetition } from '@/hooks/useRecords';
@@ -15,7 +15,6 @@ import { useSectionAccess, useSectionQuery } from '@/hooks/useSectionQuery';
 import { useServerMutation } from '@/hooks/useServerMutation';
 import { sharePhoto } from '@/services/photos/sharePhoto';
 import { hasErrorCode } from '@/services/requestError';
-import { useViewerStore } from '@/store/viewerStore';
 import { PhotoEditDialog } from './PhotoEditDialog';
 import { PhotoPager } from './PhotoPager';
 
@@ -27,9 +26,9 @@ export function PhotoScreen(): ReactElement {
   const competition = useCompetition();
   const { formatDateTime } = useFormat();
   const { isLocked } = useSectionAccess(competition, 'photos');
-  const isOrganiser = useViewerStore((viewer) => findRole(viewer, competition.id) === 'organiser');
+  const isOrganiser = useIsOrganiser(competition.id);
   const [editedPhoto, setEditedPhoto] = useState<Photo | null>(null);
-  const sharing = useServerMutation({ mutationFn: sharePhoto });
+  const shareMutation = useServerMutation({ mutationFn: sharePhoto });
 
   const { query: listQuery, loadNextPage } = usePhotoPages(competition);
   const listedPhotos = listQuery.data ?? [];
@@ -85,8 +84,8 @@ export function PhotoScreen(): ReactElement {
             <IconButton
               icon="share-outline"
               label={t('common.share')}
-              disabled={sharing.isPending}
-              onPress={() => sharing.mutate(photo)}
+              disabled={shareMutation.isPending}
+              onPress={() => shareMutation.mutate(photo)}
             />
           </>
         )

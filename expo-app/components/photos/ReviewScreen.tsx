@@ -39,7 +39,7 @@ export function ReviewScreen(): ReactElement {
   const query = useReviewQueue(competition);
   const count = query.data?.pendingCount;
   const [decidedPhotos, setDecidedPhotos] = useState<Photo[]>([]);
-  const update = usePhotoUpdate(competition.id, (photo) =>
+  const updateMutation = usePhotoUpdate(competition.id, (photo) =>
     setDecidedPhotos((photos) =>
       photo.state === 'pending' ? photos.filter(({ id }) => id !== photo.id) : [...photos, photo],
     ),
@@ -47,7 +47,11 @@ export function ReviewScreen(): ReactElement {
   const lastPhoto = decidedPhotos.at(-1);
 
   function renderReview(photo: Photo): ReactElement {
-    const buttonProps = { size: 'large', disabled: update.isPending, className: 'min-w-[45%] grow' } as const;
+    const buttonProps = {
+      size: 'large',
+      disabled: updateMutation.isPending,
+      className: 'min-w-[45%] grow',
+    } as const;
     return (
       <>
         <ReviewCard key={photo.id} photo={photo} />
@@ -57,13 +61,13 @@ export function ReviewScreen(): ReactElement {
             variant="danger"
             icon="close"
             label={t('review.reject')}
-            onPress={() => update.mutate({ id: photo.id, state: 'rejected' })}
+            onPress={() => updateMutation.mutate({ id: photo.id, state: 'rejected' })}
           />
           <Button
             {...buttonProps}
             icon="checkmark"
             label={t('review.approve')}
-            onPress={() => update.mutate({ id: photo.id, state: 'published' })}
+            onPress={() => updateMutation.mutate({ id: photo.id, state: 'published' })}
           />
         </View>
       </>
@@ -84,7 +88,7 @@ export function ReviewScreen(): ReactElement {
           detail={lastPhoto.caption}
           action={{
             label: t('common.undo'),
-            onPress: () => update.mutate({ id: lastPhoto.id, state: 'pending' }),
+            onPress: () => updateMutation.mutate({ id: lastPhoto.id, state: 'pending' }),
           }}
         />
       )}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useIsStarred } from '@/hooks/results/useStandingsView';
+import { useIsStarred } from '@/hooks/results/useIsStarred';
 import { useLayout } from '@/hooks/useLayout';
 import { useColors } from '@/hooks/useTheme';
 import { getPersonName } from '@/utils/results/labels';

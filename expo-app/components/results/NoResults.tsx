@@ -1,15 +1,14 @@
-import { findRole } from '@loadcall/shared/access/viewer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useIsOrganiser } from '@/hooks/access/useRole';
 import { useCompetition } from '@/hooks/useRecords';
-import { useViewerStore } from '@/store/viewerStore';
 import { getJudgingListHref } from '@/utils/results/links';
 
 export function NoResults(): ReactElement {
   const { t } = useTranslation();
   const { id } = useCompetition();
-  const isOrganiser = useViewerStore((viewer) => findRole(viewer, id) === 'organiser');
+  const isOrganiser = useIsOrganiser(id);
   const action = isOrganiser
     ? { label: t('judging.title'), href: getJudgingListHref(id) }
     : { label: t('sections.schedule'), href: `/competitions/${id}/schedule`, variant: 'secondary' as const };

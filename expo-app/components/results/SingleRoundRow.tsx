@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildCellView, buildRowView, describeCell, type RoundColumn } from '@/utils/results/standingsView';
+import { joinLabelParts } from '@/utils/text/accessibilityLabel';
 import { CardRowContent } from './CardRowContent';
 import { EntrantName } from './EntrantName';
 import { RankBadge } from './RankBadge';
@@ -21,9 +22,7 @@ export const SingleRoundRow = memo(function SingleRoundRow({
   const rowView = buildRowView(t, view, row);
   const cellView = buildCellView(view, row, column);
   const totalText = t('results.labelledValue', { label: t('results.total'), value: rowView.totalText });
-  const label = [roundRank, rowView.name, describeCell(t, view, cellView), totalText]
-    .filter(Boolean)
-    .join(', ');
+  const label = joinLabelParts([roundRank, rowView.name, describeCell(t, view, cellView), totalText]);
   return (
     <StandingsRowFrame {...props} label={label} hasTopEdge={index === 0}>
       <CardRowContent

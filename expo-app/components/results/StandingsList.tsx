@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
-import { useIsStarred } from '@/hooks/results/useStandingsView';
+import { useIsStarred } from '@/hooks/results/useIsStarred';
 import type { RoundColumn, StandingsView } from '@/utils/results/standingsView';
 import { OverallRow } from './OverallRow';
 import { SingleRoundRow } from './SingleRoundRow';

@@ -25,14 +25,17 @@ export function EntryActions({
 }: EntryActionsProps): ReactElement {
   const { t } = useTranslation();
   const competition = useCompetition();
-  const withdrawal = useRosterMutation(competition, {
+  const withdrawMutation = useRosterMutation(competition, {
     mutationFn: (withdrawn: boolean) => api.patch(path, { withdrawn }),
   });
-  const anonymisation = useRosterMutation(competition, {
+  const anonymiseMutation = useRosterMutation(competition, {
     mutationFn: () => api.post(`${path}/anonymise`),
     onSuccess: onErased,
   });
-  const removal = useRosterMutation(competition, { mutationFn: () => api.delete(path), onSuccess: onErased });
+  const removeMutation = useRosterMutation(competition, {
+    mutationFn: () => api.delete(path),
+    onSuccess: onErased,
+  });
 
   async function withdrawEntry(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -40,7 +43,7 @@ export function EntryActions({
       message: t('roster.withdrawHint'),
       confirmLabel: t('roster.withdraw'),
     });
-    if (isConfirmed) withdrawal.mutate(true);
+    if (isConfirmed) withdrawMutation.mutate(true);
   }
 
   async function anonymiseEntry(): Promise<void> {
@@ -50,7 +53,7 @@ export function EntryActions({
       confirmLabel: t('roster.anonymise'),
       isDestructive: true,
     });
-    if (isConfirmed) anonymisation.mutate();
+    if (isConfirmed) anonymiseMutation.mutate();
   }
 
   async function removeEntry(): Promise<void> {
@@ -60,7 +63,7 @@ export function EntryActions({
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) removal.mutate();
+    if (isConfirmed) removeMutation.mutate();
   }
 
   return (
@@ -70,7 +73,7 @@ export function EntryActions({
           icon="enter"
           tone="success"
           title={t('roster.reinstate')}
-          onPress={() => withdrawal.mutate(false)}
+          onPress={() => withdrawMutation.mutate(false)}
         />
       ) : (
         <ListRow

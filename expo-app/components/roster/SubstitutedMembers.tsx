@@ -13,7 +13,7 @@ import { AthleteRow } from './AthleteRow';
 export function SubstitutedMembers({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation();
   const competition = useCompetition();
-  const undoing = useRosterMutation(competition, {
+  const undoMutation = useRosterMutation(competition, {
     mutationFn: (substituteId: string) =>
       api.delete(`/competitions/${competition.id}/teams/${team.id}/substitutions/${substituteId}`),
   });
@@ -31,8 +31,8 @@ export function SubstitutedMembers({ team }: { team: Team }): ReactElement {
                 icon="arrow-undo"
                 tone="muted"
                 label={t('roster.undoSubstitution', { name: getAthleteName(t, member) })}
-                disabled={undoing.isPending}
-                onPress={() => undoing.mutate(member.id)}
+                disabled={undoMutation.isPending}
+                onPress={() => undoMutation.mutate(member.id)}
               />
             )
           }

@@ -30,7 +30,7 @@ export function SubstitutionDialog({ team, athletes, onClose }: SubstitutionDial
   const reserves = athletes.filter(
     ({ id, withdrawn }) => !withdrawn && !members.some((member) => member.id === id),
   );
-  const saving = useRosterMutation(competition, {
+  const saveMutation = useRosterMutation(competition, {
     mutationFn: (substitution: Substitution) =>
       api.post(`/competitions/${competition.id}/teams/${team.id}/substitutions`, substitution),
     onSuccess: onClose,
@@ -44,8 +44,8 @@ export function SubstitutionDialog({ team, athletes, onClose }: SubstitutionDial
           <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
           <Button
             label={t('roster.substitute')}
-            isLoading={saving.isPending}
-            onPress={handleSubmit((substitution) => saving.mutate(substitution))}
+            isLoading={saveMutation.isPending}
+            onPress={handleSubmit((substitution) => saveMutation.mutate(substitution))}
           />
         </>
       }

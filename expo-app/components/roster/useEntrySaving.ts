@@ -46,7 +46,7 @@ export function useEntrySaving({
     showToast({ tone: 'success', message: t('common.saved') });
   }
 
-  const saving = useRosterMutation(competition, {
+  const saveMutation = useRosterMutation(competition, {
     mutationFn: (input: object) =>
       initialEntry
         ? api.patch(`${collectionPath}/${initialEntry.id}`, selectChangedFields(input, initialEntry))
@@ -58,5 +58,5 @@ export function useEntrySaving({
       else showToast({ tone: 'danger', message });
     },
   });
-  return { saveEntry: (input) => saving.mutate(input), isSaving: saving.isPending, leaveScreen };
+  return { saveEntry: (input) => saveMutation.mutate(input), isSaving: saveMutation.isPending, leaveScreen };
 }

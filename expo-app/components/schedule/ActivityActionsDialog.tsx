@@ -26,12 +26,12 @@ export function ActivityActionsDialog({
   const { getActivityPath, changedPaths } = useActivityEditing();
   const { id, title, provisional, cancelled, version } = activity;
   const path = getActivityPath(activity);
-  const update = useServerMutation({
+  const updateMutation = useServerMutation({
     mutationFn: (changes: ActivityChanges) => api.patch(path, { ...changes, version }),
     changedPaths,
     onSuccess: onClose,
   });
-  const deletion = useServerMutation({
+  const deleteMutation = useServerMutation({
     mutationFn: () => api.delete(path),
     changedPaths,
     onSuccess: onClose,
@@ -54,11 +54,12 @@ export function ActivityActionsDialog({
 
   async function cancelActivity(): Promise<void> {
     const isConfirmed = await confirmRemoval(t('activity.cancel'), t('activity.cancelMessage', { title }));
-    if (isConfirmed) update.mutate({ cancelled: true });
+    if (isConfirmed) updateMutation.mutate({ cancelled: true });
   }
 
   async function deleteActivity(): Promise<void> {
-    if (await confirmRemoval(t('activity.delete'), t('activity.deleteMessage', { title }))) deletion.mutate();
+    if (await confirmRemoval(t('activity.delete'), t('activity.deleteMessage', { title })))
+      deleteMutation.mutate();
   }
 
   const actions: (ButtonProps | false)[] = [
@@ -67,13 +68,17 @@ export function ActivityActionsDialog({
         label: t('activity.confirm'),
         icon: 'checkmark-circle',
         variant: 'primary',
-        onPress: () => update.mutate({ provisional: false }),
+        onPress: () => updateMutation.mutate({ provisional: false }),
       },
     { label: t('common.edit'), icon: 'create-outline', onPress: () => openForm('activityId') },
     { label: t('common.copy'), icon: 'copy-outline', onPress: () => openForm('copyId') },
     !cancelled && { label: t('activity.delayDay'), icon: 'time-outline', onPress: onDelay },
     cancelled
-      ? { label: t('activity.restore'), icon: 'refresh', onPress: () => update.mutate({ cancelled: false }) }
+      ? {
+          label: t('activity.restore'),
+          icon: 'refresh',
+          onPress: () => updateMutation.mutate({ cancelled: false }),
+        }
       : { label: t('activity.cancel'), icon: 'close-circle-outline', onPress: cancelActivity },
     { label: t('activity.delete'), icon: 'trash-outline', variant: 'danger', onPress: deleteActivity },
   ];
@@ -85,7 +90,7 @@ export function ActivityActionsDialog({
           <Button
             key={action.label}
             variant="secondary"
-            disabled={update.isPending || deletion.isPending}
+            disabled={updateMutation.isPending || deleteMutation.isPending}
             {...action}
           />
         ))}

@@ -14,6 +14,7 @@ import { useStatus } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
 import { joinDetails } from '@/utils/bidi';
+import { joinLabelParts } from '@/utils/text/accessibilityLabel';
 import { useSchedulePresentation } from './scheduleContext';
 import { useActivityDetails } from './useActivityDetails';
 
@@ -48,7 +49,7 @@ export function ActivityCard({ activity, isInColumn = false }: ActivityCardProps
     <Card
       variant={provisional && !cancelled ? 'dashed' : 'plain'}
       isPadded={false}
-      label={description.filter(Boolean).join(', ')}
+      label={joinLabelParts(description)}
       onPress={getPressHandler?.(activity)}
       className="gap-2 p-3"
     >

@@ -14,7 +14,7 @@ interface CalendarButtonProps {
 
 export function CalendarButton({ path, params, name }: CalendarButtonProps): ReactElement {
   const { t } = useTranslation();
-  const calendarExport = useServerMutation({
+  const exportMutation = useServerMutation({
     async mutationFn() {
       const content = await api.get<string>(`${path}/calendar`, params);
       await shareFile({ fileName: `${name}.ics`, mimeType: 'text/calendar', content });
@@ -25,8 +25,8 @@ export function CalendarButton({ path, params, name }: CalendarButtonProps): Rea
       variant="secondary"
       icon="calendar-outline"
       label={t('schedule.addToCalendar')}
-      isLoading={calendarExport.isPending}
-      onPress={() => calendarExport.mutate()}
+      isLoading={exportMutation.isPending}
+      onPress={() => exportMutation.mutate()}
       className="mt-1 self-center"
     />
   );

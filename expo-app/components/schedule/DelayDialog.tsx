@@ -46,7 +46,7 @@ export function DelayDialog({ activities, initialActivity, onClose }: DelayDialo
   );
   const delayedActivities = listDelayedActivities(activities, firstActivity, zone);
 
-  const delay = useServerMutation({
+  const delayMutation = useServerMutation({
     mutationFn: () =>
       api.post(`${getActivityPath(firstActivity)}/delay`, { version: firstActivity.version, minutes }),
     changedPaths,
@@ -68,8 +68,8 @@ export function DelayDialog({ activities, initialActivity, onClose }: DelayDialo
         <Button
           label={t('activity.delay', { count: delayedActivities.length })}
           disabled={!isValid}
-          isLoading={delay.isPending}
-          onPress={() => delay.mutate()}
+          isLoading={delayMutation.isPending}
+          onPress={() => delayMutation.mutate()}
           className="grow"
         />
       }

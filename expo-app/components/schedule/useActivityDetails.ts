@@ -6,7 +6,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useSchedulePresentation } from './scheduleContext';
 import { buildClashTag, findSportTag, type Tag } from './tags';
 
-export interface ActivityDetails {
+interface ActivityDetails {
   /** "until 15:30" */
   endText: string;
   sportTag: Tag | null;

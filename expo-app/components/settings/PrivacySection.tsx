@@ -9,7 +9,7 @@ import { confirmAction } from '@/store/confirmStore';
 
 export function PrivacySection(): ReactElement {
   const { t } = useTranslation();
-  const forgetting = useServerMutation({ mutationFn: forgetDevice });
+  const forgetMutation = useServerMutation({ mutationFn: forgetDevice });
 
   async function confirmForgetting(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -18,7 +18,7 @@ export function PrivacySection(): ReactElement {
       confirmLabel: t('settings.forget'),
       isDestructive: true,
     });
-    if (isConfirmed) forgetting.mutate();
+    if (isConfirmed) forgetMutation.mutate();
   }
 
   return (
@@ -42,7 +42,7 @@ export function PrivacySection(): ReactElement {
         variant="danger"
         icon="trash-outline"
         label={t('settings.forget')}
-        isLoading={forgetting.isPending}
+        isLoading={forgetMutation.isPending}
         onPress={confirmForgetting}
       />
     </>

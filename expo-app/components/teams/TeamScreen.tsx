@@ -19,6 +19,7 @@ import { useSectionAccess } from '@/hooks/useSectionQuery';
 import { refreshPath } from '@/services/queryClient';
 import { describeMemberRounds, getAthleteName } from '@/utils/athleteText';
 import { joinDetails } from '@/utils/bidi';
+import { getEntrantHref } from '@/utils/results/links';
 import { describeTeam } from './entry';
 
 export function TeamScreen(): ReactElement {
@@ -55,7 +56,7 @@ export function TeamScreen(): ReactElement {
                 title={disciplineName}
                 subtitle={t('manifest.rank', { rank })}
                 label={joinDetails(disciplineName, t('manifest.rank', { rank }))}
-                href={`${path}/entrants/${team.id}?discipline=${disciplineId}`}
+                href={getEntrantHref({ competitionId: competition.id, id: disciplineId }, team.id)}
               />
             ))}
           </RowGroup>

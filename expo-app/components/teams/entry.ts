@@ -7,7 +7,7 @@ import { joinDetails } from '@/utils/bidi';
 /** A team, or an athlete who is in no team. */
 export type Entry = Team | Athlete;
 
-export interface EntryText {
+interface EntryText {
   name: string;
   details: string;
   memberNames: string;

@@ -2,10 +2,6 @@ import type { ReactElement } from 'react';
 import { DialogFrame, type DialogFrameProps } from './DialogFrame';
 import { DialogOverlays } from './Overlays';
 
-interface DialogProps extends Omit<DialogFrameProps, 'overlay'> {
-  isOpen?: boolean;
-}
-
-export function Dialog({ isOpen = true, ...props }: DialogProps): ReactElement | null {
-  return isOpen ? <DialogFrame {...props} overlay={<DialogOverlays />} /> : null;
+export function Dialog(props: Omit<DialogFrameProps, 'overlay'>): ReactElement {
+  return <DialogFrame {...props} overlay={<DialogOverlays />} />;
 }

@@ -8,17 +8,19 @@ interface FollowButtonProps extends Pick<Follow, 'kind' | 'id'> {
   name: string;
   /** Shows only an icon. */
   isCompact?: boolean;
+  onFollow?: () => void;
 }
 
-export function FollowButton({ kind, id, name, isCompact }: FollowButtonProps): ReactElement {
+export function FollowButton({ kind, id, name, isCompact, onFollow }: FollowButtonProps): ReactElement {
   const { t } = useTranslation();
   const isFollowed = useFollowStore(({ follows }) => follows.some((follow) => follow.id === id));
   const description = isFollowed ? t('follow.followingName', { name }) : t('follow.followName', { name });
   const icon = isFollowed ? 'bookmark' : 'bookmark-outline';
 
   function toggleFollow(): void {
-    if (isFollowed) removeFollow(id);
-    else addFollow(kind, id);
+    if (isFollowed) return removeFollow(id);
+    onFollow?.();
+    addFollow(kind, id);
   }
 
   if (isCompact)

@@ -30,8 +30,8 @@ export function OptionDialog<Value>({
   onClose,
 }: OptionDialogProps<Value>): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const matches = options.filter(({ label, description }) => matchesQuery(query, [label, description]));
+  const [searchText, setSearchText] = useState('');
+  const matches = options.filter(({ label, description }) => matchesQuery(searchText, [label, description]));
 
   function renderOption(option: Option<Value>): ReactElement {
     const isSelected = option.value === value;
@@ -73,7 +73,7 @@ export function OptionDialog<Value>({
   }
   return (
     <Dialog title={title} onClose={onClose} isScrollable={false}>
-      <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
+      <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
       {matches.length === 0 && (
         <Text tone="muted" align="center">
           {t('common.noMatches')}

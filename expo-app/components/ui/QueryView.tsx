@@ -1,9 +1,8 @@
 import type { VenueZone } from '@loadcall/shared/time/venueTime';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { ErrorState } from './ErrorState';
 import { OfflineBanner } from './OfflineBanner';
-import { Skeleton } from './Skeleton';
+import { PendingState } from './PendingState';
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data>;
@@ -23,9 +22,8 @@ export function QueryView<Data>({
   hasOfflineBanner = true,
   children,
 }: QueryViewProps<Data>): ReactElement {
-  const { data, error } = query;
-  if (data === undefined)
-    return error ? <ErrorState error={error} onRetry={() => void query.refetch()} /> : <Skeleton />;
+  const { data } = query;
+  if (data === undefined) return <PendingState query={query} />;
   return (
     <>
       {hasOfflineBanner && <OfflineBanner updatedAtMs={query.dataUpdatedAt} zone={zone} />}

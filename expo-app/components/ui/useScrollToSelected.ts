@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import { Platform, type ScrollView, type View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
 
-export interface SelectionScroller {
+interface SelectionScroller {
   scrollViewRef: RefObject<ScrollView | null>;
   contentRef: RefObject<View | null>;
   selectedRef: RefObject<View | null>;

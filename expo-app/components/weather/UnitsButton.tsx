@@ -16,14 +16,15 @@ export function UnitsButton(): ReactElement {
         label={t('weather.unitsTitle')}
         onPress={() => setIsOpen(true)}
       />
-      <Dialog
-        isOpen={isOpen}
-        title={t('weather.unitsTitle')}
-        onClose={closeDialog}
-        actions={<Button label={t('common.done')} onPress={closeDialog} />}
-      >
-        <UnitControls />
-      </Dialog>
+      {isOpen && (
+        <Dialog
+          title={t('weather.unitsTitle')}
+          onClose={closeDialog}
+          actions={<Button label={t('common.done')} onPress={closeDialog} />}
+        >
+          <UnitControls />
+        </Dialog>
+      )}
     </>
   );
 }

@@ -14,7 +14,7 @@ export function WindDeskScreen(): ReactElement {
   const { t } = useTranslation();
   const competition = useCompetition();
   const { formatTimestamp } = useFormat();
-  const deletion = useReadingDeletion(competition.id);
+  const deleteMutation = useReadingDeletion(competition.id);
 
   async function removeReading({ id, measuredAt }: WindReading): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -23,7 +23,7 @@ export function WindDeskScreen(): ReactElement {
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate(id);
+    if (isConfirmed) deleteMutation.mutate(id);
   }
 
   return (

@@ -38,15 +38,15 @@ export function WindForms({ windLimitMs }: WindLimitInput): ReactElement {
   const limitForm = useZodForm(createWindLimitSchema(maxSpeed), {
     windLimitMs: windLimitMs && toFieldSpeed(windLimitMs),
   });
-  const readingCreation = useReadingCreation(competitionId);
-  const limitUpdate = useWindLimitUpdate(competitionId);
+  const readingMutation = useReadingCreation(competitionId);
+  const limitMutation = useWindLimitUpdate(competitionId);
   const isReadingChanged = Object.keys(readingForm.formState.dirtyFields).length > 0;
   const isLimitChanged = limitForm.formState.isDirty;
   useUnsavedChangesGuard(isReadingChanged || isLimitChanged);
 
   function postReading({ windMs, gustMs, windFromDeg }: Wind): void {
     const wind = { windMs: toSpeedMs(windMs), gustMs: gustMs && toSpeedMs(gustMs), windFromDeg };
-    readingCreation.mutate(wind, {
+    readingMutation.mutate(wind, {
       onSuccess() {
         readingForm.reset();
         showToast({ tone: 'success', message: t('common.saved') });
@@ -56,7 +56,7 @@ export function WindForms({ windLimitMs }: WindLimitInput): ReactElement {
 
   function saveLimit(values: WindLimitInput): void {
     const input = { windLimitMs: values.windLimitMs && toSpeedMs(values.windLimitMs) };
-    limitUpdate.mutate(input, {
+    limitMutation.mutate(input, {
       onSuccess() {
         limitForm.reset(values);
         showToast({ tone: 'success', message: t('common.saved') });
@@ -85,7 +85,7 @@ export function WindForms({ windLimitMs }: WindLimitInput): ReactElement {
         />
         <Button
           label={t('weather.postReading')}
-          isLoading={readingCreation.isPending}
+          isLoading={readingMutation.isPending}
           onPress={readingForm.handleSubmit(postReading)}
         />
       </Card>
@@ -100,7 +100,7 @@ export function WindForms({ windLimitMs }: WindLimitInput): ReactElement {
         {isLimitChanged && (
           <Button
             label={t('common.save')}
-            isLoading={limitUpdate.isPending}
+            isLoading={limitMutation.isPending}
             onPress={limitForm.handleSubmit(saveLimit)}
           />
         )}

@@ -10,14 +10,14 @@ import type { PushGateway } from '@/services/push/pushGateway';
 import { markAlertHandled } from '@/store/alertStore';
 import { useOpenThreadStore } from '@/store/openThreadStore';
 import { useViewerStore } from '@/store/viewerStore';
-import { buildThreadPath } from '@/utils/threadPath';
+import { getThreadHref } from '@/utils/threadPath';
 
 function buildAlert(t: TFunction, message: PushMessage, { name }: Competition): Alert {
   const { id, kind } = message;
   if (message.kind === 'message') {
     const title =
       message.senderRole === 'organiser' ? t('alerts.organiserMessage') : t('alerts.participantMessage');
-    return { id, kind, title, body: name, path: buildThreadPath(message) };
+    return { id, kind, title, body: name, path: getThreadHref(message) };
   }
   const title = message.priority ? t('alerts.priorityNotice', { name }) : t('alerts.notice', { name });
   return { id, kind, title, body: message.title, path: `/competitions/${message.competitionId}/notices` };

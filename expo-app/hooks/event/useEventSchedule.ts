@@ -13,14 +13,14 @@ import { useClashes, useJoinedSports } from './useJoinedSports';
 export const JOINED_SPORTS_FILTER = 'joined';
 export const ALL_SPORTS_FILTER = 'all';
 
-export interface SportSelection {
+interface SportSelection {
   /** One of the two constants, or a sport's id. */
   filter: string;
   /** Joined sports first. */
   sports: Competition[];
 }
 
-export interface EventSchedule extends SportSelection {
+interface EventSchedule extends SportSelection {
   query: UseQueryResult<unknown>;
   activities: Activity[] | undefined;
   clashes: Clashes;

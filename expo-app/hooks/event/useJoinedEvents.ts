@@ -5,7 +5,7 @@ import { hasErrorCode } from '@/services/requestError';
 import { useFollowStore } from '@/store/followStore';
 import { useJoinedCompetitionIds } from '../useJoinedCompetitions';
 
-export interface JoinedEvents {
+interface JoinedEvents {
   /** The most recent start first. */
   events: MultiSportEvent[];
   /** The queries of records that are not cached and have not loaded. A deleted record is not among them. */

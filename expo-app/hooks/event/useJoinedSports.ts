@@ -7,7 +7,7 @@ import { useFollowStore } from '@/store/followStore';
 import { useViewerStore } from '@/store/viewerStore';
 import { useEvent } from '../useEvent';
 
-export interface JoinedSports {
+interface JoinedSports {
   joinedSports: Competition[];
   joinedIds: string[];
 }

@@ -2,6 +2,7 @@ import type { Aircraft, Manifest, PendingRound } from '@loadcall/shared/models/m
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { createContext, use, useEffect } from 'react';
+import { useOrganiserQuery } from '@/hooks/useOrganiserQuery';
 import { refreshPath } from '@/services/queryClient';
 import { useServerEvent } from '../useRealtime';
 import { useCompetition } from '../useRecords';
@@ -27,8 +28,7 @@ export function useDeskHref(): `/competitions/${string}/organise/manifest` {
 }
 
 export function useAircraft(): UseQueryResult<Aircraft[]> {
-  const { id } = useCompetition();
-  return useServerQuery(`/competitions/${id}/aircraft`, { topic: buildTopic('organise', id) });
+  return useOrganiserQuery(useCompetition(), 'aircraft');
 }
 
 /** Fetched again whenever a load or a score changes. */

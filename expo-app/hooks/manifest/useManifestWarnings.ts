@@ -5,7 +5,7 @@ import type { Tone } from '@/constants/tones';
 import { useFormat } from '../useFormat';
 import type { LiveManifest } from './useManifest';
 
-export interface ManifestWarning {
+interface ManifestWarning {
   kind: 'stale' | 'hold';
   message: string;
   detail?: string;

@@ -1,12 +1,11 @@
 import { findRole, isEventOrganiser } from '@loadcall/shared/access/viewer';
 import type { Activity } from '@loadcall/shared/models/activity';
 import type { Competition } from '@loadcall/shared/models/competition';
-import { useQuery } from '@tanstack/react-query';
-import { buildEventQuery } from '@/services/records';
+import { useOrganisedEvent } from '@/hooks/access/useRole';
 import { useViewerStore } from '@/store/viewerStore';
 import { useCompetition } from '../useRecords';
 
-export interface ActivityEditing {
+interface ActivityEditing {
   /** The sports of the competition's event that the user organises. Empty outside an event. */
   organisedSports: Competition[];
   canEditWholeEvent: boolean;
@@ -19,9 +18,10 @@ export interface ActivityEditing {
 
 /** What an organiser of the current competition may edit, and where. */
 export function useActivityEditing(): ActivityEditing {
-  const { id, eventId } = useCompetition();
+  const competition = useCompetition();
+  const { id, eventId } = competition;
   const viewer = useViewerStore();
-  const { data: event } = useQuery({ ...buildEventQuery(eventId ?? ''), enabled: eventId !== null });
+  const event = useOrganisedEvent(competition);
 
   function getListPath(sportId: string | null): string {
     return sportId ? `/competitions/${sportId}/activities` : `/events/${eventId}/activities`;

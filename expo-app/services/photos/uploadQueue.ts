@@ -2,7 +2,7 @@ import { findRole } from '@loadcall/shared/access/viewer';
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
 import { MutationObserver } from '@tanstack/react-query';
 import { Platform } from 'react-native';
-import { useConnectionStore } from '@/store/connectionStore';
+import { addOnlineListener } from '@/store/connectionStore';
 import { removeUpload, updateUpload, usePhotoUploadStore, type PhotoUpload } from '@/store/photoUploadStore';
 import { useViewerStore } from '@/store/viewerStore';
 import { appendFile, deleteTemporaryFile } from '../files/fileContent';
@@ -70,10 +70,7 @@ function shouldResumeUpload({ error, failureCount }: PhotoUpload): boolean {
 }
 
 // This module loads with the upload screen, and its queue lasts as long as the app.
-useConnectionStore.subscribe(({ isOnline }, previousState) => {
-  if (!isOnline || previousState.isOnline) return;
-  enqueueUploads(listUploads().filter(shouldResumeUpload));
-});
+addOnlineListener(() => enqueueUploads(listUploads().filter(shouldResumeUpload)));
 
 addRightsReductionListener(() => {
   for (const { id, competitionId } of listUploads()) {

@@ -18,13 +18,14 @@ export interface ScoreFormat {
 /** Writes a discipline's scores with the decimal separator of the user's language. */
 export function createScoreFormat(rules: ScoringRules, { formatNumber }: Formatter): ScoreFormat {
   const decimalSeparator = formatNumber(1.5).charAt(1);
-  const localize = (text: string): string => text.replace('.', decimalSeparator);
+  const localizeDecimal = (text: string): string => text.replace('.', decimalSeparator);
   const averageDecimals = Math.max(1, rules.decimals);
   return {
     decimalSeparator,
-    formatCell: (cell) => localize(formatCell(cell, rules)) || BLANK_TEXT,
-    formatTotal: (total) => localize(formatTotal(total, rules)),
-    formatGap: (gap) => isolateText((gap < 0 ? '−' : '+') + localize(formatTotal(Math.abs(gap), rules))),
+    formatCell: (cell) => localizeDecimal(formatCell(cell, rules)) || BLANK_TEXT,
+    formatTotal: (total) => localizeDecimal(formatTotal(total, rules)),
+    formatGap: (gap) =>
+      isolateText((gap < 0 ? '−' : '+') + localizeDecimal(formatTotal(Math.abs(gap), rules))),
     formatAverage: (total, roundCount) =>
       formatNumber(toShownUnit(total, rules.decimals) / roundCount, {
         minimumFractionDigits: averageDecimals,

@@ -39,31 +39,33 @@ export function EntrantMenu({ desk, entrant }: { desk: ScoreDesk; entrant: Entra
         label={t('judging.moreActions')}
         onPress={() => setOpenDialog('menu')}
       />
-      <Dialog isOpen={openDialog === 'menu'} title={entrant.name} onClose={closeDialog}>
-        {!desk.selection.isJumpOff && (
+      {openDialog === 'menu' && (
+        <Dialog title={entrant.name} onClose={closeDialog}>
+          {!desk.selection.isJumpOff && (
+            <Button
+              variant="secondary"
+              size="large"
+              icon="cut-outline"
+              label={t('results.marks.CUT')}
+              onPress={() => enterValue('CUT')}
+            />
+          )}
           <Button
             variant="secondary"
             size="large"
-            icon="cut-outline"
-            label={t('results.marks.CUT')}
-            onPress={() => enterValue('CUT')}
+            icon="backspace-outline"
+            label={t('judging.clearScore')}
+            onPress={() => enterValue('')}
           />
-        )}
-        <Button
-          variant="secondary"
-          size="large"
-          icon="backspace-outline"
-          label={t('judging.clearScore')}
-          onPress={() => enterValue('')}
-        />
-        <Button
-          variant="danger"
-          size="large"
-          icon="ban"
-          label={disqualifyLabel}
-          onPress={() => setOpenDialog('reason')}
-        />
-      </Dialog>
+          <Button
+            variant="danger"
+            size="large"
+            icon="ban"
+            label={disqualifyLabel}
+            onPress={() => setOpenDialog('reason')}
+          />
+        </Dialog>
+      )}
       {openDialog === 'reason' && (
         <ReasonDialog title={disqualifyLabel} isSaving={isPending} onSave={mutate} onClose={closeDialog}>
           <Text weight="bold">{entrant.name}</Text>

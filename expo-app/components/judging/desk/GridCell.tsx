@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ScoreDraft } from '@/store/scoreDraftStore';
+import { joinLabelParts } from '@/utils/text/accessibilityLabel';
 import type { DeskCell } from './deskCell';
 
 export type CellSelector = (entrantId: string, round: RoundAddress) => void;
@@ -38,7 +39,7 @@ export const GridCell = memo(function GridCell({
   return (
     <Touchable
       tabIndex={-1}
-      label={labelParts.filter(Boolean).join(', ')}
+      label={joinLabelParts(labelParts)}
       onPress={() => onSelect(entrantId, round)}
       className={`min-h-11 flex-row items-center justify-center gap-1 rounded-lg web:hover:bg-raised ${backgroundClass}`}
     >

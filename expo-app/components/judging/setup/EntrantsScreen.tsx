@@ -28,7 +28,7 @@ import { EntryRow } from './EntryRow';
 function EntryList({ sheet: { discipline, entrants } }: { sheet: ScoreSheet }): ReactElement {
   const { t } = useTranslation();
   const candidates = useEntryCandidates(discipline);
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [className, setClassName] = useState<string | null>(null);
   const [editedEntrants, setEditedEntrants] = useState<EntryCandidate[] | null>(null);
   const entered = editedEntrants ?? entrants;
@@ -43,7 +43,7 @@ function EntryList({ sheet: { discipline, entrants } }: { sheet: ScoreSheet }): 
 
   function applyFilters(items: EntryCandidate[]): EntryCandidate[] {
     return filterByClass(items, className).filter(
-      ({ name, bib, delegation }) => !query || matchesQuery(query, [name, bib, delegation]),
+      ({ name, bib, delegation }) => !searchText || matchesQuery(searchText, [name, bib, delegation]),
     );
   }
   const enteredIds = new Set(entered.map(({ id }) => id));
@@ -70,7 +70,7 @@ function EntryList({ sheet: { discipline, entrants } }: { sheet: ScoreSheet }): 
 
   const header = (
     <>
-      <SearchField label={t('results.search')} value={query} onChangeText={setQuery} />
+      <SearchField label={t('results.search')} value={searchText} onChangeText={setSearchText} />
       <ClassChips classNames={listClasses(candidates)} value={className} onChange={setClassName} />
       <View className="flex-row flex-wrap gap-2">
         <Button
@@ -120,7 +120,7 @@ function EntryList({ sheet: { discipline, entrants } }: { sheet: ScoreSheet }): 
         empty={
           <EmptyState
             icon="people"
-            title={query ? t('common.noMatches') : t('judging.noEntrants')}
+            title={searchText ? t('common.noMatches') : t('judging.noEntrants')}
             action={rosterAction}
           />
         }

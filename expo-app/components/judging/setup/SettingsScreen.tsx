@@ -22,14 +22,14 @@ function SettingsForm({ discipline }: { discipline: Discipline }): ReactElement 
   const { t } = useTranslation();
   const { control, formState, handleSubmit, reset } = useZodForm(createDisciplineFormSchema(t), discipline);
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
-  const update = useDisciplineMutation(
+  const updateMutation = useDisciplineMutation(
     (values: DisciplineFormValues) => api.patch(getDisciplinePath(discipline), values),
     () => {
       allowLeaving();
       goBack(getJudgingHref(discipline));
     },
   );
-  const deletion = useDisciplineMutation(
+  const deleteMutation = useDisciplineMutation(
     () => api.delete(getDisciplinePath(discipline)),
     () => {
       allowLeaving();
@@ -44,7 +44,7 @@ function SettingsForm({ discipline }: { discipline: Discipline }): ReactElement 
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate();
+    if (isConfirmed) deleteMutation.mutate();
   }
 
   return (
@@ -56,8 +56,8 @@ function SettingsForm({ discipline }: { discipline: Discipline }): ReactElement 
       footer={
         <SaveBar
           isVisible={formState.isDirty}
-          isSaving={update.isPending}
-          onSave={handleSubmit((values) => update.mutate(values))}
+          isSaving={updateMutation.isPending}
+          onSave={handleSubmit((values) => updateMutation.mutate(values))}
           onDiscard={() => reset()}
         />
       }
@@ -68,7 +68,7 @@ function SettingsForm({ discipline }: { discipline: Discipline }): ReactElement 
         variant="danger"
         icon="trash-outline"
         label={t('judging.delete')}
-        isLoading={deletion.isPending}
+        isLoading={deleteMutation.isPending}
         onPress={confirmDeletion}
         className="mt-4"
       />

@@ -6,7 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { FormNumberField, FormTextField } from '@/components/ui/form/FormFields';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { useDeskRequest } from '@/hooks/manifest/useDeskRequest';
-import { confirmDiscard } from '@/hooks/useUnsavedChangesGuard';
+import { useGuardedClose } from '@/hooks/useUnsavedChangesGuard';
 
 const formSchema = aircraftInputSchema.extend({ capacity: capacitySchema });
 
@@ -25,14 +25,11 @@ export function AircraftDialog({
     handleSubmit,
     formState: { isDirty },
   } = useZodForm(formSchema, { name: aircraft?.name ?? '', capacity: aircraft?.capacity ?? undefined });
+  const closeDialog = useGuardedClose(isDirty, onClose);
   const subpath = aircraft ? `aircraft/${aircraft.id}` : 'aircraft';
   const saveAircraft = handleSubmit((data) =>
     request.mutate({ method: aircraft ? 'PUT' : 'POST', subpath, data }),
   );
-
-  async function closeDialog(): Promise<void> {
-    if (!isDirty || (await confirmDiscard(t))) onClose();
-  }
 
   const actions = (
     <>

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
-import { QueryView } from '@/components/ui/QueryView';
+import { PendingState } from '@/components/ui/PendingState';
 import { Screen } from '@/components/ui/Screen';
 import { useCheckIn } from '@/hooks/manifest/useCheckIn';
 import { DeskContext } from '@/hooks/manifest/useDeskData';
@@ -25,7 +25,7 @@ export function DeskLayout(): ReactElement {
   if (!manifest) {
     return (
       <Screen title={t('manifestDesk.title')} backHref={`/competitions/${competition.id}/organise`}>
-        {isClosed ? <ManifestClosed /> : <QueryView query={query}>{() => null}</QueryView>}
+        {isClosed ? <ManifestClosed /> : <PendingState query={query} />}
       </Screen>
     );
   }

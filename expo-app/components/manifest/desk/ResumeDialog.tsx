@@ -26,7 +26,7 @@ export function ResumeDialog({ hold, onClose }: { hold: Hold; onClose: () => voi
   });
   const input = resumeInputSchema.safeParse(useWatch({ control })).data;
   const shiftedCalls = shiftWaitingCalls(loads, input?.shiftMinutes ?? 0, getServerNow());
-  const resume = handleSubmit(({ shiftMinutes }) =>
+  const resumeJumping = handleSubmit(({ shiftMinutes }) =>
     request.mutate({ method: 'POST', subpath: 'manifest/resume', data: { shiftMinutes, revision } }),
   );
   return (
@@ -39,7 +39,7 @@ export function ResumeDialog({ hold, onClose }: { hold: Hold; onClose: () => voi
           icon="play"
           size="large"
           isLoading={request.isPending}
-          onPress={resume}
+          onPress={resumeJumping}
         />
       }
     >
