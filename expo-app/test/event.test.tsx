@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { EventNoticesScreen } from '@/components/event/EventNoticesScreen';
 import { EventScheduleScreen } from '@/components/event/EventScheduleScreen';
 import { MyEventScreen } from '@/components/event/MyEventScreen';
 import { TodayScreen } from '@/components/event/TodayScreen';
@@ -8,8 +9,9 @@ import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
 import { EventContext } from '@/hooks/useEvent';
 import { shareFile } from '@/services/files/shareFile';
 import { addFollow, removeFollow } from '@/store/followStore';
+import { pressButton } from './support/actions';
 import { ErrorResponse } from './support/fakeApi';
-import { buildCompetition } from './support/records';
+import { buildCompetition, buildNotice, buildOrganiser } from './support/records';
 import { advanceTime, renderScreen } from './support/renderApp';
 
 jest.mock('@/services/files/shareFile', () => ({ shareFile: jest.fn() }));
@@ -42,12 +44,12 @@ beforeEach(() => {
 });
 
 describe('My Event', () => {
-  function renderEventScreen(element, sports = [parachuting, orienteering]) {
+  function renderEventScreen(element, sports = [parachuting, orienteering], notices = []) {
     const event = { ...DATES, id: 'games', name: 'Sierra Games', zone: parachuting.zone, sports };
     sports.forEach(({ id }) => addFollow('competition', id));
     return renderScreen(<EventContext value={event}>{element}</EventContext>, {
       responses: {
-        'GET /events/games/feed': { activities: [jump, sprint], notices: [] },
+        'GET /events/games/feed': { activities: [jump, sprint], notices },
         'GET /events/games/calendar': ({ params }) => `Calendar of ${params.sports}`,
       },
     });
@@ -58,6 +60,23 @@ describe('My Event', () => {
 
     expect(screen.getByRole('button', { name: 'Search' })).toBeOnTheScreen();
   });
+
+  test.each([
+    [0, 1],
+    [5, 0],
+  ])(
+    '30 notices of which %i are pinned get %i buttons for older ones',
+    async (pinnedCount, expectedCount) => {
+      const notices = Array.from({ length: 30 }, (_, index) =>
+        buildNotice({ id: `notice-${index}`, competitionId: parachuting.id, pinned: index < pinnedCount }),
+      );
+
+      await renderEventScreen(<EventNoticesScreen />, [parachuting], notices);
+      await screen.findAllByText('Landing area moved');
+
+      expect(screen.queryAllByRole('button', { name: /older/ })).toHaveLength(expectedCount);
+    },
+  );
 
   test('an activity leaves Up next when it ends', async () => {
     await renderEventScreen(<TodayScreen />);
@@ -104,19 +123,13 @@ describe('My Event', () => {
 
 describe('an organiser on a bad connection', () => {
   const LIST_PATH = '/competitions/parachuting/activities';
-  const account = { id: 'director', roles: [{ competitionId: parachuting.id, role: 'organiser' }] };
 
   function renderAsOrganiser(element, responses) {
     return renderScreen(element, {
       competition: parachuting,
-      viewer: { account, participations: [] },
+      viewer: buildOrganiser(parachuting.id),
       responses,
     });
-  }
-
-  async function pressButton(name: string) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await advanceTime(10);
   }
 
   test('a delay that is repeated after a lost response names the old version', async () => {

@@ -1,20 +1,24 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { printAsync } from 'expo-print';
 import { AppState } from 'react-native';
 import { DeskLayout } from '@/components/manifest/desk/DeskLayout';
 import { DeskScreen } from '@/components/manifest/desk/DeskScreen';
 import { ManifestScreen } from '@/components/manifest/ManifestScreen';
 import { NextCallCard } from '@/components/manifest/NextCallCard';
+import { Overlays } from '@/components/ui/Overlays';
 import { CompetitionContext } from '@/hooks/useRecords';
 import { addStar } from '@/store/followStore';
 import { describeLoad } from '@/utils/loadText';
 import { buildGuestSlots, buildLoad, buildManifest } from '../../test/manifestBuilders';
-import { buildCompetition } from './support/records';
+import { changeAppState, pressButton } from './support/actions';
+import { buildCompetition, getTimestampIn } from './support/records';
 import { advanceTime, renderRoutes, renderScreen } from './support/renderApp';
 
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: async () => {},
@@ -29,10 +33,6 @@ const competitionId = 'sierra-open';
 const MANIFEST_ROUTE = `GET /competitions/${competitionId}/manifest`;
 const CHECK_IN_ROUTE = `POST /competitions/${competitionId}/manifest/check-in`;
 const STALE_BANNER_PATTERN = /^Manifest not updating – last update/;
-
-function getTimestampIn(durationMs) {
-  return new Date(Date.now() + durationMs).toISOString();
-}
 
 function buildCurrentManifest() {
   const slots = [{ jumperName: 'Ana Ruiz', position: 1, teamId: 'spain', teamName: 'Spain' }];
@@ -57,10 +57,6 @@ async function emitLoadChange(socket, manifest, changes) {
   const load = { ...manifest.loads[1], ...changes, version: 2 };
   await socket.emitEvent('load', { revision: manifest.revision + 1, updatedAt: getTimestampIn(0), load });
   await advanceTime(10);
-}
-
-async function changeAppState(state) {
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
 }
 
 describe('the manifest', () => {
@@ -176,6 +172,7 @@ describe('the desk', () => {
       return (
         <CompetitionContext value={competition}>
           <DeskLayout />
+          <Overlays />
         </CompetitionContext>
       );
     }
@@ -193,6 +190,25 @@ describe('the desk', () => {
     await advanceTime(61_000);
 
     expect(countRequests(api, CHECK_IN_ROUTE)).toBe(3);
+  });
+
+  test('closing the cancel dialog asks before it discards a typed reason', async () => {
+    await renderDesk();
+    await pressButton('Cancel load, Load 1');
+    fireEvent.changeText(screen.getByLabelText('Reason'), 'Refuelling');
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+
+  test('it reports a load sheet that failed to print', async () => {
+    printAsync.mockRejectedValueOnce(new Error('No print service'));
+    await renderDesk();
+
+    await pressButton('Print load sheet');
+
+    expect(screen.getByText('Something went wrong. Try again.')).toBeOnTheScreen();
   });
 
   test('it keeps the screen awake', async () => {

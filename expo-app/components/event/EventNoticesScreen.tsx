@@ -1,4 +1,3 @@
-import { RECENT_UNPINNED_NOTICE_COUNT } from '@loadcall/shared/constants/messaging';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import { useEventFeed } from '@/hooks/event/useEventFeed';
 import { useJoinedSports } from '@/hooks/event/useJoinedSports';
 import { useEvent } from '@/hooks/useEvent';
 import { useMarkNoticesSeen } from '@/hooks/useUnreadNotices';
+import { hasOlderNotices } from '@/utils/notices/recentNotices';
 import { EventNoticeCard } from './EventNoticeCard';
 import { ReservedSports } from './ReservedSports';
 
@@ -29,7 +29,7 @@ export function EventNoticesScreen(): ReactElement {
   const query = fullQuery.data ? fullQuery : recentQuery;
   useMarkNoticesSeen(query.data?.notices);
 
-  const canLoadOlder = !fullQuery.data && (query.data?.notices.length ?? 0) >= RECENT_UNPINNED_NOTICE_COUNT;
+  const canLoadOlder = !fullQuery.data && hasOlderNotices(recentQuery.data?.notices ?? []);
   const header = joinedSports.length === 0 && (
     <RowGroup>
       <ListRow

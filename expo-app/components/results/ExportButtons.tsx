@@ -27,10 +27,13 @@ export function ExportButtons({ view }: { view: StandingsView }): ReactElement {
   const { t } = useTranslation();
   const competition = useCompetition();
   const { formatDateTime } = useFormat();
-  const csvExport = useServerMutation({ mutationFn: () => shareCsv(view) });
+  const exportMutation = useServerMutation({ mutationFn: () => shareCsv(view) });
+  const printMutation = useServerMutation({ mutationFn: printSheet });
 
   function printResults(): void {
-    void printSheet(buildResultSheet(t, competition, view, formatDateTime(getServerNow(), competition.zone)));
+    printMutation.mutate(
+      buildResultSheet(t, competition, view, formatDateTime(getServerNow(), competition.zone)),
+    );
   }
 
   return (
@@ -46,8 +49,8 @@ export function ExportButtons({ view }: { view: StandingsView }): ReactElement {
         variant="secondary"
         icon="download-outline"
         label={t('results.exportCsv')}
-        isLoading={csvExport.isPending}
-        onPress={() => csvExport.mutate()}
+        isLoading={exportMutation.isPending}
+        onPress={() => exportMutation.mutate()}
         className="grow"
       />
     </View>

@@ -8,6 +8,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useDesk } from '@/hooks/manifest/useDeskData';
 import { useStatusChange } from '@/hooks/manifest/useStatusChange';
 import { useCompetition } from '@/hooks/useRecords';
+import { useGuardedClose } from '@/hooks/useUnsavedChangesGuard';
 import { LoadHeading } from '../LoadHeading';
 
 export function CancelLoadDialog({ load, onClose }: { load: Load; onClose: () => void }): ReactElement {
@@ -16,6 +17,7 @@ export function CancelLoadDialog({ load, onClose }: { load: Load; onClose: () =>
   const { countdownMode } = useDesk();
   const [cancelReason, setCancelReason] = useState('');
   const { changeStatus, isPending } = useStatusChange();
+  const closeDialog = useGuardedClose(cancelReason.trim() !== '', onClose);
 
   async function cancelLoad(): Promise<void> {
     if (await changeStatus(load, { status: 'cancelled', cancelReason })) onClose();
@@ -24,7 +26,7 @@ export function CancelLoadDialog({ load, onClose }: { load: Load; onClose: () =>
   return (
     <Dialog
       title={t('manifestDesk.cancelLoad')}
-      onClose={onClose}
+      onClose={closeDialog}
       actions={
         <Button
           variant="danger"

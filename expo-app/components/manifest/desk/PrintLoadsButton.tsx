@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { useFormat } from '@/hooks/useFormat';
 import { useCompetition } from '@/hooks/useRecords';
+import { useServerMutation } from '@/hooks/useServerMutation';
 import { printSheet } from '@/services/printing';
 import { buildLoadSheet } from '@/utils/loadSheet';
 
@@ -11,12 +12,13 @@ export function PrintLoadsButton({ loads }: { loads: Load[] }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormat();
   const competition = useCompetition();
+  const printMutation = useServerMutation({ mutationFn: printSheet });
   return (
     <IconButton
       icon="print-outline"
       label={t('manifestDesk.printSheet')}
       disabled={loads.length === 0}
-      onPress={() => void printSheet(buildLoadSheet(t, formatter, competition, loads))}
+      onPress={() => printMutation.mutate(buildLoadSheet(t, formatter, competition, loads))}
     />
   );
 }
