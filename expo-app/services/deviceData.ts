@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { reloadAppAsync } from 'expo';
 import { resetPersistedStores } from '@/store/persistedStore';
 import { clearFileCache } from './files/fileCache';
+import { restartApp } from './launch';
 import { queryClient } from './queryClient';
 import { signOut } from './session';
 
@@ -13,5 +13,5 @@ export async function forgetDevice(): Promise<void> {
   await clearFileCache();
   // Also covers the stores of screens that the web app has not loaded.
   await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
-  await reloadAppAsync('The device data was erased');
+  await restartApp('The device data was erased');
 }

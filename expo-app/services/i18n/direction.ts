@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { reloadAppAsync } from 'expo';
 import { I18nManager } from 'react-native';
+import { restartApp } from '../launch';
 
 const PENDING_DIRECTION_KEY = 'loadcall.pendingDirection';
 
@@ -14,5 +14,5 @@ export async function applyDirection(_language: string, isRtl: boolean): Promise
   const direction = isRtl ? 'rtl' : 'ltr';
   if ((await AsyncStorage.getItem(PENDING_DIRECTION_KEY)) === direction) return;
   await AsyncStorage.setItem(PENDING_DIRECTION_KEY, direction);
-  await reloadAppAsync('The layout direction changed');
+  await restartApp('The layout direction changed');
 }

@@ -3,18 +3,25 @@ import notifee, {
   AuthorizationStatus,
   EventType,
   type Event,
+  type Notification,
 } from '@notifee/react-native';
 import escapeHtml from 'escape-html';
 import { Platform } from 'react-native';
+import tokens from '@/constants/tokens.json';
 import type { Notifier } from './notifier';
 
 let pressListener: ((path: string) => void) | null = null;
 /** A press can start the app, and then arrives before there is a listener. */
 let pendingPath: string | null = null;
 
+function getPath(notification: Notification | undefined): string | null {
+  const path = notification?.data?.path;
+  return typeof path === 'string' ? path : null;
+}
+
 async function handleEvent({ type, detail }: Event): Promise<void> {
-  const path = detail.notification?.data?.path;
-  if (type !== EventType.PRESS || typeof path !== 'string') return;
+  const path = getPath(detail.notification);
+  if (type !== EventType.PRESS || !path) return;
   if (pressListener) pressListener(path);
   else pendingPath = path;
 }
@@ -45,9 +52,18 @@ export const localNotifier: Notifier = {
       title: encodeText(title),
       body: encodeText(body),
       data: { path },
-      android: { channelId, pressAction: { id: 'default' } },
+      android: {
+        channelId,
+        smallIcon: 'notification_icon',
+        color: tokens.light.accent,
+        pressAction: { id: 'default' },
+      },
       ios: { sound: 'default' },
     });
+  },
+  async getLaunchPath() {
+    // iOS keeps the press event until the app listens, and Android does not.
+    return Platform.OS === 'android' ? getPath((await notifee.getInitialNotification())?.notification) : null;
   },
   addPressListener(listener) {
     pressListener = listener;

@@ -26,6 +26,7 @@ export const localNotifier: Notifier = {
       pressListener?.(path);
     });
   },
+  getLaunchPath: async () => null,
   addPressListener(listener) {
     pressListener = listener;
     return () => {

@@ -12,6 +12,8 @@ export interface Notifier {
   hasPermission: () => Promise<boolean>;
   requestPermission: () => Promise<boolean>;
   showNotification: (notification: LocalNotification) => Promise<void>;
+  /** The path of a notification whose press launched the app and reaches no listener. */
+  getLaunchPath: () => Promise<string | null>;
   /** Returns a function that removes `listener`. */
   addPressListener: (listener: (path: string) => void) => () => void;
 }
