@@ -9,7 +9,7 @@ export interface FakeRequest {
   body: unknown;
 }
 
-/** By route: a body, an ErrorResponse, or a function of the request that returns one of them. */
+/** By route, or `*` for any other: a body, an ErrorResponse, or a function of the request that returns one of them. */
 export type FakeResponses = Record<string, unknown>;
 
 export class ErrorResponse {
@@ -36,7 +36,7 @@ export class FakeApi {
     if (this.isOffline) throw new Error('Network Error');
     this.requests.push(request);
 
-    const entry = this.responses[request.route] ?? new ErrorResponse(404, 'not_found');
+    const entry = this.responses[request.route] ?? this.responses['*'] ?? new ErrorResponse(404, 'not_found');
     const result = typeof entry === 'function' ? await entry(request) : entry;
     const response = { config, statusText: '', headers: { [SERVER_TIME_HEADER]: String(Date.now()) } };
     if (!(result instanceof ErrorResponse)) return { ...response, status: 200, data: result };
