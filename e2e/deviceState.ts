@@ -39,3 +39,7 @@ export async function seedFollows(
   ];
   await seedStore(page, 'follows', { follows, starredIds });
 }
+
+export function readStorage(page: Page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}

@@ -1,6 +1,7 @@
 import { createAdministrator, createCompetition, createStaff } from '../test/factories';
 import { seedCredentials } from './deviceState';
 import { expect, test } from './fixtures';
+import { pressAndConfirm } from './support/actions';
 
 test('an administrator creates an event and its first sport', async ({ page, server }) => {
   await seedCredentials(page, await createAdministrator(server));
@@ -60,12 +61,10 @@ test('a competition that was closed early can be extended', async ({ page, serve
   const { organiser, path } = await createCompetition(server);
   await seedCredentials(page, organiser);
   await page.goto(`${path}/organise/details`);
-  await page.getByRole('button', { name: 'Close early' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Close early' }).click();
+  await pressAndConfirm(page, 'Close early');
   await expect(page.getByText('Ended', { exact: true })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Extend' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Extend' }).click();
+  await pressAndConfirm(page, 'Extend');
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
   await expect(page.getByText('Unsaved changes')).toBeHidden();
 });

@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createCompetition } from '../test/factories';
+import { readStorage } from './deviceState';
 import { expect, test } from './fixtures';
-
-async function selectLanguage(page: Page, languageName: string) {
-  await page.locator('[aria-haspopup=dialog]').first().click();
-  await page.getByRole('radio', { name: languageName }).click();
-}
+import { selectLanguage } from './support/actions';
 
 async function getFirstTabSide(page: Page) {
   const box = await page.getByRole('navigation').getByRole('tab').first().boundingBox();
@@ -79,7 +76,7 @@ test('Forget this device erases the follows, the cache and the device id', async
   await page.getByRole('dialog').getByRole('button', { name: 'Forget this device' }).click();
   await reload;
 
-  const storedText = await page.evaluate(() => JSON.stringify(localStorage));
+  const storedText = await readStorage(page);
   expect(storedText).not.toContain(competition.id);
   expect(storedText).not.toContain(deviceId);
 });
