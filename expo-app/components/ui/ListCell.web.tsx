@@ -1,5 +1,5 @@
 import { useImperativeHandle, useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
 /** Sorts the cells of `container` around the focused one, which would lose the focus if it were moved. */
 function sortCells(container: HTMLElement): void {
@@ -21,6 +21,7 @@ function sortCells(container: HTMLElement): void {
 export function ListCell({
   index,
   ref,
+  onLayout,
   ...props
 }: ViewProps & { index: number; ref: Ref<View | null> }): ReactElement {
   const viewRef = useRef<View>(null);
@@ -29,6 +30,13 @@ export function ListCell({
     const container = viewRef.current instanceof HTMLElement && viewRef.current.parentElement;
     if (container) sortCells(container);
   }, [index]);
+
+  // A browser's measurement arrives late, and FlashList throws on an index that a shorter list no longer has.
+  function handleLayout(event: LayoutChangeEvent): void {
+    const cell = viewRef.current;
+    if (cell instanceof HTMLElement && cell.dataset.index === String(index)) onLayout?.(event);
+  }
+
   const webProps = { dataSet: { index } };
-  return <View ref={viewRef} {...webProps} {...props} />;
+  return <View ref={viewRef} onLayout={handleLayout} {...webProps} {...props} />;
 }

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListCell } from '@/components/ui/ListCell';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Select } from '@/components/ui/Select';
@@ -115,6 +116,7 @@ export function AddJumpersDialog({ slots, occupancy, onAdd, onClose }: AddJumper
           data={candidates}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => renderCandidate(item)}
+          CellRendererComponent={ListCell}
           ListHeaderComponent={header}
           ListFooterComponent={query.trim() ? guestButton : null}
           keyboardShouldPersistTaps="handled"
