@@ -1,5 +1,6 @@
 import { getVenueTime } from '@loadcall/shared/time/venueTime';
 import type { Page } from '@playwright/test';
+import { createDiscipline } from '../test/disciplineFactories';
 import { buildTeamSlots, createManifestDesk } from '../test/manifestFactories';
 import type { TestServer } from '../test/testServer';
 import { seedCredentials } from './deviceState';
@@ -46,6 +47,34 @@ test('one tap advances a load, and Undo takes it back', async ({ page, server })
   await expect(page.getByRole('button', { name: 'Mark airborne, Load 1' })).toBeVisible();
   await pressButtons(page, 'Undo');
   await expect.poll(() => desk.getManifest()).toMatchObject({ loads: [{ status: 'planned', version: 3 }] });
+});
+
+test('only the latest status change offers Undo', async ({ page, server }) => {
+  const desk = await createSignedInDesk(page, server);
+  await desk.addLoad();
+  await page.goto(desk.deskPath);
+  await pressButtons(page, 'Start boarding, Load 1', 'Mark airborne, Load 1');
+  await expect(page.getByText('Load 1 · Airborne')).toBeVisible();
+  expect(await page.getByRole('button', { name: 'Undo' }).count()).toBe(1);
+});
+
+test('a tablet shows a jump-off above the loads, and the clerk plans it from there', async ({
+  page,
+  server,
+}) => {
+  const desk = await createSignedInDesk(page, server);
+  await desk.organiser.post(`${desk.path}/aircraft`, { name: 'CASA 212', capacity: 15 });
+  for (let loadIndex = 0; loadIndex < 6; loadIndex += 1) await desk.addLoad();
+  await createDiscipline(desk, 'name,r1\nAna,1\nBen,1\nCy,4', { rounds: 1 });
+  await page.setViewportSize({ width: 820, height: 1100 });
+  await page.goto(desk.deskPath);
+  const jumpOff = page.getByRole('link', { name: /Accuracy · Jump-off 1.*Ana.*Ben/ });
+  await expect(jumpOff).toBeInViewport();
+
+  await jumpOff.click();
+  await pressButtons(page, 'Create loads');
+  const slots = ['Ana', 'Ben'].map((jumperName) => ({ jumperName, round: 1, isJumpOff: true }));
+  await expect.poll(async () => (await desk.getManifest()).loads.at(-1)).toMatchObject({ slots });
 });
 
 test('a clerk builds a load, moves a team to it and calls it earlier', async ({ page, server }) => {

@@ -5,6 +5,8 @@ export interface Toast {
   id: string;
   tone: 'success' | 'info' | 'warning' | 'danger';
   message: string;
+  /** A toast replaces an earlier one with the same key, which defaults to `message`. */
+  key?: string;
   action?: { label: string; onPress: () => void };
 }
 
@@ -12,8 +14,14 @@ const MAX_TOAST_COUNT = 3;
 
 export const useToastQueue = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
+function getToastKey({ key, message }: Omit<Toast, 'id'>): string {
+  return key ?? message;
+}
+
 export function showToast(toast: Omit<Toast, 'id'>): void {
-  const otherToasts = useToastQueue.getState().toasts.filter(({ message }) => message !== toast.message);
+  const otherToasts = useToastQueue
+    .getState()
+    .toasts.filter((other) => getToastKey(other) !== getToastKey(toast));
   useToastQueue.setState({
     toasts: [...otherToasts, { ...toast, id: generateId() }].slice(-MAX_TOAST_COUNT),
   });

@@ -12,7 +12,7 @@ interface StatusChanger {
   isPending: boolean;
 }
 
-/** Changes a load's status, and offers to undo it. */
+/** Changes a load's status, and offers to undo the latest change. */
 export function useStatusChange(): StatusChanger {
   const { t } = useTranslation();
   const { mutateAsync, isPending } = useDeskRequest<Load>();
@@ -30,6 +30,7 @@ export function useStatusChange(): StatusChanger {
     const changedLoad = await sendChange(load, change);
     if (!changedLoad) return false;
     showToast({
+      key: 'load-status',
       tone: 'success',
       message: joinDetails(
         t('manifest.loadNumber', { number: load.number }),

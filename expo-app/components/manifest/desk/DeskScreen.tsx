@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { useDesk, useDeskHref } from '@/hooks/manifest/useDeskData';
+import { useDesk, useDeskHref, usePendingRounds } from '@/hooks/manifest/useDeskData';
 import { useClockValue } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useCompetition } from '@/hooks/useRecords';
@@ -21,7 +21,7 @@ import { LoadActions } from './LoadActions';
 import { MoveSlotsDialog } from './MoveSlotsDialog';
 import { NoAircraft } from './NoAircraft';
 import { PrintLoadsButton } from './PrintLoadsButton';
-import { StillToJump } from './StillToJump';
+import { isUrgentRound, StillToJump } from './StillToJump';
 
 function DeskPanel(): ReactElement {
   const { t } = useTranslation();
@@ -61,6 +61,10 @@ export function DeskScreen(): ReactElement {
   const [pendingMove, setPendingMove] = useState<{ source: Load; selection: SlotSelection } | null>(null);
   const cancellingLoad = manifest.loads.find((load) => load.id === cancellingLoadId);
   const waitingLoads = sortLoadsByCall(manifest.loads.filter(isAwaitingTakeoff));
+  const pendingRoundsQuery = usePendingRounds();
+  const stillToJump = <StillToJump query={pendingRoundsQuery} />;
+  // On a narrow screen the secondary panel follows the loads, where a rejump would be overlooked.
+  const hasUrgentRound = pendingRoundsQuery.data?.some(isUrgentRound) ?? false;
 
   function renderCard(cardProps: LoadCardProps): ReactElement {
     const { load } = cardProps;
@@ -91,7 +95,11 @@ export function DeskScreen(): ReactElement {
     </>
   );
   const noLoads = (
-    <EmptyState icon="airplane" title={t('manifest.empty')} message={t('manifest.emptyMessage')} />
+    <EmptyState
+      icon="airplane"
+      title={t('manifest.empty')}
+      action={{ label: t('manifestDesk.planRound'), icon: 'layers-outline', href: `${deskHref}/plan` }}
+    />
   );
   return (
     <Screen
@@ -106,8 +114,13 @@ export function DeskScreen(): ReactElement {
           manifest={manifest}
           countdownMode={countdownMode}
           renderCard={renderCard}
-          panel={<DeskPanel />}
-          secondaryPanel={<StillToJump />}
+          panel={
+            <>
+              <DeskPanel />
+              {hasUrgentRound && stillToJump}
+            </>
+          }
+          secondaryPanel={!hasUrgentRound && stillToJump}
           empty={noLoads}
         />
       ) : (

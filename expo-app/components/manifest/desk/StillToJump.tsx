@@ -1,5 +1,6 @@
 import { getJumpKey } from '@loadcall/shared/manifest/slots';
 import type { PendingRound } from '@loadcall/shared/models/manifest';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,17 +11,22 @@ import { QueryView } from '@/components/ui/QueryView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useDeskHref, usePendingRounds } from '@/hooks/manifest/useDeskData';
+import { useDeskHref } from '@/hooks/manifest/useDeskData';
 import { joinDetails } from '@/utils/bidi';
 import { formatRound } from '@/utils/loadText';
 
 const MAX_NAMED_GROUP_COUNT = 16;
 
+/** A rejump, a jump-off or the jumpers of a cancelled load, as opposed to a round that is simply next. */
+export function isUrgentRound({ hasStarted, isJumpOff }: PendingRound): boolean {
+  return hasStarted || isJumpOff;
+}
+
 /** Opens the plan for the round, whose preview names everyone. */
 function PendingRoundRow({ pendingRound }: { pendingRound: PendingRound }): ReactElement {
   const { t } = useTranslation();
   const deskHref = useDeskHref();
-  const { groups, hasStarted, isJumpOff } = pendingRound;
+  const { groups } = pendingRound;
   const namedGroups = [...groups]
     .sort((first, second) => Number(second.isRejump) - Number(first.isRejump))
     .slice(0, MAX_NAMED_GROUP_COUNT);
@@ -38,7 +44,7 @@ function PendingRoundRow({ pendingRound }: { pendingRound: PendingRound }): Reac
         </View>
         <Icon name="chevron-forward" size={18} tone="muted" />
       </View>
-      {(hasStarted || isJumpOff) && (
+      {isUrgentRound(pendingRound) && (
         <View className="flex-row flex-wrap gap-1.5">
           {namedGroups.map(({ id, name, isRejump }) => (
             <Chip
@@ -54,7 +60,7 @@ function PendingRoundRow({ pendingRound }: { pendingRound: PendingRound }): Reac
   );
 }
 
-export function StillToJump(): ReactElement {
+export function StillToJump({ query }: { query: UseQueryResult<PendingRound[]> }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card isPadded={false} testID="still-to-jump">
@@ -62,7 +68,7 @@ export function StillToJump(): ReactElement {
         <SectionLabel label={t('manifestDesk.stillToJump')} />
       </View>
       <QueryView
-        query={usePendingRounds()}
+        query={query}
         hasOfflineBanner={false}
         isEmpty={(pendingRounds) => pendingRounds.length === 0}
         empty={
