@@ -111,6 +111,17 @@ test('a jury settles a tie and the result is declared official', async ({ page, 
   expect(await discipline.listRanks()).toEqual(['1 Ben', '2 Ana']);
 });
 
+test('the chief judge sees and prints the podium of each class', async ({ page, server }) => {
+  await openJudgingPage(page, server, '', 'name,class,r1\nAna,women,1\nBen,men,2');
+  await expect(page.getByRole('link', { name: 'Rank: 1, Ben' })).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Women' }).click();
+  await expect(page.getByRole('link', { name: 'Rank: 1, Ana' })).toBeVisible();
+  await pressButtons(page, 'Print');
+
+  await expect(page.frameLocator('#print-frame').locator('h1')).toHaveText('Accuracy · Women');
+});
+
 test.describe('on a laptop', () => {
   test.use({ viewport: WIDE_VIEWPORT });
 

@@ -4,7 +4,7 @@ import { ScoreDeskScreen } from '@/components/judging/desk/ScoreDeskScreen';
 import { ResultsScreen } from '@/components/results/ResultsScreen';
 import { CompetitionContext } from '@/hooks/useRecords';
 import { buildScoreSheet } from '../../test/scoreSheets';
-import { buildCompetition } from './support/records';
+import { buildCompetition, buildOrganiser } from './support/records';
 import { advanceTime, renderRoutes, renderScreen } from './support/renderApp';
 
 const LIST_ROUTE = 'GET /competitions/sierra-open/disciplines';
@@ -61,7 +61,7 @@ test('a slow answer does not undo a delta that overtook it', async () => {
 });
 
 test('the keypad scores the first jumper who has no score in the open round', async () => {
-  const options = buildOptions();
+  const options = { ...buildOptions(), viewer: buildOrganiser('sierra-open') };
   function DeskRoute() {
     return (
       <CompetitionContext value={options.competition}>

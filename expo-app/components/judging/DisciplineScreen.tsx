@@ -1,7 +1,10 @@
 import type { ScoreSheet } from '@loadcall/shared/models/results';
+import { listPendingJumpOffs } from '@loadcall/shared/scoring/jumpOffs';
 import { isDerived } from '@loadcall/shared/scoring/presets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ClassChips } from '@/components/results/ClassChips';
 import { CorrectionList } from '@/components/results/CorrectionList';
 import { ExportButtons } from '@/components/results/ExportButtons';
 import { OpenRoundProgress } from '@/components/results/OpenRoundProgress';
@@ -10,15 +13,18 @@ import { StatusLine } from '@/components/results/StatusLine';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useScoreDrafts } from '@/hooks/results/useScoreDrafts';
-import { useStandingsView } from '@/hooks/results/useStandingsView';
+import { useStandingsSelection } from '@/hooks/results/useStandingsSelection';
+import { useLayout } from '@/hooks/useLayout';
 import { confirmDiscard } from '@/hooks/useUnsavedChangesGuard';
 import { removeDraft, type ScoreDraft } from '@/store/scoreDraftStore';
-import { getJudgingHref, getJudgingListHref, getResultsHref } from '@/utils/results/links';
+import { getJudgingHref, getJudgingListHref } from '@/utils/results/links';
 import { DisciplinePage } from './DisciplinePage';
+import { PodiumCard } from './PodiumCard';
 import { StateActions } from './StateActions';
 
 function MainAction({
@@ -48,12 +54,13 @@ function MainAction({
   );
 }
 
-function PageLinks({ sheet: { discipline, entrants } }: { sheet: ScoreSheet }): ReactElement {
+function EditLinks({ sheet }: { sheet: ScoreSheet }): ReactElement {
   const { t } = useTranslation();
-  const isEditable = discipline.state !== 'official';
+  const { discipline, entrants } = sheet;
+  const isJumpOffPending = listPendingJumpOffs(sheet).length > 0;
   return (
     <RowGroup>
-      {isEditable && discipline.preset !== 'overall' && (
+      {discipline.preset !== 'overall' && (
         <ListRow
           icon="people"
           tone="info"
@@ -62,7 +69,7 @@ function PageLinks({ sheet: { discipline, entrants } }: { sheet: ScoreSheet }): 
           href={getJudgingHref(discipline, 'entrants')}
         />
       )}
-      {isEditable && !isDerived(discipline) && (
+      {!isDerived(discipline) && (
         <ListRow
           icon="document-attach"
           tone="success"
@@ -70,23 +77,19 @@ function PageLinks({ sheet: { discipline, entrants } }: { sheet: ScoreSheet }): 
           href={getJudgingHref(discipline, 'import')}
         />
       )}
-      {isEditable && (
-        <ListRow
-          icon="git-compare"
-          tone="warning"
-          title={t('judging.ties')}
-          href={getJudgingHref(discipline, 'ties')}
-        />
-      )}
-      {isEditable && (
-        <ListRow
-          icon="options"
-          tone="muted"
-          title={t('judging.settings')}
-          href={getJudgingHref(discipline, 'settings')}
-        />
-      )}
-      <ListRow icon="podium" title={t('judging.viewStandings')} href={getResultsHref(discipline)} />
+      <ListRow
+        icon="git-compare"
+        tone="warning"
+        title={t('judging.ties')}
+        trailing={isJumpOffPending && <Chip tone="warning" label={t('results.tieBreaks.jump-off')} />}
+        href={getJudgingHref(discipline, 'ties')}
+      />
+      <ListRow
+        icon="options"
+        tone="muted"
+        title={t('judging.settings')}
+        href={getJudgingHref(discipline, 'settings')}
+      />
     </RowGroup>
   );
 }
@@ -109,26 +112,38 @@ function UnsavedScoresBanner({ drafts }: { drafts: ScoreDraft[] }): ReactElement
 function DisciplineOverview({ sheet }: { sheet: ScoreSheet }): ReactElement {
   const { t } = useTranslation();
   const { discipline } = sheet;
-  const view = useStandingsView(sheet);
+  const { hasSidePanel } = useLayout();
+  const { view, classNames, selectClass } = useStandingsSelection(sheet);
   const drafts = useScoreDrafts(discipline.id, ...discipline.sourceIds);
+  const columnClassName = hasSidePanel ? 'flex-1 gap-3' : 'gap-3';
   return (
     <Screen
       title={discipline.name}
       subtitle={t('judging.title')}
       backHref={getJudgingListHref(discipline.competitionId)}
-      width="narrow"
+      width={hasSidePanel ? 'full' : 'narrow'}
     >
       {drafts.length > 0 && <UnsavedScoresBanner drafts={drafts} />}
-      <Card className="gap-4">
-        <StatusLine view={view} />
-        {view.openRound?.entrantCount ? <OpenRoundProgress sheet={sheet} openRound={view.openRound} /> : null}
-        <MainAction sheet={sheet} />
-      </Card>
-      <PageLinks sheet={sheet} />
-      <StateActions discipline={discipline} hasUnsavedScores={drafts.length > 0} />
-      <RulesCard view={view} />
-      <ExportButtons view={view} />
-      <CorrectionList sheet={sheet} />
+      <ClassChips classNames={classNames} value={view.className} onChange={selectClass} />
+      <View className={hasSidePanel ? 'flex-row items-start gap-6' : 'gap-3'}>
+        <View className={columnClassName}>
+          <Card className="gap-4">
+            <StatusLine view={view} />
+            {view.openRound?.entrantCount ? (
+              <OpenRoundProgress sheet={sheet} openRound={view.openRound} />
+            ) : null}
+            <MainAction sheet={sheet} />
+          </Card>
+          {discipline.state !== 'official' && <EditLinks sheet={sheet} />}
+          <RulesCard view={view} />
+        </View>
+        <View className={columnClassName}>
+          <PodiumCard view={view} />
+          <StateActions discipline={discipline} hasUnsavedScores={drafts.length > 0} />
+          <ExportButtons view={view} />
+          <CorrectionList sheet={sheet} />
+        </View>
+      </View>
     </Screen>
   );
 }

@@ -52,13 +52,18 @@ function BoardTable({ sheet, page }: { sheet: ScoreSheet; page: BoardPage }): Re
             accessible
             role="group"
             aria-label={describeRow(t, view, row, false)}
-            className="min-h-14 flex-row flex-wrap items-center gap-x-4 border-t border-border px-4 py-1"
+            className="min-h-14 flex-row flex-wrap items-center gap-x-3 border-t border-border px-4 py-1"
           >
             <RankBadge rank={row.rank} hasMedalColor={view.hasMedals} size={40} />
-            <Text variant="title" numberOfLines={isLargeText ? undefined : 1} className="min-w-32 flex-1">
+            <Text
+              variant="heading"
+              size={17}
+              numberOfLines={isLargeText ? undefined : 2}
+              className="min-w-24 flex-1"
+            >
               {name}
             </Text>
-            <Text variant="number" size={26}>
+            <Text variant="number" size={22}>
               {totalText}
             </Text>
             <Flash value={row.total} itemId={`${page.disciplineId} ${page.className}`} />

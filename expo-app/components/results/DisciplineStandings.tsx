@@ -47,6 +47,10 @@ export function DisciplineStandings({
   const { layout, sidePanelWidth } = useStandingsLayout(view);
   const hasSidePanel = sidePanelWidth > 0;
   const startedRound = view.openRound?.scoredCount ? view.openRound : null;
+  const allClassesAction = {
+    label: t('results.searchAllClasses'),
+    onPress: () => selection.selectClass(null),
+  };
 
   const header = (
     <>
@@ -83,7 +87,12 @@ export function DisciplineStandings({
           footer={footer}
           empty={
             query ? (
-              <EmptyState icon="search-outline" tone="muted" title={t('common.noMatches')} />
+              <EmptyState
+                icon="search-outline"
+                tone="muted"
+                title={t('common.noMatches')}
+                action={view.className ? allClassesAction : undefined}
+              />
             ) : (
               <NoResults />
             )

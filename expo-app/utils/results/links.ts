@@ -3,8 +3,15 @@ import type { Href } from 'expo-router';
 
 type DisciplineReference = Pick<Discipline, 'id' | 'competitionId'>;
 
-export function getResultsHref({ competitionId, id }: DisciplineReference): Href {
-  return `/competitions/${competitionId}/results?discipline=${id}`;
+function buildStandingsQuery(disciplineId: string, className: string | null): string {
+  return `discipline=${disciplineId}${className ? `&class=${encodeURIComponent(className)}` : ''}`;
+}
+
+export function getResultsHref(
+  { competitionId, id }: DisciplineReference,
+  className: string | null = null,
+): Href {
+  return `/competitions/${competitionId}/results?${buildStandingsQuery(id, className)}`;
 }
 
 export function getEntrantHref(
@@ -12,8 +19,7 @@ export function getEntrantHref(
   entrantId: string,
   className: string | null = null,
 ): Href {
-  const classQuery = className ? `&class=${encodeURIComponent(className)}` : '';
-  return `/competitions/${competitionId}/entrants/${entrantId}?discipline=${id}${classQuery}`;
+  return `/competitions/${competitionId}/entrants/${entrantId}?${buildStandingsQuery(id, className)}`;
 }
 
 export function getJudgingListHref(competitionId: string): Href {

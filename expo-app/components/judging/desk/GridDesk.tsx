@@ -11,7 +11,7 @@ import { getRoundLabel } from '@/utils/results/labels';
 import { DeskAlerts } from './DeskAlerts';
 import { EntrantMenu } from './EntrantMenu';
 import type { CellSelector } from './GridCell';
-import { GridRow, NAME_WIDTH } from './GridRow';
+import { COLUMN_CLASS_NAME, GridRow, NAME_WIDTH } from './GridRow';
 import { useScrollToIndex } from './useScrollToIndex';
 
 const TOOLBAR_MARKS = ['RJ', 'DNS', 'DNF'] as const;
@@ -77,7 +77,7 @@ export function GridDesk({ desk }: { desk: ScoreDesk }): ReactElement {
             variant="label"
             tone={getRoundKey(round) === getRoundKey(selection) ? 'accent' : 'muted'}
             align="center"
-            className="flex-1"
+            className={COLUMN_CLASS_NAME}
           >
             {getRoundLabel(t, view.sheet, round, 'short')}
           </Text>

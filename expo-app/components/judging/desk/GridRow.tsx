@@ -13,6 +13,7 @@ import { getDeskCell } from './deskCell';
 import { GridCell, type CellSelector } from './GridCell';
 
 export const NAME_WIDTH = 208;
+export const COLUMN_CLASS_NAME = 'max-w-36 flex-1';
 
 export interface GridColumn {
   round: RoundAddress;
@@ -72,7 +73,7 @@ export function GridRow({ desk, columns, entrant, index, onSelect }: GridRowProp
         </Text>
       </View>
       {columns.map((column) => (
-        <View key={getRoundKey(column.round)} className="flex-1">
+        <View key={getRoundKey(column.round)} className={COLUMN_CLASS_NAME}>
           {renderCell(column)}
         </View>
       ))}
