@@ -115,6 +115,14 @@ describe('still to jump', () => {
     expect(await meet.listPendingNames()).toEqual([]);
   });
 
+  test('the rejump of one team member is listed under their own name', async () => {
+    const meet = await createMeet('accuracy');
+    const [athlete] = meet.teams[0].athletes;
+    await meet.updateLoad((await meet.sendPlan()).body[0], { status: 'landed' });
+    await meet.enterScore(athlete, 'RJ');
+    expect(await meet.listPendingNames()).toEqual([athlete.name]);
+  });
+
   async function createMeetWithLandedRejump() {
     const meet = await createMeet();
     await meet.updateLoad((await meet.sendPlan()).body[0], { status: 'landed' });

@@ -73,7 +73,9 @@ export function listJumpGroups(input: RoundInput): JumpGroup[] {
     if (isManifested(entrant, [...(loadsByEntrantId.get(entrant.id) ?? [])])) continue;
     const team = teamsByEntrantId.get(entrant.id);
     const { id, name } = team ?? entrant;
-    const group = groupsById.get(id) ?? { id, name, isRejump: false, slots: [] };
+    const group = groupsById.get(id) ?? { id, name: entrant.name, isRejump: false, slots: [] };
+    // An athlete who jumps without their team is called by their own name.
+    if (group.slots.length > 0) group.name = name;
     group.isRejump ||= entrant.rejumpCount > 0;
     for (const slot of listEntrantSlots(entrant, team, memberRound)) {
       group.slots.push({
