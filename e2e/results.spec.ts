@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { createDiscipline } from '../test/disciplineFactories';
 import { createCompetition } from '../test/factories';
 import { expect, test, WIDE_VIEWPORT } from './fixtures';
+import { downloadFile } from './support/actions';
 
 const SCORES = 'name,nation,class,r1,r2\nAna,Spain,women,2,3\nBen,Austria,men,4,';
 
@@ -76,9 +76,7 @@ test.describe('on a wide screen', () => {
     await createDiscipline(meet, 'team,r1\nD,40\nC,48\n<b>A,50\nB,48', { preset: 'formation' });
     await page.goto(`${meet.path}/results`);
 
-    const downloadPromise = page.waitForEvent('download');
-    await page.getByRole('button', { name: 'Export CSV' }).click();
-    const csv = await readFile(await (await downloadPromise).path(), 'utf8');
+    const csv = (await downloadFile(page, 'Export CSV')).bytes.toString();
     await page.getByRole('button', { name: 'Print' }).click();
 
     expect(csv.match(/^\d+/gm)).toEqual(['1', '2', '2', '4']);

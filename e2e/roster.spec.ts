@@ -1,8 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { buildEntrySheet } from '../test/entrySheets';
 import { createCompetition, createEvent } from '../test/factories';
+import { chooseFiles } from './chooseFiles';
 import { seedCredentials } from './deviceState';
 import { expect, test } from './fixtures';
+import { downloadFile, pressAndConfirm } from './support/actions';
 
 async function createRoster(server) {
   const sport = await createCompetition(server);
@@ -14,14 +15,10 @@ test('the downloaded template imports once it is filled in', async ({ page, serv
   const { organiser, path } = await createCompetition(server);
   await seedCredentials(page, organiser);
   await page.goto(`${path}/organise/roster/import`);
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Download template' }).click();
-  const template = await readFile(await (await download).path(), 'utf8');
+  const template = (await downloadFile(page, 'Download template')).bytes.toString();
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a CSV file' }).click();
   const buffer = Buffer.from(`${template}Ana Peña,7,Spain,F,Junior,Spain,Accuracy`);
-  await (await fileChooser).setFiles({ name: 'entries.csv', mimeType: 'text/csv', buffer });
+  await chooseFiles(page, 'Choose a CSV file', [{ name: 'entries.csv', mimeType: 'text/csv', buffer }]);
   await page.getByRole('button', { name: 'Next' }).click();
   await expect(page.getByText('Step 2 of 3')).toBeVisible();
   await page.getByRole('button', { name: 'Next' }).click();
@@ -75,10 +72,7 @@ test('an athlete from another sport is entered, withdrawn, anonymised and remove
   const [shooting, parachuting] = sports;
   await organiser.post(`${shooting.path}/athletes`, { name: 'Ana Peña' });
   const listAthletes = () => organiser.get(`${parachuting.path}/athletes`);
-  async function confirmAction(name: string) {
-    await page.getByRole('button', { name }).click();
-    await page.getByRole('dialog').getByRole('button', { name }).click();
-  }
+
   await seedCredentials(page, organiser);
   await page.goto(`${parachuting.path}/organise/roster`);
   await page.getByRole('button', { name: 'Add athlete' }).click();
@@ -86,13 +80,13 @@ test('an athlete from another sport is entered, withdrawn, anonymised and remove
   await page.getByRole('radio', { name: 'Ana Peña' }).click();
 
   await page.getByRole('link', { name: 'Ana Peña' }).click();
-  await confirmAction('Withdraw');
+  await pressAndConfirm(page, 'Withdraw');
   await expect(page.getByRole('button', { name: 'Reinstate' })).toBeVisible();
-  await confirmAction('Anonymise');
+  await pressAndConfirm(page, 'Anonymise');
   await expect.poll(listAthletes).toMatchObject([{ name: 'Anonymous', withdrawn: true }]);
 
   await page.getByRole('link', { name: 'Anonymous' }).click();
-  await confirmAction('Remove');
+  await pressAndConfirm(page, 'Remove');
   await expect(page.getByText('No athletes yet')).toBeVisible();
   expect(await organiser.get(`${shooting.path}/athletes`)).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import { AppState } from 'react-native';
-import { useConnectionStore } from '@/store/connectionStore';
+import { addOnlineListener } from '@/store/connectionStore';
 import { getCredentials, useCredentialsStore } from '@/store/credentialsStore';
 import { getDeviceId } from '@/store/deviceStore';
 import { waitForPersistedStores } from '@/store/persistedStore';
@@ -44,12 +44,6 @@ function reconnectOnNewCredentials(): () => void {
   });
 }
 
-function refetchWhenOnline(): () => void {
-  return useConnectionStore.subscribe(({ isOnline }, previousState) => {
-    if (isOnline && !previousState.isOnline) void refetchStaleQueries();
-  });
-}
-
 /** Loads what the device has stored and connects it to the server. Returns a function that stops it. */
 export async function startDataLayer(services: DataServices): Promise<() => void> {
   configureApi(services.serverUrl, services.httpAdapter);
@@ -65,7 +59,7 @@ export async function startDataLayer(services: DataServices): Promise<() => void
     realtimeClient.start(services.createSocket),
     reconnectOnForeground(),
     reconnectOnNewCredentials(),
-    refetchWhenOnline(),
+    addOnlineListener(() => void refetchStaleQueries()),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

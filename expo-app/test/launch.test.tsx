@@ -11,6 +11,7 @@ import { CompetitionLayout } from '@/components/competition/CompetitionLayout';
 import { RootLayout } from '@/components/navigation/RootLayout';
 import { forgetDevice } from '@/services/deviceData';
 import { secureStorage } from '@/services/secureStorage';
+import { changeAppState } from './support/actions';
 import { ErrorResponse } from './support/fakeApi';
 import { buildCompetition } from './support/records';
 import { advanceTime, renderRoutes } from './support/renderApp';
@@ -103,9 +104,7 @@ test.each([
   const { socket } = await launchApp(`${PATH}/notices`);
 
   for (const nextState of [state, 'active']) {
-    await act(async () =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(nextState)),
-    );
+    await changeAppState(nextState);
   }
 
   expect(socket.connectionCount).toBe(expectedCount);

@@ -3,6 +3,7 @@ import type { Load, Slot } from '@loadcall/shared/models/manifest';
 import { getVenueTime, type VenueZone } from '@loadcall/shared/time/venueTime';
 import type { TFunction } from 'i18next';
 import { joinDetails } from './bidi';
+import { joinLabelParts } from './text/accessibilityLabel';
 
 export function formatJumperName(t: TFunction, name: string): string {
   return name === GUEST_NAME ? t('manifest.guest') : name;
@@ -41,5 +42,5 @@ export function describeLoad(t: TFunction, load: Load, zone: VenueZone): string 
     t('manifest.jumperCount', { count: load.slots.length }),
     ...new Set(load.slots.map(({ teamName }) => teamName)),
   ];
-  return parts.filter(Boolean).join(', ');
+  return joinLabelParts(parts);
 }

@@ -6,7 +6,8 @@ import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { describeIdentity } from '@/utils/results/labels';
 import { getEntrantHref, getResultsHref } from '@/utils/results/links';
-import { buildRowView, describeRow, type StandingsView } from '@/utils/results/standingsView';
+import { describeRow } from '@/utils/results/rowDescription';
+import { buildRowView, type StandingsView } from '@/utils/results/standingsView';
 
 // After an early round, dozens can share first place.
 const MAX_LISTED_COUNT = 6;

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/ui/Field';
+import { FieldRow } from '@/components/ui/FieldRow';
 import {
   FormMultiChoiceChips,
   FormNumberField,
@@ -19,7 +20,6 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { SPORT_STYLES } from '@/constants/sports';
 import type { CompetitionFormValues } from './competitionForm';
-import { FieldPair } from './FieldPair';
 
 export function AboutFields({
   onKindChange,
@@ -74,10 +74,10 @@ export function VenueFields(): ReactElement {
         label={t('meetForm.venueName')}
         autoCapitalize="words"
       />
-      <FieldPair>
+      <FieldRow>
         <FormNumberField control={control} name="lat" kind="signed" label={t('meetForm.latitude')} />
         <FormNumberField control={control} name="lon" kind="signed" label={t('meetForm.longitude')} />
-      </FieldPair>
+      </FieldRow>
       <Text variant="caption" tone="muted">
         {t('meetForm.coordinatesHint')}
       </Text>

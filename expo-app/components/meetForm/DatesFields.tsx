@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '@/components/ui/DateTimeField';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { Switch } from '@/components/ui/Switch';
 import type { DatesFormValues } from './datesForm';
-import { FieldPair } from './FieldPair';
 import { TimeZoneField } from './TimeZoneField';
 
 interface DatePartFieldProps {
@@ -40,10 +40,10 @@ export function DatesFields(): ReactElement {
   return (
     <>
       <TimeZoneField />
-      <FieldPair>
+      <FieldRow>
         <DatePartField name="dates.firstDate" mode="date" label={t('meetForm.firstDay')} />
         <DatePartField name="dates.lastDate" mode="date" label={t('meetForm.lastDay')} />
-      </FieldPair>
+      </FieldRow>
       <Switch
         label={t('meetForm.wholeDays')}
         hint={t('meetForm.wholeDaysHint')}
@@ -51,10 +51,10 @@ export function DatesFields(): ReactElement {
         onChange={setWholeDays}
       />
       {!dates.isWholeDays && (
-        <FieldPair>
+        <FieldRow>
           <DatePartField name="dates.startTime" mode="time" label={t('meetForm.startTime')} />
           <DatePartField name="dates.endTime" mode="time" label={t('meetForm.endTime')} />
-        </FieldPair>
+        </FieldRow>
       )}
     </>
   );

@@ -11,7 +11,8 @@ import { useScoreSheet } from '@/hooks/results/useScoreSheet';
 import { useStandingsView } from '@/hooks/results/useStandingsView';
 import { useLayout } from '@/hooks/useLayout';
 import { useSectionAccess } from '@/hooks/useSectionQuery';
-import { buildRowView, describeRow, getStandingsTitle } from '@/utils/results/standingsView';
+import { describeRow } from '@/utils/results/rowDescription';
+import { buildRowView, getStandingsTitle } from '@/utils/results/standingsView';
 import { RankBadge } from './RankBadge';
 import { StatusLine } from './StatusLine';
 

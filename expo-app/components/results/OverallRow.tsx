@@ -1,7 +1,8 @@
 import { getRankMove } from '@loadcall/shared/scoring/highlights';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildRowView, describeRow } from '@/utils/results/standingsView';
+import { describeRow } from '@/utils/results/rowDescription';
+import { buildRowView } from '@/utils/results/standingsView';
 import { CardRowContent, RoundScoreLine } from './CardRowContent';
 import { EntrantName } from './EntrantName';
 import { RankBadge } from './RankBadge';

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildCellView, buildRowView, describeCell, type RoundColumn } from '@/utils/results/standingsView';
+import { describeCell } from '@/utils/results/rowDescription';
+import { buildCellView, buildRowView, type RoundColumn } from '@/utils/results/standingsView';
 import { joinLabelParts } from '@/utils/text/accessibilityLabel';
 import { CardRowContent } from './CardRowContent';
 import { EntrantName } from './EntrantName';

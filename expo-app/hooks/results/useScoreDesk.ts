@@ -1,6 +1,7 @@
 import type { Entrant, RoundAddress, ScoreSheet } from '@loadcall/shared/models/results';
 import type { StartListEntry } from '@loadcall/shared/scoring/startList';
 import { useMemo, useState } from 'react';
+import { commitDraft, typeDraft } from '@/services/judging/scoreDrafts';
 import { getCellKey, removeDraft, type CellAddress, type ScoreDraft } from '@/store/scoreDraftStore';
 import {
   findFirstOpenEntry,
@@ -9,7 +10,7 @@ import {
   listDeskEntries,
 } from '@/utils/results/deskRounds';
 import type { StandingsView } from '@/utils/results/standingsView';
-import { commitDraft, typeDraft, useScoreDrafts } from './useScoreDrafts';
+import { useScoreDrafts } from './useScoreDrafts';
 import { useStandingsView } from './useStandingsView';
 
 export interface ScoreDesk {

@@ -8,7 +8,7 @@ import type {
 } from '@loadcall/shared/models/results';
 import { getCell } from '@loadcall/shared/scoring/cells';
 import { awardsMedals } from '@loadcall/shared/scoring/classes';
-import { getGapToLeader, getRankMove, listBestScores } from '@loadcall/shared/scoring/highlights';
+import { getGapToLeader, listBestScores } from '@loadcall/shared/scoring/highlights';
 import { showsAverage } from '@loadcall/shared/scoring/presets';
 import {
   countJumpOffs,
@@ -118,39 +118,6 @@ export function buildRowView(t: TFunction, view: StandingsView, row: StandingsRo
 
 export function hasContent({ cell }: CellView): boolean {
   return cell !== null && cell !== 'CUT';
-}
-
-export function describeCell(t: TFunction, { format }: StandingsView, { column, cell }: CellView): string {
-  let value = typeof cell === 'string' ? t(`results.marks.${cell}`) : format.formatCell(cell);
-  if (typeof cell === 'number' && !column.isCounted) value = t('results.notCounted', { score: value });
-  return t('results.labelledValue', { label: column.label, value });
-}
-
-/** The row as one sentence for the screen reader. */
-export function describeRow(
-  t: TFunction,
-  view: StandingsView,
-  row: StandingsRow,
-  isStarred: boolean,
-): string {
-  const { name, delegation, cells, totalText, gapText } = buildRowView(t, view, row);
-  const describeValue = (label: string, value: string | number): string =>
-    t('results.labelledValue', { label, value });
-  const move = getRankMove(row);
-  return [
-    row.rank !== null && describeValue(t('results.rank'), row.rank),
-    name,
-    delegation,
-    isStarred && t('results.starred'),
-    row.entrant.disqualified && t('results.marks.DSQ'),
-    row.rank !== null && describeValue(t('results.total'), totalText),
-    gapText && describeValue(t('results.gap'), gapText),
-    move > 0 && t('results.moveUp', { places: move }),
-    move < 0 && t('results.moveDown', { places: -move }),
-    ...cells.filter(hasContent).map((cell) => describeCell(t, view, cell)),
-  ]
-    .filter(Boolean)
-    .join(', ');
 }
 
 /** "Style · Women" */

@@ -1,8 +1,9 @@
 import type { Entrant } from '@loadcall/shared/models/results';
 import { getRoundKey } from '@loadcall/shared/scoring/rounds';
-import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
@@ -42,24 +43,15 @@ function GridToolbar({ desk, entrant }: { desk: ScoreDesk; entrant: Entrant }): 
   );
 }
 
-function useStableCellSelector(desk: ScoreDesk): CellSelector {
-  const deskRef = useRef(desk);
-  useLayoutEffect(() => {
-    deskRef.current = desk;
-  });
-  return useCallback(
-    (entrantId, round) => deskRef.current.selectCell(deskRef.current.getAddress(entrantId, round)),
-    [],
-  );
-}
-
 /** Every round of every entrant, for a keyboard. */
 export function GridDesk({ desk }: { desk: ScoreDesk }): ReactElement {
   const { t } = useTranslation();
   const { view, rounds, selection, selectedEntrant } = desk;
   const { entrants } = view.sheet;
   const columns = rounds.map((round) => ({ round, roundLabel: getRoundLabel(t, view.sheet, round) }));
-  const selectCell = useStableCellSelector(desk);
+  const selectCell = useLatestCallback<CellSelector>((entrantId, round) =>
+    desk.selectCell(desk.getAddress(entrantId, round)),
+  );
   const scrollProps = useScrollToIndex<Entrant>(entrants.findIndex(({ id }) => id === selection.entrantId));
   return (
     <>

@@ -15,7 +15,7 @@ import { GridCell, type CellSelector } from './GridCell';
 export const NAME_WIDTH = 208;
 export const COLUMN_CLASS_NAME = 'max-w-36 flex-1';
 
-export interface GridColumn {
+interface GridColumn {
   round: RoundAddress;
   roundLabel: string;
 }

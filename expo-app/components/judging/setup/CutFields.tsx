@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { Section } from '@/components/organise/Section';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { FormNumberField } from '@/components/ui/form/FormFields';
 import { IconButton } from '@/components/ui/IconButton';
 import type { DisciplineControl } from './disciplineForm';
-import { FieldRow } from './FieldRow';
 
 const DEFAULT_KEPT_COUNT = 8;
 

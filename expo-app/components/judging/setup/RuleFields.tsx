@@ -3,6 +3,7 @@ import { isDerived } from '@loadcall/shared/scoring/presets';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FieldRow } from '@/components/ui/FieldRow';
 import {
   FormChoiceChips,
   FormMultiChoiceChips,
@@ -14,7 +15,6 @@ import { useCompetition } from '@/hooks/useRecords';
 import { OrderedChoices, type OrderedChoicesProps } from '../OrderedChoices';
 import { CutFields } from './CutFields';
 import type { DisciplineControl } from './disciplineForm';
-import { FieldRow } from './FieldRow';
 
 interface PresetFieldsProps {
   control: DisciplineControl;

@@ -35,7 +35,7 @@ export function AddJumpersDialog({ slots, occupancy, onAdd, onClose }: AddJumper
   const { data: pendingRounds = [] } = usePendingRounds();
   const rosterGroups = useRosterGroups();
   const [selectedRoundKey, setSelectedRoundKey] = useState<string | null>(null);
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const roundKey = selectedRoundKey ?? pendingRounds.map(getJumpKey)[0] ?? NO_ROUND_KEY;
   const addedJumpers = new Set(slots.map((slot) => slot.athleteId ?? slot.jumperName));
   const candidates = (pendingRounds.find((round) => getJumpKey(round) === roundKey)?.groups ?? rosterGroups)
@@ -44,12 +44,12 @@ export function AddJumpersDialog({ slots, occupancy, onAdd, onClose }: AddJumper
       slots: group.slots.filter((slot) => !addedJumpers.has(slot.athleteId ?? slot.jumperName)),
     }))
     .filter((group) =>
-      group.slots.some(({ jumperName, bib }) => matchesQuery(query, [group.name, jumperName, bib])),
+      group.slots.some(({ jumperName, bib }) => matchesQuery(searchText, [group.name, jumperName, bib])),
     );
 
   function addSlots(newSlots: Slot[]): void {
     onAdd(newSlots);
-    setQuery('');
+    setSearchText('');
   }
 
   function renderCandidate(group: JumpGroup): ReactElement {
@@ -90,8 +90,8 @@ export function AddJumpersDialog({ slots, occupancy, onAdd, onClose }: AddJumper
       <SearchField
         label={t('manifestDesk.searchOrGuest')}
         maxLength={MAX_NAME_LENGTH}
-        value={query}
-        onChangeText={setQuery}
+        value={searchText}
+        onChangeText={setSearchText}
       />
     </View>
   );
@@ -100,7 +100,7 @@ export function AddJumpersDialog({ slots, occupancy, onAdd, onClose }: AddJumper
       variant="secondary"
       icon="person-add-outline"
       label={t('manifestDesk.addGuest')}
-      onPress={() => addSlots([{ jumperName: query.trim(), position: 0 }])}
+      onPress={() => addSlots([{ jumperName: searchText.trim(), position: 0 }])}
       className="mx-4 mt-2"
     />
   );
@@ -118,7 +118,7 @@ export function AddJumpersDialog({ slots, occupancy, onAdd, onClose }: AddJumper
           renderItem={({ item }) => renderCandidate(item)}
           CellRendererComponent={ListCell}
           ListHeaderComponent={header}
-          ListFooterComponent={query.trim() ? guestButton : null}
+          ListFooterComponent={searchText.trim() ? guestButton : null}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
         />

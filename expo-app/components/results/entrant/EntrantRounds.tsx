@@ -7,7 +7,8 @@ import { Flash } from '@/components/ui/motion/Flash';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/useLayout';
-import { buildRowView, describeCell, type StandingsView } from '@/utils/results/standingsView';
+import { describeCell } from '@/utils/results/rowDescription';
+import { buildRowView, type StandingsView } from '@/utils/results/standingsView';
 
 export function EntrantRounds({ view, row }: { view: StandingsView; row: StandingsRow }): ReactElement {
   const { t } = useTranslation();
