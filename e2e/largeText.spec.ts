@@ -1,9 +1,11 @@
 import type { Locator } from '@playwright/test';
 import { createCompetition } from '../test/factories';
+import { createManifestDesk } from '../test/manifestFactories';
 import { publishNotice } from '../test/messagingFactories';
 import { readCatalogue } from './catalogue';
 import { seedCredentials, seedStore } from './deviceState';
 import { expect, test } from './fixtures';
+import { findLayoutProblems } from './layoutProblems';
 
 const GERMAN = readCatalogue('de');
 
@@ -50,4 +52,17 @@ test("a button's long word stays whole, while running text grows to 310%", async
   await expect(page.getByText(GERMAN.hub.lockedMessage)).toHaveCSS('font-size', '46.5px');
   await page.evaluate(() => document.fonts.ready);
   expect(await countLines(page.getByText('Freischalten', { exact: true }))).toBe(1);
+});
+
+test('rows stack at 130% on a narrow phone', async ({ openDevice, server }) => {
+  const desk = await createManifestDesk(server, { name: 'Parachuting' });
+  await desk.organiser.post(`${desk.path}/aircraft`, { name: 'CASA 212', capacity: 15 });
+  await desk.addLoad();
+  const page = await openDevice({ locale: 'el', viewport: { width: 360, height: 800 } });
+  await seedStore(page, 'settings', { textScale: 1.3 });
+
+  await page.goto(`${desk.path}/manifest`);
+
+  await expect(page.getByText('CASA 212')).toBeVisible();
+  await expect.poll(() => page.evaluate(findLayoutProblems)).toEqual([]);
 });

@@ -61,3 +61,13 @@ test('a new priority notice is announced, and an earlier one is not', async ({ p
 
   await expect(getLiveRegions(page)).toHaveText([/Landing area moved/]);
 });
+
+test('the focus ring of a solid button is drawn outside it', async ({ page }) => {
+  await page.goto('/');
+  const button = page.getByRole('button', { name: 'Search' });
+
+  await button.focus();
+
+  await expect(button).toHaveCSS('outline-style', 'solid');
+  await expect(button).toHaveCSS('outline-offset', '2px');
+});

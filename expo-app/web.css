@@ -24,7 +24,11 @@ html .bg-accent:focus-visible {
   outline-offset: 2px;
 }
 
-/* Tailwind's default grey is too pale in the light theme. */
-html :is(input, textarea)::placeholder {
-  color: rgb(var(--color-muted));
+/* The compiled Tailwind reset gives an empty field, and so its caret, a grey that is too pale on white. */
+html :is(input, textarea):placeholder-shown {
+  color: rgb(var(--color-foreground));
+}
+
+input {
+  text-overflow: ellipsis;
 }

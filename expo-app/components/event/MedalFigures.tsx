@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/hooks/useLayout';
 
 const MEDAL_CLASSES: Record<MedalKind, string> = {
   gold: 'bg-gold',
@@ -29,11 +28,10 @@ export function MedalDisc({ kind, size = 14 }: { kind: MedalKind; size?: number 
 /** The three counts, each with its name. Its container's label reads them to the screen reader. */
 export function MedalFigures({ counts }: { counts: MedalCounts }): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useLayout();
   return (
-    <View aria-hidden className={`gap-3 ${isLargeText ? '' : 'flex-row'}`}>
+    <View aria-hidden className="flex-row flex-wrap gap-3">
       {MEDAL_KINDS.map((kind) => (
-        <View key={kind} className={`flex-row items-center gap-2.5 ${isLargeText ? '' : 'flex-1'}`}>
+        <View key={kind} className="max-w-full grow flex-row items-center gap-2">
           <MedalDisc kind={kind} size={22} />
           <View className="shrink">
             <Text variant="number">{counts[kind]}</Text>

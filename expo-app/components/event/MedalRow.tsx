@@ -12,13 +12,20 @@ import { useEvent } from '@/hooks/useEvent';
 import { useLayout } from '@/hooks/useLayout';
 import { describeMedalCounts, MedalDisc, MedalFigures } from './MedalFigures';
 
-const CELL_WIDTH = 44;
+const MEDAL_CELL_WIDTH = 38;
+const TOTAL_CELL_WIDTH = 56;
 const WIDE_CELL_WIDTH = 88;
 
-function CountCell({ children }: { children: ReactNode }): ReactElement {
+function CountCell({
+  width = MEDAL_CELL_WIDTH,
+  children,
+}: {
+  width?: number;
+  children: ReactNode;
+}): ReactElement {
   const { hasSidePanel } = useLayout();
   return (
-    <View className="items-center gap-1" style={{ width: hasSidePanel ? WIDE_CELL_WIDTH : CELL_WIDTH }}>
+    <View className="items-center gap-1" style={{ width: hasSidePanel ? WIDE_CELL_WIDTH : width }}>
       {children}
     </View>
   );
@@ -47,7 +54,7 @@ export function MedalTableHeader(): ReactElement {
           </CountCell>
         ))}
       {!isLargeText && (
-        <CountCell>
+        <CountCell width={TOTAL_CELL_WIDTH}>
           <Text variant="small" weight="bold" tone="muted" align="center">
             {t('results.total')}
           </Text>
@@ -97,7 +104,7 @@ export function MedalRow({ row, index, isLast, isOwn }: MedalRowProps): ReactEle
               </CountCell>
             ))}
           {!isLargeText && (
-            <CountCell>
+            <CountCell width={TOTAL_CELL_WIDTH}>
               <Text variant="number" size={18} tone={total > 0 ? 'foreground' : 'muted'}>
                 {total}
               </Text>

@@ -24,6 +24,7 @@ interface LoadHeadingProps {
 export function LoadHeading({ load, zone, countdownMode, subtitle }: LoadHeadingProps): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
+  const jumperCount = t('manifest.jumperCount', { count: load.slots.length });
   return (
     <View className={isLargeText ? 'items-start gap-2' : 'flex-row items-center gap-2'}>
       <View className={isLargeText ? 'max-w-full' : 'me-1 min-w-11 items-center'}>
@@ -34,22 +35,23 @@ export function LoadHeading({ load, zone, countdownMode, subtitle }: LoadHeading
           {load.number}
         </Text>
       </View>
-      <View className={isLargeText ? 'max-w-full' : 'flex-1'}>
-        <Text weight="bold">{load.aircraft}</Text>
-        <Text variant="caption" tone="muted">
-          {subtitle ??
-            joinDetails(formatCall(t, load, zone), t('manifest.jumperCount', { count: load.slots.length }))}
-        </Text>
+      <View className={isLargeText ? 'w-full gap-2' : 'flex-1 gap-0.5'}>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text weight="bold">{load.aircraft}</Text>
+          <Chip label={t(`manifest.statuses.${load.status}`)} {...STATUS_STYLES[load.status]} />
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="caption" tone="muted">
+            {subtitle ?? joinDetails(formatCall(t, load, zone), jumperCount)}
+          </Text>
+          {load.status === 'planned' && <Countdown load={load} mode={countdownMode} />}
+        </View>
         <PreviousCallTime load={load} zone={zone} />
         {load.cancelReason ? (
           <Text variant="caption" tone="danger">
             {load.cancelReason}
           </Text>
         ) : null}
-      </View>
-      <View className={`gap-1 ${isLargeText ? 'max-w-full items-start' : 'max-w-[45%] items-end'}`}>
-        <Chip label={t(`manifest.statuses.${load.status}`)} {...STATUS_STYLES[load.status]} />
-        {load.status === 'planned' && <Countdown load={load} mode={countdownMode} />}
       </View>
     </View>
   );

@@ -22,7 +22,7 @@ interface TileProps {
 function Tile({ icon, tone, title, hint, href }: TileProps): ReactElement {
   const { isLargeText } = useLayout();
   return (
-    <Card href={href} className={`gap-3 ${isLargeText ? '' : 'flex-1'}`}>
+    <Card href={href} isPadded={false} className={`gap-3 py-4 pe-2 ps-4 ${isLargeText ? '' : 'flex-1'}`}>
       <IconTile icon={icon} tone={tone} />
       <View className="gap-0.5">
         <Text weight="bold">{title}</Text>

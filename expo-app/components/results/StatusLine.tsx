@@ -11,7 +11,7 @@ export function StatusLine({ view }: { view: StandingsView }): ReactElement {
   const { discipline } = view.sheet;
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" className="shrink grow basis-48">
         {describeProgress(t, discipline, view.countedRounds)}
       </Text>
       <StateChip state={discipline.state} />

@@ -47,9 +47,9 @@ export function ScreenHeader({
           <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack(backHref)} />
         )}
         <View
-          className={`flex-1 ${isStatusBelowTitle ? 'items-start gap-1' : 'flex-row items-center gap-2 md:gap-4'}`}
+          className={`flex-1 ${isStatusBelowTitle ? 'items-start gap-1' : 'flex-row flex-wrap items-center gap-x-2 gap-y-1 md:flex-nowrap md:gap-x-4'}`}
         >
-          <View className={`max-w-full shrink ${isWide ? '' : 'grow'}`}>
+          <View className={`max-w-full shrink ${isWide || isStatusBelowTitle ? '' : 'grow basis-32'}`}>
             {logo ?? (
               <Text
                 role="heading"

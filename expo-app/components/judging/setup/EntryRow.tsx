@@ -58,7 +58,7 @@ export function EntryRow({ candidate, entered, hasScores, onChange }: EntryRowPr
       <ListRow
         leading={
           index >= 0 && (
-            <Text variant="numberSmall" tone="accent" className="min-w-5">
+            <Text variant="numberSmall" tone="accent" className="min-w-5 shrink-0">
               {index + 1}
             </Text>
           )

@@ -34,13 +34,17 @@ export function BoardPanel({ turnCount }: { turnCount: number }): ReactElement {
           )}
         </View>
       </View>
-      <Card className="flex-row items-center gap-4">
+      <Card
+        isPadded={false}
+        className="flex-row items-center"
+        style={{ gap: 12 * scale, padding: 12 * scale }}
+      >
         <QrCode
           value={`${origin}/competitions/${competition.id}/manifest`}
           size={QR_CODE_SIZE * scale}
           label={t('hangarBoard.scan')}
         />
-        <BoardText size={19} weight="bold" className="min-w-0 flex-1">
+        <BoardText size={18} weight="bold" className="min-w-0 flex-1">
           {t('hangarBoard.scan')}
         </BoardText>
       </Card>

@@ -70,7 +70,7 @@ export function BoardRow({ load, countdownMode, height }: BoardRowProps): ReactE
         </BoardText>
         <PreviousCallTime load={load} zone={zone} {...getBoardFont(15, scale)} />
       </View>
-      <View className="items-end" style={{ minWidth: 150 * scale }}>
+      <View className="items-end" style={{ minWidth: 184 * scale }}>
         {status === 'planned' ? (
           <Countdown load={load} mode={countdownMode} {...getBoardFont(26, scale)} />
         ) : (
