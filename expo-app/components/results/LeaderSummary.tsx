@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
+import { useLeadingTotal } from '@/hooks/results/useLeadingTotal';
 import { useDisciplineSummaries } from '@/hooks/results/useResultsQuery';
 import { useSectionAccess } from '@/hooks/useSectionQuery';
 import { joinDetails } from '@/utils/bidi';
@@ -25,6 +26,7 @@ export function LeaderSummary({ competition }: { competition: Competition }): Re
   const { data: summaries = [] } = useDisciplineSummaries(competition);
   const rankedSummaries = summaries.filter(({ leaders }) => leaders.length > 0);
   const summary = rankedSummaries.find(({ state }) => state !== 'official') ?? rankedSummaries[0];
+  const totalText = useLeadingTotal(summary?.leaders ?? []);
   if (isLocked || !summary) return null;
   return (
     <View className="gap-2 pt-1">
@@ -37,7 +39,7 @@ export function LeaderSummary({ competition }: { competition: Competition }): Re
           )}
         </Text>
         <Text variant="caption" weight="bold">
-          {joinDetails(describeLead(t, summary), summary.leaders[0]?.totalText)}
+          {joinDetails(describeLead(t, summary), totalText)}
         </Text>
       </View>
     </View>
