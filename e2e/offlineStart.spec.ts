@@ -57,6 +57,21 @@ test('a second visit shows the manifest before any API request returns', async (
   await expect(page.getByText(AIRCRAFT)).toBeVisible();
 });
 
+test('a language that failed to download is applied once the server answers', async ({
+  openDevice,
+  server,
+}) => {
+  const { path } = await createManifestDesk(server);
+  const page = await openDevice({ locale: 'de-DE' });
+  await page.route('**/de-*.js', (route) => route.abort(), { times: 1 });
+  const failedRequest = page.waitForEvent('requestfailed');
+
+  await page.goto(`${path}/notices`);
+  await failedRequest;
+
+  await expect(page.locator('html')).toHaveAttribute('lang', 'de');
+});
+
 test('unreadable storage costs the cache and the settings, but not the follows', async ({ page, server }) => {
   await visitManifest(page, server);
   await page.addInitScript(() => {

@@ -4,9 +4,18 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useApplyTheme } from '@/hooks/useApplyTheme';
 import { ServicesContext, type AppServices } from '@/hooks/useServices';
 import { startDataLayer } from '@/services/dataLayer';
-import { applyLanguageSetting } from '@/services/i18n/language';
+import { applyLanguageSetting, resolveLanguage } from '@/services/i18n/language';
+import { loadLaunchPath } from '@/services/launch';
 import { queryClient } from '@/services/queryClient';
+import { useConnectionStore } from '@/store/connectionStore';
+import { useLanguageStore } from '@/store/languageStore';
 import { useSettingsStore } from '@/store/settingsStore';
+
+/** On the web, the app starts in English when the catalogue of its language fails to download. */
+function retryLanguage({ isOnline }: { isOnline: boolean }): void {
+  const expectedLanguage = resolveLanguage(useSettingsStore.getState().language);
+  if (isOnline && useLanguageStore.getState().language !== expectedLanguage) void applyLanguageSetting();
+}
 
 /** Renders `children` once the device's stored data and the language have loaded. */
 export function AppProvider({
@@ -24,13 +33,18 @@ export function AppProvider({
 
   useEffect(() => {
     const startup = startDataLayer(services);
-    void startup.then(() => setIsDataReady(true));
+    void Promise.all([startup, loadLaunchPath()]).then(() => setIsDataReady(true));
     return () => void startup.then((stopDataLayer) => stopDataLayer());
   }, [services]);
 
   useEffect(() => {
     if (isDataReady) void applyLanguageSetting().finally(() => setIsLanguageReady(true));
   }, [isDataReady, languageSetting, deviceLanguageTag]);
+
+  useEffect(
+    () => (isLanguageReady ? useConnectionStore.subscribe(retryLanguage) : undefined),
+    [isLanguageReady],
+  );
 
   if (!isLanguageReady) return null;
   return (
