@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@loadcall/shared/constants/durations';
-import { createCompetition } from '../test/factories';
+import { createCompetition, createEvent } from '../test/factories';
+import { buildTeamSlots, createManifestDesk } from '../test/manifestFactories';
 import { seedCredentials, seedFollows } from './deviceState';
 import { expect, test, WIDE_VIEWPORT } from './fixtures';
 
@@ -29,6 +30,22 @@ test('a competition that is found without its accents and followed appears on Ho
 
   await expect(page).toHaveURL('/');
   await expect(page.getByRole('link', { name: 'Łódź Accuracy Cup' })).toContainText('Murcia');
+});
+
+test('following an event leads to its sports until one is chosen', async ({ page, server }) => {
+  await createEvent(server, [{ name: 'Parachuting' }]);
+  const chooseButton = page.getByRole('button', { name: 'Choose your sports' });
+  await page.goto('/search');
+  await page.getByRole('button', { name: 'Follow Sierra Games' }).click();
+  await expect(chooseButton).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await chooseButton.click();
+  await page.getByRole('button', { name: 'Follow Parachuting' }).click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+
+  await expect(page.getByRole('link', { name: 'Parachuting' })).toBeVisible();
+  await expect(chooseButton).toBeHidden();
 });
 
 test('Search says that it needs a connection, and searches once it has one', async ({
@@ -76,6 +93,47 @@ test('an upcoming competition turns live and enters the rail without a reload', 
 
   await expect(card).toContainText('Live');
   await expect(page.getByRole('navigation').getByRole('link', { name: 'Sierra Open' })).toBeVisible();
+});
+
+test('the rail leads from one competition to another, and Back returns', async ({ page, server }) => {
+  const first = await createCompetition(server, { name: 'Alpine Cup' });
+  const second = await createCompetition(server, { name: 'Baltic Cup' });
+  await seedFollows(page, { competitionIds: [first.competition.id, second.competition.id] });
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await page.goto(`${first.path}/teams`);
+
+  await page.getByRole('navigation').getByRole('link', { name: 'Baltic Cup' }).click();
+  await expect(page.getByRole('heading', { name: 'Baltic Cup' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Notices' }).click();
+  await expect(page).toHaveURL(`${second.path}/notices`);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('heading', { name: 'Alpine Cup' })).toBeVisible();
+  await expect(page).toHaveURL(`${first.path}/teams`);
+});
+
+test('an alert opens its own competition while another one is on screen', async ({ page, server }) => {
+  const desk = await createManifestDesk(server, { name: 'Alpine Cup' });
+  const team = await desk.addTeam('Spain', 1);
+  await desk.addLoad({ slots: buildTeamSlots(team), callTime: desk.buildCallTime(5) });
+  const { path: otherPath } = await createCompetition(server, { name: 'Baltic Cup' });
+  await seedFollows(page, { competitionIds: [desk.competition.id], starredIds: [team.id] });
+  await page.goto(`${otherPath}/teams`);
+
+  await page.getByRole('alert').getByRole('button', { name: 'Open' }).click();
+
+  await expect(page.getByTestId('next-call')).toContainText('Load 1');
+  await expect(page).toHaveURL(`${desk.path}/manifest`);
+});
+
+test('the My Event tab puts the event in the address', async ({ page, server }) => {
+  const { event, path } = await createEvent(server, [{ name: 'Parachuting' }]);
+  await seedFollows(page, { eventIds: [event.id] });
+  await page.goto('/');
+
+  await page.getByRole('tab', { name: 'My Event' }).click();
+
+  await expect(page).toHaveURL(`${path}/today`);
 });
 
 test("the browser's Back skips the hub tabs and restores the hidden Home", async ({ page, server }) => {

@@ -8,7 +8,7 @@ import { useFollowStore } from '@/store/followStore';
 
 interface ChooseSportsButtonProps {
   event: MultiSportEvent;
-  className?: string;
+  className: string;
 }
 
 /** Shows while `event` is followed without any of its sports, because calls and alerts come from sports. */
@@ -23,7 +23,7 @@ export function ChooseSportsButton({ event, className }: ChooseSportsButtonProps
       icon="add"
       label={t('event.chooseSports')}
       href={`/events/${event.id}/today`}
-      className={className}
+      className={`md:self-start ${className}`}
     />
   );
 }

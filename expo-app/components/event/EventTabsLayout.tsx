@@ -40,7 +40,7 @@ function EventTabs(): ReactElement {
       <EventHeader
         tabs={<Tabs label={t('hub.sections')} options={tabs} value={selectedTab} onChange={openTab} />}
       />
-      {!hasOwnSportPrompt && <ChooseSportsButton event={event} className="mx-4 mt-3 md:mx-6 md:self-start" />}
+      {!hasOwnSportPrompt && <ChooseSportsButton event={event} className="mx-4 mt-3 md:mx-6" />}
       <Navigator.Slot />
       <PriorityAnnouncement notices={notices ?? []} />
     </View>

@@ -20,7 +20,7 @@ export interface MainTabsProps {
 const TABS_BY_ROUTE_NAME: Record<string, MainTabName> = {
   search: 'search',
   'my-event': 'my-event',
-  'events/[eventId]': 'my-event',
+  events: 'my-event',
   settings: 'settings',
   'sign-in': 'settings',
   admin: 'settings',

@@ -1,0 +1,3 @@
+import { createRecordStack } from '@/components/navigation/createRecordStack';
+
+export default createRecordStack('[competitionId]');
