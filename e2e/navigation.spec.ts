@@ -182,3 +182,13 @@ test('an unknown address leads to Search', async ({ page }) => {
 
   await expect(page).toHaveURL('/search');
 });
+
+test('an untouched New activity form claims no unsaved changes', async ({ page, server }) => {
+  const { organiser, path } = await createCompetition(server);
+  await seedCredentials(page, organiser);
+
+  await page.goto(`${path}/organise/activity`);
+
+  await expect(page.getByRole('button', { name: 'Save' })).toBeVisible();
+  await expect(page.getByText('Unsaved changes')).toBeHidden();
+});

@@ -103,3 +103,9 @@ test('a competition that is deleted while open says so and leaves the device', a
   await expect(page.getByRole('button', { name: 'Search' })).toBeVisible();
   await expect.poll(() => readStorage(page)).not.toContain(competition.id);
 });
+
+test('the hub offers a participant no Follow toggle', async ({ page, server }) => {
+  await openUnlockLink(page, (await createCaptainInvitation(server)).unlockLink);
+
+  await expect(page.getByRole('button', { name: /^Follow/ })).toHaveCount(0);
+});
