@@ -74,6 +74,7 @@ test('acceptance check 12: Arabic mirrors the layout and translates all tabs', a
 test('switching to Arabic and back keeps the outbox and does not reload', async ({ page, server }) => {
   const { organiser, participant, path } = await createChannelFixture(server);
   await publishNotice(organiser, path, { priority: true });
+  const listReads = () => server.database.query('SELECT FROM notice_reads');
   await seedCredentials(page, participant);
   await page.route('**/read', (route) => route.fulfill({ status: 503 }));
   await page.goto(`${path}/notices`);
@@ -85,10 +86,11 @@ test('switching to Arabic and back keeps the outbox and does not reload', async 
   await selectLanguage(page, 'English');
   await expect(page.locator('html')).toHaveAttribute('dir', 'ltr');
   expect(await page.evaluate(() => performance.timeOrigin)).toBe(timeOrigin);
+  expect(await listReads()).toEqual([]);
 
   await page.unroute('**/read');
   await page.reload();
-  await expect.poll(() => server.database.query('SELECT FROM notice_reads')).toHaveLength(1);
+  await expect.poll(listReads).toHaveLength(1);
 });
 
 test('an Arabic notice runs right to left in an English screen', async ({ page, server }) => {
