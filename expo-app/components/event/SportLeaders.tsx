@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Flash } from '@/components/ui/motion/Flash';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLeadingTotal } from '@/hooks/results/useLeadingTotal';
 import { useLayout } from '@/hooks/useLayout';
 import { getClassLabel } from '@/utils/athleteText';
 import { joinDetails } from '@/utils/bidi';
@@ -19,6 +20,7 @@ const MAX_NAMED_LEADER_COUNT = 2;
 function LeaderRow({ lead: { discipline, className, leaders } }: { lead: Lead }): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
+  const totalText = useLeadingTotal(leaders);
   const { id, name, state, countedRounds, roundCount } = discipline;
   const isOfficial = state === 'official';
   const leaderText =
@@ -45,7 +47,7 @@ function LeaderRow({ lead: { discipline, className, leaders } }: { lead: Lead })
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text weight="bold">{leaderText}</Text>
           <Text variant="numberSmall" size={16}>
-            {leaders[0]?.totalText}
+            {totalText}
           </Text>
         </View>
         <Text variant="caption" tone="muted">
