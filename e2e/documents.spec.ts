@@ -8,6 +8,7 @@ import { chooseFiles } from './chooseFiles';
 import { seedCredentials } from './deviceState';
 import { expect, test } from './fixtures';
 import { waitForServiceWorker } from './serviceWorker';
+import { downloadFile, pressAndConfirm } from './support/actions';
 
 const PDF_TEXT = 'Land into the wind.';
 const PDF_HEADER_PIXEL = [15, 23, 41, 255];
@@ -120,12 +121,9 @@ test('an Office file is handed over under its title', async ({ page, server }) =
   const document = await uploadDocument(organiser, path, { title: 'Buses 12/13 May' }, bytes);
   await page.goto(`${path}/documents/${document.id}`);
 
-  const downloading = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Open file' }).click();
+  const download = await downloadFile(page, 'Open file');
 
-  const download = await downloading;
-  expect(download.suggestedFilename()).toBe('Buses 12 13 May.xlsx');
-  expect(await readFile(await download.path())).toEqual(bytes);
+  expect(download).toEqual({ fileName: 'Buses 12 13 May.xlsx', bytes });
 });
 
 test('an organiser publishes, replaces and removes a document', async ({ page, server }) => {
@@ -149,7 +147,6 @@ test('an organiser publishes, replaces and removes a document', async ({ page, s
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Edit Rules' }).click();
-  await page.getByRole('button', { name: 'Remove' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  await pressAndConfirm(page, 'Remove');
   await expect(page.getByText('No documents yet')).toBeVisible();
 });

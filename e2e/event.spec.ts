@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { createActivity } from '../test/activityFactories';
 import { createFinal } from '../test/eventFactories';
@@ -8,6 +7,7 @@ import { publishNotice } from '../test/messagingFactories';
 import type { TestServer } from '../test/testServer';
 import { seedCredentials } from './deviceState';
 import { expect, test, WIDE_VIEWPORT } from './fixtures';
+import { downloadFile } from './support/actions';
 
 /** Sets the clock to 08:30 in Madrid on the third of six days. */
 async function createGames(server: TestServer) {
@@ -73,10 +73,7 @@ test('a follower chooses two sports and exports their merged schedule', async ({
   await page.getByRole('button', { name: 'Done' }).click();
   await expect(getActivityCards(page)).toHaveText([/Sprint/, /Rifle/, /Dinner/]);
   await page.getByRole('tab', { name: 'Schedule' }).click();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Add to calendar' }).click();
-
-  const calendar = await readFile(await (await download).path(), 'utf8');
+  const calendar = (await downloadFile(page, 'Add to calendar')).bytes.toString();
   expect(calendar.match(/(?<=^SUMMARY:).*/gm)).toEqual(['Orienteering: Sprint', 'Shooting: Rifle', 'Dinner']);
 });
 

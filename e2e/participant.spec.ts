@@ -4,6 +4,7 @@ import { inviteAthlete } from '../test/invitations';
 import { buildTeamSlots, createManifestDesk } from '../test/manifestFactories';
 import { publishNotice } from '../test/messagingFactories';
 import type { TestServer } from '../test/testServer';
+import { readStorage } from './deviceState';
 import { expect, test } from './fixtures';
 
 const RESERVED_NAME = 'Italy jumper 1';
@@ -21,10 +22,6 @@ async function createCaptainInvitation(server: TestServer) {
 async function openUnlockLink(page: Page, unlockLink: string) {
   await page.goto(unlockLink);
   await expect(page.getByTestId('next-call')).toBeVisible();
-}
-
-function readStorage(page: Page) {
-  return page.evaluate(() => JSON.stringify(localStorage));
 }
 
 test("a participant's Home shows the next call and the notice to confirm", async ({ page, server }) => {

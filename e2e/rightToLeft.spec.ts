@@ -5,14 +5,9 @@ import { createChannelFixture, publishNotice } from '../test/messagingFactories'
 import { readCatalogue } from './catalogue';
 import { seedCredentials, seedStore } from './deviceState';
 import { expect, test, WIDE_VIEWPORT } from './fixtures';
+import { selectLanguage } from './support/actions';
 
 const ARABIC = readCatalogue('ar');
-
-async function selectLanguage(page: Page, languageName: string) {
-  await page.getByRole('navigation').getByRole('tab').last().click();
-  await page.locator('[aria-haspopup=dialog]').first().click();
-  await page.getByRole('radio', { name: languageName }).click();
-}
 
 async function getCenterX(locator: Locator) {
   const { x, width } = (await locator.boundingBox())!;

@@ -1,17 +1,14 @@
 import type { Page } from '@playwright/test';
 import { createCompetition, createStaff } from '../test/factories';
-import { seedCredentials } from './deviceState';
+import { readStorage, seedCredentials } from './deviceState';
 import { expect, test } from './fixtures';
+import { pressAndConfirm } from './support/actions';
 
 const EMAIL = 'ana@example.org';
 
 async function enterSignInCode(page: Page, code: string) {
   await page.getByRole('textbox', { name: 'Sign-in code' }).fill(code);
   await page.getByRole('button', { name: 'Sign in' }).click();
-}
-
-function readStorage(page: Page) {
-  return page.evaluate(() => JSON.stringify(localStorage));
 }
 
 test('a mailed code signs in after a refused one', async ({ page, server }) => {
@@ -36,8 +33,7 @@ test('signing out ends the session and drops cached codes', async ({ page, serve
   await expect.poll(() => readStorage(page)).toContain(code);
 
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await pressAndConfirm(page, 'Sign out');
   await expect.poll(() => readStorage(page)).not.toContain(code);
   await expect.poll(async () => (await organiser.send('GET', `${path}/staff`)).status).toBe(401);
 });

@@ -1,14 +1,8 @@
-import { listOwnThreadTopics } from '@loadcall/shared/messaging/threads';
 import type { Channel, ThreadSummary } from '@loadcall/shared/models/channel';
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { refreshPath } from '@/services/queryClient';
-import { useReadStore } from '@/store/readStore';
-import { useViewerStore } from '@/store/viewerStore';
-import { useStatus } from './useClock';
 import { useOrganiserQuery } from './useOrganiserQuery';
 import { useSectionQuery } from './useSectionQuery';
-import { useTopics } from './useTopics';
 
 export function useChannels(competition: Competition): UseQueryResult<Channel[]> {
   return useSectionQuery<Channel[]>(competition, 'channels');
@@ -20,34 +14,4 @@ export function useInbox(competition: Competition): UseQueryResult<ThreadSummary
 
 export function isUnanswered(thread: ThreadSummary): boolean {
   return thread.lastSenderRole === 'participant';
-}
-
-/** The participant's threads and the messages to all participants, newest first. */
-export function useOwnThreads(competition: Competition, enabled = true): ThreadSummary[] {
-  const topics = listOwnThreadTopics(useViewerStore(), competition.id);
-  const hasEnded = useStatus(competition) === 'ended';
-  useTopics(hasEnded ? [] : topics, () => void refreshPath(`/competitions/${competition.id}/threads`));
-  const { data: threads = [] } = useSectionQuery<ThreadSummary[]>(competition, 'channels', {
-    subpath: 'threads',
-    enabled: enabled && topics.length > 0,
-  });
-  return [...threads].sort((first, second) => second.lastSentAt.localeCompare(first.lastSentAt));
-}
-
-export function getThreadSeenKey({ channelId, lastSentAt }: ThreadSummary): string {
-  return `${channelId}:${lastSentAt}`;
-}
-
-/** Those of `threads` that end with an organiser's message which has not been on screen. */
-export function useUnreadThreads(threads: ThreadSummary[]): ThreadSummary[] {
-  const seenKeys = useReadStore((state) => state.seenKeys);
-  return threads.filter(
-    (thread) => thread.lastSenderRole === 'organiser' && !seenKeys.includes(getThreadSeenKey(thread)),
-  );
-}
-
-/** After the competition's end it counts the cached threads and makes no request. */
-export function useUnreadThreadCount(competition: Competition): number {
-  const hasEnded = useStatus(competition) === 'ended';
-  return useUnreadThreads(useOwnThreads(competition, !hasEnded)).length;
 }

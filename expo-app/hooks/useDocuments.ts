@@ -30,7 +30,7 @@ interface DocumentFile {
   uri: string | undefined;
   error: Error | null;
   progress: number;
-  retry: () => void;
+  retryDownload: () => void;
 }
 
 /** A mutation rather than a query, because queries are persisted and a local URI does not last. */
@@ -41,5 +41,5 @@ export function useDocumentFile(document: CompetitionDocument): DocumentFile {
     retry: shouldRetryTransfer,
   });
   useEffect(() => mutate(), [mutate, document.url]);
-  return { uri: data, error, progress, retry: () => mutate() };
+  return { uri: data, error, progress, retryDownload: () => mutate() };
 }

@@ -1,15 +1,11 @@
 import type { Invitations } from '@loadcall/shared/models/access';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/services/api';
-import { printSheet } from '@/services/printing';
 import { confirmAction } from '@/store/confirmStore';
-import type { InvitationSheetContext } from '@/utils/invitationSheets';
-import type { PrintSheet } from '@/utils/printDocument';
 import { useOrganiserQuery } from './useOrganiserQuery';
 import { useCompetition } from './useRecords';
 import { useServerMutation } from './useServerMutation';
-import { usePublicOrigin } from './useSite';
 
 export function useInvitationsQuery(): UseQueryResult<Invitations> {
   return useOrganiserQuery(useCompetition(), 'invitations');
@@ -60,16 +56,4 @@ export function useCodeActions(): CodeActions {
     },
     isPending,
   };
-}
-
-type SheetBuilder<Input> = (context: InvitationSheetContext, input: Input) => Promise<PrintSheet>;
-
-export function useInvitationPrinter<Input>(
-  buildSheet: SheetBuilder<Input>,
-): UseMutationResult<void, Error, Input> {
-  const { t } = useTranslation();
-  const context = { t, competition: useCompetition(), origin: usePublicOrigin() };
-  return useServerMutation({
-    mutationFn: async (input: Input) => printSheet(await buildSheet(context, input)),
-  });
 }

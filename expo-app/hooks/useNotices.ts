@@ -9,8 +9,8 @@ import { buildQueryOptions, refreshPath } from '@/services/queryClient';
 import { useViewerStore } from '@/store/viewerStore';
 import { useNow } from './useClock';
 import { useUnconfirmedNotices } from './useNoticeConfirmations';
+import { useTopics } from './useRealtime';
 import { useSectionAccess, useSectionQuery } from './useSectionQuery';
-import { useTopics } from './useTopics';
 import { useUnreadCount } from './useUnreadNotices';
 
 const RECENT_PARAMS = { recent: true };

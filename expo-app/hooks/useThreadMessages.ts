@@ -9,7 +9,7 @@ import { buildMessagesKey, buildMessagesPath, type ThreadMessage } from '@/servi
 import { useConnectionStore } from '@/store/connectionStore';
 import { useOutboxStore, type QueuedMessage } from '@/store/outboxStore';
 import { useStatus } from './useClock';
-import { useTopics } from './useTopics';
+import { useTopics } from './useRealtime';
 
 const POLL_INTERVAL_MS = 30_000;
 

@@ -1,11 +1,10 @@
-import { getAudience, type Participation, type Viewer } from '@loadcall/shared/access/viewer';
-import type { SignInResult } from '@loadcall/shared/models/account';
+import { getAudience, type Viewer } from '@loadcall/shared/access/viewer';
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { Query } from '@tanstack/react-query';
-import { getCredentials, useCredentialsStore } from '@/store/credentialsStore';
+import { useCredentialsStore } from '@/store/credentialsStore';
 import { removeFollow } from '@/store/followStore';
 import { useViewerStore } from '@/store/viewerStore';
-import { api } from './api';
+import { refreshViewer } from './access/viewer';
 import { queryClient, refreshQueries } from './queryClient';
 import { hasErrorCode } from './requestError';
 import { startSignOutQueue } from './signOutQueue';
@@ -60,50 +59,6 @@ export function handleCompetitionChange(competition: Competition, previous: Comp
   } else if (reservedSections.length < previous.reservedSections.length) {
     void refreshQueries({ predicate: isAffected });
   }
-}
-
-export function storeSession({ token, ...account }: SignInResult): void {
-  useCredentialsStore.setState({ sessionToken: token });
-  useViewerStore.setState({ account });
-}
-
-export function clearSession(): void {
-  useCredentialsStore.setState({ sessionToken: null });
-}
-
-export function storeParticipation(participation: Participation, accessToken: string): void {
-  useCredentialsStore.setState(({ accessTokensByParticipantId }) => ({
-    accessTokensByParticipantId: {
-      ...accessTokensByParticipantId,
-      [participation.participantId]: accessToken,
-    },
-  }));
-  useViewerStore.setState(({ participations }) => ({ participations: [...participations, participation] }));
-}
-
-/** Asks the server what the credentials still open, and forgets those that open nothing. */
-export async function refreshViewer(): Promise<void> {
-  const { token, accessTokens } = getCredentials();
-  const credentials = useCredentialsStore.getState();
-  const viewer =
-    token || accessTokens?.length
-      ? await api.get<Viewer>('/viewer').catch(() => null)
-      : { account: null, participations: [] };
-  // Without an answer, or with one about earlier credentials, nothing is known to be revoked.
-  if (!viewer || useCredentialsStore.getState() !== credentials) return;
-
-  const validTokenEntries = Object.entries(credentials.accessTokensByParticipantId).filter(
-    ([participantId]) =>
-      viewer.participations.some((participation) => participation.participantId === participantId),
-  );
-  const sessionToken = viewer.account ? credentials.sessionToken : null;
-  if (sessionToken !== credentials.sessionToken || validTokenEntries.length !== accessTokens?.length) {
-    useCredentialsStore.setState({
-      sessionToken,
-      accessTokensByParticipantId: Object.fromEntries(validTokenEntries),
-    });
-  }
-  useViewerStore.setState(viewer);
 }
 
 /** A refusal means that the credentials or a competition's reservations or dates have changed. */

@@ -1,7 +1,7 @@
 import type { SignInResult } from '@loadcall/shared/models/account';
 import { getCredentials } from '@/store/credentialsStore';
+import { clearSession, storeSession } from './access/viewer';
 import { api } from './api';
-import { clearSession, storeSession } from './rights';
 import { enqueueSignOut } from './signOutQueue';
 
 export function requestSignInCode(email: string, language: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { useConnectionStore } from '@/store/connectionStore';
+import { addOnlineListener } from '@/store/connectionStore';
 import { useSignOutStore } from '@/store/signOutStore';
 import { sendRequest } from './api';
 import { isTransientError } from './requestError';
@@ -28,7 +28,5 @@ export function enqueueSignOut(sessionToken: string): Promise<void> {
 /** Sends the queued sign-outs now and after each outage. Returns a function that stops it. */
 export function startSignOutQueue(): () => void {
   void flushSignOuts();
-  return useConnectionStore.subscribe(({ isOnline }, previousState) => {
-    if (isOnline && !previousState.isOnline) void flushSignOuts();
-  });
+  return addOnlineListener(() => void flushSignOuts());
 }

@@ -5,9 +5,9 @@ import { addFollow, addStar } from '@/store/followStore';
 import { useLockoutStore } from '@/store/lockoutStore';
 import { savePass } from '@/store/passStore';
 import { useViewerStore } from '@/store/viewerStore';
+import { storeParticipation } from './access/viewer';
 import { api } from './api';
 import { hasErrorCode } from './requestError';
-import { storeParticipation } from './rights';
 
 function storeAccess({ participantId, competitionIds, eventId, athleteId, token, ...access }: Access): void {
   const isStored = useViewerStore

@@ -7,8 +7,9 @@ import { AlertSettings } from '@/components/alerts/AlertSettings';
 import { MessagingHost } from '@/components/alerts/MessagingHost';
 import { addStar } from '@/store/followStore';
 import { buildLoad, buildManifest } from '../../test/manifestBuilders';
+import { changeAppState } from './support/actions';
 import { LocalPushGateway } from './support/localPushGateway';
-import { buildCompetition } from './support/records';
+import { buildCompetition, getTimestampIn } from './support/records';
 import { advanceTime, renderScreen } from './support/renderApp';
 
 const [[handleBackgroundEvent]] = notifee.onBackgroundEvent.mock.calls;
@@ -23,17 +24,8 @@ afterEach(() => {
   notifee.requestPermission.mockClear();
 });
 
-function getTimestampIn(minuteCount) {
-  return new Date(Date.now() + minuteCount * MINUTE_MS).toISOString();
-}
-
 function listNotificationTitles() {
   return notifee.displayNotification.mock.calls.map(([{ title }]) => title);
-}
-
-async function changeAppState(state) {
-  AppState.currentState = state;
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
 }
 
 /** Spain is starred, and is called for load 15 in 17 minutes. */
@@ -41,7 +33,7 @@ async function renderAlerts({ competition = buildCompetition(), children = null 
   const pushGateway = new LocalPushGateway();
   const competitionId = competition.id;
   const slots = [{ jumperName: 'Ana', position: 1, teamId: 'spain', teamName: 'Spain' }];
-  const load = buildLoad(15, { competitionId, slots, callTime: getTimestampIn(17) });
+  const load = buildLoad(15, { competitionId, slots, callTime: getTimestampIn(17 * MINUTE_MS) });
   let revision = 1;
   const manifest = buildManifest({ revision, updatedAt: getTimestampIn(0), loads: [load] });
   addStar(competitionId, 'spain');
@@ -158,7 +150,9 @@ test('the device registers with the gateway once', async () => {
 });
 
 test('an ended competition holds no topic', async () => {
-  const { socket } = await renderAlerts({ competition: buildCompetition({ endsAt: getTimestampIn(1) }) });
+  const { socket } = await renderAlerts({
+    competition: buildCompetition({ endsAt: getTimestampIn(MINUTE_MS) }),
+  });
   expect(socket.topics).toContain('alerts:sierra-open');
   await advanceTime(2 * MINUTE_MS);
   expect([...socket.topics]).toEqual([]);

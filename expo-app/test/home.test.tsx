@@ -5,12 +5,8 @@ import { HomeScreen } from '@/components/home/HomeScreen';
 import { SearchScreen } from '@/components/search/SearchScreen';
 import { cacheCompetition } from '@/services/records';
 import { addFollow, useFollowStore } from '@/store/followStore';
-import { buildCompetition } from './support/records';
+import { buildCompetition, getTimestampIn } from './support/records';
 import { advanceTime, renderScreen } from './support/renderApp';
-
-function getTimestampIn(durationMs: number) {
-  return new Date(Date.now() + durationMs).toISOString();
-}
 
 test('Home offers Search and Scan code when nothing is followed', async () => {
   await renderScreen(<HomeScreen />);

@@ -50,7 +50,7 @@ async function launchApp(url) {
 }
 
 function listSentCodes(api) {
-  return api.requests.filter(({ route }) => route === ACCESS_ROUTE).map(({ body }) => body.code);
+  return api.listRequests(ACCESS_ROUTE).map(({ body }) => body.code);
 }
 
 afterEach(() => {

@@ -48,10 +48,6 @@ async function renderManifest(element = <ManifestScreen />, competition = buildC
   };
 }
 
-function countRequests(api, expectedRoute) {
-  return api.requests.filter(({ route }) => route === expectedRoute).length;
-}
-
 /** Changes load 2 in the manifest's next revision. */
 async function emitLoadChange(socket, manifest, changes) {
   const load = { ...manifest.loads[1], ...changes, version: 2 };
@@ -107,19 +103,19 @@ describe('the manifest', () => {
 
   test('it is polled every 30 s while stale, and not before', async () => {
     const { api } = await renderManifest();
-    const initialRequestCount = countRequests(api, MANIFEST_ROUTE);
+    const initialRequestCount = api.listRequests(MANIFEST_ROUTE).length;
     await advanceTime(122_000);
-    expect(countRequests(api, MANIFEST_ROUTE)).toBe(initialRequestCount);
+    expect(api.listRequests(MANIFEST_ROUTE)).toHaveLength(initialRequestCount);
 
     await advanceTime(95_000);
 
-    expect(countRequests(api, MANIFEST_ROUTE)).toBe(initialRequestCount + 3);
+    expect(api.listRequests(MANIFEST_ROUTE)).toHaveLength(initialRequestCount + 3);
   });
 
   test('after ten minutes asleep on a silent socket: banner at once, new socket, full refetch', async () => {
     AppState.addEventListener.mockClear();
     const { api, socket } = await renderManifest();
-    const initialRequestCount = countRequests(api, MANIFEST_ROUTE);
+    const initialRequestCount = api.listRequests(MANIFEST_ROUTE).length;
     api.responses[MANIFEST_ROUTE] = () => new Promise(() => {});
 
     await changeAppState('background');
@@ -129,7 +125,7 @@ describe('the manifest', () => {
 
     expect(screen.getByText(STALE_BANNER_PATTERN)).toBeOnTheScreen();
     expect(socket.connectionCount).toBe(2);
-    expect(countRequests(api, MANIFEST_ROUTE)).toBeGreaterThan(initialRequestCount);
+    expect(api.listRequests(MANIFEST_ROUTE).length).toBeGreaterThan(initialRequestCount);
   });
 
   test('it closes at endsAt and releases its subscription', async () => {
@@ -149,7 +145,7 @@ describe('the next-call card', () => {
   test('it makes no request while nothing is starred', async () => {
     const { api } = await renderManifest(<NextCallCard competition={buildCompetition()} />);
 
-    expect(countRequests(api, MANIFEST_ROUTE)).toBe(0);
+    expect(api.listRequests(MANIFEST_ROUTE)).toHaveLength(0);
   });
 
   test('it says when the link is down', async () => {
@@ -189,7 +185,7 @@ describe('the desk', () => {
 
     await advanceTime(61_000);
 
-    expect(countRequests(api, CHECK_IN_ROUTE)).toBe(3);
+    expect(api.listRequests(CHECK_IN_ROUTE)).toHaveLength(3);
   });
 
   test('closing the cancel dialog asks before it discards a typed reason', async () => {

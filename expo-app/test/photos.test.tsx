@@ -7,7 +7,7 @@ import { PhotoPager } from '@/components/photos/PhotoPager';
 import { PhotosScreen } from '@/components/photos/PhotosScreen';
 import { ReviewScreen } from '@/components/photos/ReviewScreen';
 import { UploadScreen } from '@/components/photos/UploadScreen';
-import { clearSession } from '@/services/rights';
+import { clearSession } from '@/services/access/viewer';
 import { usePhotoUploadStore } from '@/store/photoUploadStore';
 import { pressButton } from './support/actions';
 import { ErrorResponse } from './support/fakeApi';

@@ -7,6 +7,7 @@ import { OrganiseScreen } from '@/components/organise/OrganiseScreen';
 import { AthleteForm } from '@/components/roster/AthleteForm';
 import { TeamsScreen } from '@/components/teams/TeamsScreen';
 import { addStar } from '@/store/followStore';
+import { pressButton } from './support/actions';
 import { ErrorResponse } from './support/fakeApi';
 import { buildCompetition } from './support/records';
 import { advanceTime, renderScreen } from './support/renderApp';
@@ -26,11 +27,6 @@ const ATHLETE = {
   anonymised: false,
   withdrawn: false,
 };
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(10);
-}
 
 function mockPickedFile(size: number) {
   jest

@@ -48,17 +48,13 @@ function refuseCameraOnce() {
     .mockResolvedValueOnce({ granted: false, canAskAgain: false });
 }
 
-function countRequests(api, expectedRoute) {
-  return api.requests.filter(({ route }) => route === expectedRoute).length;
-}
-
 describe('Unlock', () => {
   test('30 scans of one wrong QR code send one request', async () => {
     const { api } = await renderUnlock(WRONG_CODE_RESPONSE);
     await pressButton('Scan QR code');
     await scanPayload(LINK);
 
-    expect(countRequests(api, ACCESS_ROUTE)).toBe(1);
+    expect(api.listRequests(ACCESS_ROUTE)).toHaveLength(1);
     expect(screen.getByText('Code not valid for this competition')).toBeOnTheScreen();
   });
 
@@ -135,7 +131,7 @@ test('Scan code sends a wrong code once, also when it comes back into view', asy
   await advanceTime(5000);
   await scanPayload(LINK);
 
-  expect(countRequests(api, ACCESS_ROUTE)).toBe(1);
+  expect(api.listRequests(ACCESS_ROUTE)).toHaveLength(1);
   expect(screen.getByText('Code not valid for this competition')).toBeOnTheScreen();
 });
 
@@ -148,7 +144,7 @@ describe('pass check', () => {
     await advanceTime(5000);
     await scanPayload('loadcall-pass:1');
 
-    expect(countRequests(api, CHECK_ROUTE)).toBe(2);
+    expect(api.listRequests(CHECK_ROUTE)).toHaveLength(2);
   });
 
   test('a failed request shows neither verdict', async () => {

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MAX_HEADER_TEXT_SCALE, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Tabs } from '@/components/ui/Tabs';
-import { useUnreadThreadCount } from '@/hooks/useChannels';
+import { useUnreadThreadCount } from '@/hooks/channels/useOwnThreads';
 import { useNow } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
@@ -34,7 +34,7 @@ export function HubHeader({ section }: { section: Section | undefined }): ReactE
   // A participant's code keeps the competition on Home and in the alerts, so unfollowing would do nothing.
   const isParticipant = findParticipation(viewer, id) !== null;
   // A narrow header has room for one name, and beside Organise only for a short one.
-  const placeNames = isCompact ? [(!isOrganiser && eventName) || venueName] : [eventName, venueName];
+  const locationNames = isCompact ? [(!isOrganiser && eventName) || venueName] : [eventName, venueName];
   const unreadCounts: Partial<Record<Section, number>> = {
     notices: useUnreadNoticeCount(competition),
     channels: useUnreadThreadCount(competition),
@@ -61,7 +61,7 @@ export function HubHeader({ section }: { section: Section | undefined }): ReactE
   return (
     <ScreenHeader
       title={name}
-      subtitle={joinDetails(...placeNames, formatZonedTime(nowMs, zone))}
+      subtitle={joinDetails(...locationNames, formatZonedTime(nowMs, zone))}
       backHref={eventId ? `/events/${eventId}` : '/'}
       status={<StatusChip range={competition} maxScale={MAX_HEADER_TEXT_SCALE} />}
       actions={

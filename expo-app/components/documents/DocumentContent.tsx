@@ -19,8 +19,8 @@ export function DocumentContent({
   onShare: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { uri, error, progress, retry } = useDocumentFile(document);
-  if (error) return <ErrorState error={error} onRetry={retry} />;
+  const { uri, error, progress, retryDownload } = useDocumentFile(document);
+  if (error) return <ErrorState error={error} onRetry={retryDownload} />;
   if (!uri) {
     return (
       <EmptyState {...getDocumentStyle(document)} title={t('common.loading')}>

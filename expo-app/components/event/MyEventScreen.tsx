@@ -7,10 +7,10 @@ import { View } from 'react-native';
 import { EventCard } from '@/components/home/EventCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { PendingState } from '@/components/ui/PendingState';
 import { Screen } from '@/components/ui/Screen';
 import { useJoinedEvents } from '@/hooks/event/useJoinedEvents';
 import { getServerNow } from '@/store/clockStore';
-import { PendingState } from './PendingState';
 
 /** The only event, or the only one that has not ended. */
 function findOnlyEvent(events: MultiSportEvent[]): MultiSportEvent | undefined {

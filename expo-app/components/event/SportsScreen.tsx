@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { List } from '@/components/ui/List';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { PendingState } from '@/components/ui/PendingState';
 import { useEventView } from '@/hooks/event/useEventView';
 import { useEvent } from '@/hooks/useEvent';
 import { useLayout } from '@/hooks/useLayout';
 import { NoSports } from './NoSports';
-import { PendingState } from './PendingState';
 import { SportCard } from './SportCard';
 
 // The overview holds only each sport's next few activities, which time uses up without any change event.

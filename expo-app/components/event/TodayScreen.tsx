@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { PassTile } from '@/components/access/PassTile';
 import { NextCallCard } from '@/components/manifest/NextCallCard';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { PendingState } from '@/components/ui/PendingState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useEventFeed } from '@/hooks/event/useEventFeed';
 import { useJoinedSports } from '@/hooks/event/useJoinedSports';
@@ -10,7 +11,6 @@ import { useEvent } from '@/hooks/useEvent';
 import { useLayout } from '@/hooks/useLayout';
 import { JoinedSportList } from './JoinedSportList';
 import { NoticesToConfirm } from './NoticesToConfirm';
-import { PendingState } from './PendingState';
 import { SportChooser } from './SportChooser';
 import { UpNext } from './UpNext';
 

@@ -10,7 +10,7 @@ import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useInvitationPrinter } from '@/hooks/useInvitations';
+import { useInvitationPrinter } from '@/hooks/invitations/useInvitationPrinter';
 import { useCompetition } from '@/hooks/useRecords';
 import { buildSlips } from '@/utils/invitationSheets';
 import { InvitationStatusChip } from './InvitationStatusChip';
@@ -21,9 +21,9 @@ type Row =
   | { type: 'delegation'; key: string; delegation: string | null; members: PersonalInvitation[] }
   | { type: 'athlete'; key: string; invitation: PersonalInvitation };
 
-function buildRows(invitations: PersonalInvitation[], query: string): Row[] {
+function buildRows(invitations: PersonalInvitation[], searchText: string): Row[] {
   const matches = invitations.filter(({ name, bib, delegation }) =>
-    matchesQuery(query, [name, bib, delegation]),
+    matchesQuery(searchText, [name, bib, delegation]),
   );
   return [...groupByDelegation(matches)].flatMap(([delegation, members]): Row[] => [
     { type: 'delegation', key: `delegation:${delegation}`, delegation, members },
@@ -34,10 +34,10 @@ function buildRows(invitations: PersonalInvitation[], query: string): Row[] {
 export function PersonalCodes({ invitations }: { invitations: PersonalInvitation[] }): ReactElement {
   const { t } = useTranslation();
   const competition = useCompetition();
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [selectedAthleteId, setSelectedAthleteId] = useState<string | null>(null);
   const selectedInvitation = invitations.find(({ athleteId }) => athleteId === selectedAthleteId);
-  const rows = useMemo(() => buildRows(invitations, query), [invitations, query]);
+  const rows = useMemo(() => buildRows(invitations, searchText), [invitations, searchText]);
   const { mutate: printSlips } = useInvitationPrinter(buildSlips);
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
@@ -91,7 +91,7 @@ export function PersonalCodes({ invitations }: { invitations: PersonalInvitation
         header={
           <>
             <PersonalCodesSummary invitations={invitations} />
-            <SearchField label={t('invitations.search')} value={query} onChangeText={setQuery} />
+            <SearchField label={t('invitations.search')} value={searchText} onChangeText={setSearchText} />
           </>
         }
       />

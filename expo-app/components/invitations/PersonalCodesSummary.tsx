@@ -7,7 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
-import { useCodeActions, useInvitationPrinter } from '@/hooks/useInvitations';
+import { useInvitationPrinter } from '@/hooks/invitations/useInvitationPrinter';
+import { useCodeActions } from '@/hooks/useInvitations';
 import { buildSlips } from '@/utils/invitationSheets';
 
 export function PersonalCodesSummary({ invitations }: { invitations: PersonalInvitation[] }): ReactElement {

@@ -11,9 +11,9 @@ import { Screen } from '@/components/ui/Screen';
 import { Steps } from '@/components/ui/Steps';
 import { useServerMutation } from '@/hooks/useServerMutation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { refreshViewer } from '@/services/access/viewer';
 import { api } from '@/services/api';
 import { cacheCompetition } from '@/services/records';
-import { refreshViewer } from '@/services/rights';
 import { AboutFields, AccessFields, VenueFields } from './CompetitionFields';
 import {
   buildNewCompetitionValues,

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PassTile } from '@/components/access/PassTile';
-import { PendingState } from '@/components/event/PendingState';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { PendingState } from '@/components/ui/PendingState';
 import { Screen } from '@/components/ui/Screen';
 import { hasErrorCode } from '@/services/requestError';
 

@@ -1,13 +1,13 @@
-import { findRole } from '@loadcall/shared/access/viewer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
-import { usePhotoPages, useReviewQueue } from '@/hooks/usePhotos';
+import { useRole } from '@/hooks/access/useRole';
+import { usePhotoPages } from '@/hooks/photos/usePhotoPages';
+import { useReviewQueue } from '@/hooks/usePhotos';
 import { useCompetition } from '@/hooks/useRecords';
-import { useViewerStore } from '@/store/viewerStore';
 import { PhotoGrid } from './PhotoGrid';
 
 function ReviewButton(): ReactElement | null {
@@ -30,7 +30,7 @@ export function PhotosScreen(): ReactElement {
   const { t } = useTranslation();
   const competition = useCompetition();
   const { query, loadNextPage } = usePhotoPages(competition);
-  const role = useViewerStore((viewer) => findRole(viewer, competition.id));
+  const role = useRole(competition.id);
   const staffActions = role && (
     <>
       {role === 'organiser' && <ReviewButton />}

@@ -11,7 +11,7 @@ import { List } from '@/components/ui/List';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { usePhotoPages } from '@/hooks/usePhotos';
+import { usePhotoPages } from '@/hooks/photos/usePhotoPages';
 import { useCompetition } from '@/hooks/useRecords';
 import { pickPhotos } from '@/services/photos/pickPhotos';
 import { enqueueUploads } from '@/services/photos/uploadQueue';

@@ -41,7 +41,7 @@ export function DisciplineStandings({
   disciplineChips: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const selection = useStandingsSelection(sheet);
   const { view, column } = selection;
   const { layout, sidePanelWidth } = useStandingsLayout(view);
@@ -57,8 +57,8 @@ export function DisciplineStandings({
       <StandingsControls
         selection={selection}
         disciplineChips={disciplineChips}
-        query={query}
-        onQueryChange={setQuery}
+        searchText={searchText}
+        onSearchTextChange={setSearchText}
       />
       <StatusLine view={view} />
       {startedRound && !hasSidePanel && <OpenRoundProgress sheet={sheet} openRound={startedRound} />}
@@ -82,11 +82,11 @@ export function DisciplineStandings({
           view={view}
           column={column}
           layout={layout}
-          query={query}
+          searchText={searchText}
           header={header}
           footer={footer}
           empty={
-            query ? (
+            searchText ? (
               <EmptyState
                 icon="search-outline"
                 tone="muted"

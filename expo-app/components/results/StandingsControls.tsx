@@ -12,15 +12,15 @@ import { ClassChips } from './ClassChips';
 interface StandingsControlsProps {
   selection: StandingsSelection;
   disciplineChips: ReactNode;
-  query: string;
-  onQueryChange: (query: string) => void;
+  searchText: string;
+  onSearchTextChange: (searchText: string) => void;
 }
 
 export function StandingsControls({
   selection,
   disciplineChips,
-  query,
-  onQueryChange,
+  searchText,
+  onSearchTextChange,
 }: StandingsControlsProps): ReactElement {
   const { t } = useTranslation();
   const { isWide, isLargeText } = useLayout();
@@ -30,7 +30,7 @@ export function StandingsControls({
 
   function toggleSearch(): void {
     setIsSearching(!isSearching);
-    onQueryChange('');
+    onSearchTextChange('');
   }
 
   return (
@@ -61,8 +61,8 @@ export function StandingsControls({
         <SearchField
           autoFocus
           label={t('results.search')}
-          value={query}
-          onChangeText={onQueryChange}
+          value={searchText}
+          onChangeText={onSearchTextChange}
           className="pt-2"
         />
       )}

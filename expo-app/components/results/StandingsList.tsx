@@ -24,7 +24,7 @@ interface StandingsListProps {
   /** The round to show by itself, or null for the overall ranking. */
   column: RoundColumn | null;
   layout: TableLayout | null;
-  query: string;
+  searchText: string;
   header: ReactNode;
   footer: ReactNode;
   empty: ReactElement;
@@ -47,25 +47,25 @@ export function StandingsList({
   view,
   column,
   layout,
-  query,
+  searchText,
   ...listProps
 }: StandingsListProps): ReactElement {
   const isStarred = useIsStarred();
-  const selectionKey = [view.sheet.discipline.id, view.className, column?.key, query].join();
+  const selectionKey = [view.sheet.discipline.id, view.className, column?.key, searchText].join();
   const items = useMemo(() => {
     const allItems = column
       ? rankSingleRound(view.rows, column.round, view.sheet.discipline)
       : view.rows.map((row) => ({ row, rank: row.rank }));
-    if (!query) return allItems;
+    if (!searchText) return allItems;
     return allItems.filter(({ row: { entrant } }) =>
-      matchesQuery(query, [
+      matchesQuery(searchText, [
         entrant.name,
         entrant.delegation,
         entrant.bib,
         ...entrant.members.map(({ name }) => name),
       ]),
     );
-  }, [view, column, query]);
+  }, [view, column, searchText]);
 
   function renderItem({ item: { row, rank }, index }: { item: ListItem; index: number }): ReactElement {
     const props = {

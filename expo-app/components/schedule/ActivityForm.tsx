@@ -45,7 +45,7 @@ export function ActivityForm({ draft, editedActivity }: ActivityFormProps): Reac
   const start = useController({ control, name: 'startsAt' });
   const lastValidStartRef = useRef(draft.startsAt);
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
-  const save = useSaveActivity(editedActivity, ({ sportId, startsAt }) => {
+  const saveMutation = useSaveActivity(editedActivity, ({ sportId, startsAt }) => {
     allowLeaving();
     const sportName = organisedSports.find(({ id }) => id === sportId)?.name;
     showToast({ tone: 'success', message: joinDetails(t('common.saved'), sportName) });
@@ -82,8 +82,8 @@ export function ActivityForm({ draft, editedActivity }: ActivityFormProps): Reac
         <SaveBar
           isVisible={formState.isDirty || !editedActivity}
           message={formState.isDirty ? undefined : ''}
-          isSaving={save.isPending}
-          onSave={handleSubmit((values) => save.mutate(values))}
+          isSaving={saveMutation.isPending}
+          onSave={handleSubmit((values) => saveMutation.mutate(values))}
         />
       }
     >

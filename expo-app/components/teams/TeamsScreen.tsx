@@ -1,4 +1,3 @@
-import { findRole } from '@loadcall/shared/access/viewer';
 import { listDistinctValues, searchAthletes, searchTeams } from '@loadcall/shared/roster/rosterSearch';
 import { listAthletesWithoutTeam } from '@loadcall/shared/roster/teamMembers';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
@@ -8,12 +7,12 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
+import { useIsOrganiser } from '@/hooks/access/useRole';
 import { useLayout } from '@/hooks/useLayout';
 import { useCompetition } from '@/hooks/useRecords';
 import { useAthletes, useTeams } from '@/hooks/useRoster';
 import { refreshPath } from '@/services/queryClient';
 import { useFollowStore } from '@/store/followStore';
-import { useViewerStore } from '@/store/viewerStore';
 import { EntryGrid } from './EntryGrid';
 
 function sortStarredFirst<Entry extends { id: string }>(entries: Entry[], starredIds: string[]): Entry[] {
@@ -26,7 +25,7 @@ export function TeamsScreen(): ReactElement {
   const { hasSidePanel } = useLayout();
   const competition = useCompetition();
   const path = `/competitions/${competition.id}`;
-  const isOrganiser = useViewerStore((viewer) => findRole(viewer, competition.id) === 'organiser');
+  const isOrganiser = useIsOrganiser(competition.id);
   const teamsQuery = useTeams(competition);
   const athletesQuery = useAthletes(competition);
   const [category, setCategory] = useState<string | null>(null);

@@ -2,10 +2,10 @@ import { MINUTE_MS } from '@loadcall/shared/constants/durations';
 import { listCallAlerts, type CallAlert } from '@loadcall/shared/messaging/callAlerts';
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { Manifest } from '@loadcall/shared/models/manifest';
-import { getVenueTime, getZoneLabel } from '@loadcall/shared/time/venueTime';
 import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
 import { showAlert } from '@/services/push/alerts';
 import { useFollowStore } from '@/store/followStore';
 import { joinDetails } from '@/utils/bidi';
@@ -21,6 +21,7 @@ function getCallTitle(t: TFunction, { load: { number, status }, minutesUntilCall
 /** Alerts the calls of starred teams and athletes. Pass no `manifest` while it is stale. */
 export function useCallAlerts({ id, zone }: Competition, manifest: Manifest | undefined): void {
   const { t } = useTranslation();
+  const { formatZonedTime } = useFormat();
   const starredIds = useFollowStore((state) => state.starredIds);
   const nowMs = useNow(MINUTE_MS);
   // A call that could not be shown in the background is shown on the user's return.
@@ -29,14 +30,13 @@ export function useCallAlerts({ id, zone }: Competition, manifest: Manifest | un
     if (!manifest) return;
     for (const call of listCallAlerts(manifest, starredIds, nowMs)) {
       const { callTime, aircraft } = call.load;
-      const time = `${getVenueTime(callTime, zone)} ${getZoneLabel(callTime, zone)}`;
       void showAlert(t, {
         id: call.id,
         kind: 'call',
         title: getCallTitle(t, call),
-        body: joinDetails(call.starredName, aircraft, time),
+        body: joinDetails(call.starredName, aircraft, formatZonedTime(callTime, zone)),
         path: `/competitions/${id}/manifest`,
       });
     }
-  }, [manifest, starredIds, nowMs, isInBackground, id, zone, t]);
+  }, [manifest, starredIds, nowMs, isInBackground, id, zone, t, formatZonedTime]);
 }

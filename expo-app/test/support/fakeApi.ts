@@ -27,6 +27,10 @@ export class FakeApi {
 
   constructor(readonly responses: FakeResponses) {}
 
+  listRequests(expectedRoute: string) {
+    return this.requests.filter(({ route }) => route === expectedRoute);
+  }
+
   readonly httpAdapter: AxiosAdapter = async (config) => {
     const request = {
       route: `${config.method?.toUpperCase()} ${config.url}`,
