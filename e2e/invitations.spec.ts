@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { createCompetition } from '../test/factories';
 import { inviteAthlete, submitCode } from '../test/invitations';
 import { decodeQrCode } from './decodeQrCode';
-import { seedCredentials } from './deviceState';
+import { seedCredentials, seedStore } from './deviceState';
 import { expect, test, WIDE_VIEWPORT } from './fixtures';
 
 test.use({ viewport: WIDE_VIEWPORT });
@@ -25,6 +25,23 @@ test('the poster of a new shared code holds its Unlock link', async ({ page, ser
   expect(await decodeQrCode(await openPrintedSheet(page))).toBe(
     `${server.url}${path}/unlock#${sharedCodes[0].code}`,
   );
+});
+
+test('with the largest text on a tablet, the buttons of a shared code are below its QR code', async ({
+  page,
+  server,
+}) => {
+  const { organiser, path } = await createCompetition(server);
+  await organiser.post(`${path}/codes`);
+  await seedCredentials(page, organiser);
+  await seedStore(page, 'settings', { textScale: 3.1 });
+  await page.setViewportSize({ width: 820, height: 1100 });
+
+  await page.goto(`${path}/organise/invitations`);
+
+  const qrCodeBox = await page.getByRole('img', { name: 'QR code' }).boundingBox();
+  const buttonBox = await page.getByRole('button', { name: 'Print poster' }).boundingBox();
+  expect(buttonBox.x).toBeLessThanOrEqual(qrCodeBox.x);
 });
 
 test('slips are grouped by delegation, with names as plain text', async ({ page, server }) => {

@@ -21,7 +21,8 @@ import { buildPoster } from '@/utils/invitationSheets';
 
 function SharedCodeCard({ id, code, deviceCount }: SharedCode): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, isLargeText } = useLayout();
+  const isSideBySide = isWide && !isLargeText;
   const competition = useCompetition();
   const link = usePublicOrigin() + buildInvitationPath({ competitionId: competition.id, code });
   const { revokeCode, isPending } = useCodeActions();
@@ -32,9 +33,9 @@ function SharedCodeCard({ id, code, deviceCount }: SharedCode): ReactElement {
   }
 
   return (
-    <Card className={`items-center gap-4 ${isWide ? 'flex-row' : ''}`}>
+    <Card className={`items-center gap-4 ${isSideBySide ? 'flex-row' : ''}`}>
       <QrCode value={link} size={220} label={t('invitations.qrLabel')} />
-      <View className={`gap-3 ${isWide ? 'flex-1' : 'w-full'}`}>
+      <View className={`gap-3 ${isSideBySide ? 'flex-1' : 'w-full'}`}>
         <CodeText code={code} />
         <Text variant="caption" tone="muted" align="center">
           {t('invitations.deviceCount', { count: deviceCount })}
