@@ -15,6 +15,13 @@ import { describeMedalCounts, MedalDisc, MedalFigures } from './MedalFigures';
 const MEDAL_CELL_WIDTH = 38;
 const TOTAL_CELL_WIDTH = 56;
 const WIDE_CELL_WIDTH = 88;
+const MIN_TOTAL_COLUMN_CONTENT_WIDTH = 370;
+
+/** A narrow screen needs the width of the total column for the delegation's name. */
+function useHasTotalColumn(): boolean {
+  const { contentWidth, isLargeText } = useLayout();
+  return !isLargeText && contentWidth >= MIN_TOTAL_COLUMN_CONTENT_WIDTH;
+}
 
 function CountCell({
   width = MEDAL_CELL_WIDTH,
@@ -34,6 +41,7 @@ function CountCell({
 export function MedalTableHeader(): ReactElement {
   const { t } = useTranslation();
   const { hasSidePanel, isLargeText } = useLayout();
+  const hasTotalColumn = useHasTotalColumn();
   return (
     <View
       aria-hidden
@@ -53,7 +61,7 @@ export function MedalTableHeader(): ReactElement {
             )}
           </CountCell>
         ))}
-      {!isLargeText && (
+      {hasTotalColumn && (
         <CountCell width={TOTAL_CELL_WIDTH}>
           <Text variant="small" weight="bold" tone="muted" align="center">
             {t('results.total')}
@@ -75,6 +83,7 @@ interface MedalRowProps {
 export function MedalRow({ row, index, isLast, isOwn }: MedalRowProps): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
+  const hasTotalColumn = useHasTotalColumn();
   const event = useEvent();
   const { delegation, rank, total } = row;
   const countsText = describeMedalCounts(t, row);
@@ -103,7 +112,7 @@ export function MedalRow({ row, index, isLast, isOwn }: MedalRowProps): ReactEle
                 </Text>
               </CountCell>
             ))}
-          {!isLargeText && (
+          {hasTotalColumn && (
             <CountCell width={TOTAL_CELL_WIDTH}>
               <Text variant="number" size={18} tone={total > 0 ? 'foreground' : 'muted'}>
                 {total}

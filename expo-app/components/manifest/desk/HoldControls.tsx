@@ -91,7 +91,7 @@ export function HoldControls(): ReactElement {
             accessibilityLabel={`${t('manifestDesk.hold')}, ${t(`manifestDesk.holdReasons.${reason}`)}`}
             disabled={request.isPending}
             onPress={() => sendHold({ reason, reviewAt: addMinutes(nowMs, DEFAULT_REVIEW_MINUTES) })}
-            className={isLargeText ? 'w-full' : 'grow basis-2/5'}
+            className={isLargeText ? 'w-full' : 'min-w-[48%] grow'}
           />
         ))}
       </View>
