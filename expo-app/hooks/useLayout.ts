@@ -9,7 +9,7 @@ const MIN_SIDE_PANEL_CONTENT_WIDTH = 900;
 const RAIL_WIDTH = 232;
 const LARGE_TEXT_RAIL_WIDTH = 320;
 
-export interface Layout {
+interface Layout {
   /** The rail replaces the bottom tabs. */
   isWide: boolean;
   hasSidePanel: boolean;

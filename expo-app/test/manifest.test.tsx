@@ -1,5 +1,6 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
+import { ANONYMISED_NAME } from '@loadcall/shared/constants/roster';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
@@ -11,7 +12,9 @@ import { ManifestScreen } from '@/components/manifest/ManifestScreen';
 import { NextCallCard } from '@/components/manifest/NextCallCard';
 import { Overlays } from '@/components/ui/Overlays';
 import { CompetitionContext } from '@/hooks/useRecords';
+import german from '@/locales/de.json';
 import { addStar } from '@/store/followStore';
+import { useSettingsStore } from '@/store/settingsStore';
 import { describeLoad } from '@/utils/loadText';
 import { buildGuestSlots, buildLoad, buildManifest } from '../../test/manifestBuilders';
 import { changeAppState, pressButton } from './support/actions';
@@ -64,6 +67,15 @@ describe('the manifest', () => {
     await emitLoadChange(socket, manifest, { aircraft: 'Porter' });
 
     expect(new Set(describeLoad.mock.calls.map(([, { number }]) => number))).toEqual(new Set([2]));
+  });
+
+  test("an anonymised jumper is named in the user's language", async () => {
+    useSettingsStore.setState({ language: 'de' });
+    const { manifest, socket } = await renderManifest();
+
+    await emitLoadChange(socket, manifest, { slots: [{ jumperName: ANONYMISED_NAME, position: 1 }] });
+
+    expect(screen.getByText(german.roster.anonymous)).toBeOnTheScreen();
   });
 
   test('a change of one load needs no request', async () => {

@@ -1,13 +1,14 @@
+import { GUEST_NAME } from '@loadcall/shared/access/maskedName';
+import { ANONYMISED_NAME } from '@loadcall/shared/constants/roster';
 import type { Athlete, TeamMember } from '@loadcall/shared/models/roster';
 import { isStandardClass } from '@loadcall/shared/roster/classes';
 import type { TFunction } from 'i18next';
 import { joinDetails } from './bidi';
 
-export function getAthleteName(
-  t: TFunction,
-  { name, anonymised }: Pick<Athlete, 'name' | 'anonymised'>,
-): string {
-  return anonymised ? t('roster.anonymous') : name;
+/** Translates the two names that the server puts in place of a person's own. */
+export function getPersonName(t: TFunction, name: string): string {
+  if (name === ANONYMISED_NAME) return t('roster.anonymous');
+  return name === GUEST_NAME ? t('manifest.guest') : name;
 }
 
 export function getClassLabel(t: TFunction, className: string): string {

@@ -1,6 +1,7 @@
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { Load, Slot } from '@loadcall/shared/models/manifest';
 import type { TFunction } from 'i18next';
+import { getPersonName } from './athleteText';
 import { joinDetails } from './bidi';
 import type { Formatter } from './format';
 import { html, type Html } from './html';
@@ -10,7 +11,7 @@ import type { PrintSheet } from './printDocument';
 function buildSlotRow(t: TFunction, slot: Slot): Html {
   return html`<tr>
     <td>${slot.position}</td>
-    <td><bdi>${slot.jumperName}</bdi></td>
+    <td><bdi>${getPersonName(t, slot.jumperName)}</bdi></td>
     <td>${slot.bib ?? ''}</td>
     <td><bdi>${slot.teamName ?? ''}</bdi></td>
     <td>${formatRound(t, slot)}</td>

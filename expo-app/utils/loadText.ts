@@ -1,13 +1,9 @@
-import { GUEST_NAME } from '@loadcall/shared/access/maskedName';
 import type { Load, Slot } from '@loadcall/shared/models/manifest';
 import { getVenueTime, type VenueZone } from '@loadcall/shared/time/venueTime';
 import type { TFunction } from 'i18next';
+import { getPersonName } from './athleteText';
 import { joinDetails } from './bidi';
 import { joinLabelParts } from './text/accessibilityLabel';
-
-export function formatJumperName(t: TFunction, name: string): string {
-  return name === GUEST_NAME ? t('manifest.guest') : name;
-}
 
 /** "Accuracy · Round 6" */
 export function formatRound(
@@ -20,7 +16,7 @@ export function formatRound(
 
 /** Each team once, and each jumper who has no team. */
 export function formatTeams(t: TFunction, slots: Slot[]): string {
-  return joinDetails(...new Set(slots.map((slot) => slot.teamName ?? formatJumperName(t, slot.jumperName))));
+  return joinDetails(...new Set(slots.map((slot) => slot.teamName ?? getPersonName(t, slot.jumperName))));
 }
 
 export function formatCall(t: TFunction, { status, callTime }: Load, zone: VenueZone): string {

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { useEvent } from '@/hooks/useEvent';
-import { getClassLabel } from '@/utils/athleteText';
+import { getClassLabel, getPersonName } from '@/utils/athleteText';
 import { joinDetails } from '@/utils/bidi';
-import { getPersonName } from '@/utils/results/labels';
 import { getEntrantHref } from '@/utils/results/links';
 import { MedalDisc } from './MedalFigures';
 

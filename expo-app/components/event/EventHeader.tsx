@@ -1,4 +1,3 @@
-import { isEventOrganiser } from '@loadcall/shared/access/viewer';
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
 import { getDayProgress } from '@loadcall/shared/schedule/days';
 import { getVenueDate } from '@loadcall/shared/time/venueTime';
@@ -8,6 +7,7 @@ import { FollowButton } from '@/components/ui/FollowButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_HEADER_TEXT_SCALE, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StatusChip } from '@/components/ui/StatusChip';
+import { useCanEditEvent } from '@/hooks/access/useRole';
 import { useNow } from '@/hooks/useClock';
 import { useEvent } from '@/hooks/useEvent';
 import { useFormat } from '@/hooks/useFormat';
@@ -29,7 +29,7 @@ export function EventHeader({ tabs }: { tabs: ReactNode }): ReactElement {
     : formatDateRange(event, zone);
   // A participant's code already keeps the event on Home.
   const isParticipant = viewer.participations.some(({ eventId }) => eventId === id);
-  const canEdit = viewer.account?.isAdministrator || isEventOrganiser(viewer, event.sportIds);
+  const canEdit = useCanEditEvent(event);
   const actions = (
     <>
       {!isParticipant && <FollowButton kind="event" id={id} name={name} isCompact={!isWide || isLargeText} />}

@@ -9,6 +9,7 @@ import { useEventFeed } from '@/hooks/event/useEventFeed';
 import { useJoinedSports } from '@/hooks/event/useJoinedSports';
 import { useEvent } from '@/hooks/useEvent';
 import { useMarkNoticesSeen } from '@/hooks/useUnreadNotices';
+import { moveToFront } from '@/utils/arrays';
 import { hasOlderNotices } from '@/utils/notices/recentNotices';
 import { EventNoticeCard } from './EventNoticeCard';
 import { ReservedSports } from './ReservedSports';
@@ -57,7 +58,7 @@ export function EventNoticesScreen(): ReactElement {
     <QueryView query={query} zone={event.zone}>
       {({ notices }) => (
         <List
-          data={[...notices.filter(({ pinned }) => pinned), ...notices.filter(({ pinned }) => !pinned)]}
+          data={moveToFront(notices, ({ pinned }) => pinned)}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <EventNoticeCard notice={item} />}
           header={header}

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useEvent } from '@/hooks/useEvent';
 import { useLayout } from '@/hooks/useLayout';
+import { joinLabelParts } from '@/utils/text/accessibilityLabel';
 import { describeMedalCounts, MedalDisc, MedalFigures } from './MedalFigures';
 
 const MEDAL_CELL_WIDTH = 38;
@@ -91,7 +92,7 @@ export function MedalRow({ row, index, isLast, isOwn }: MedalRowProps): ReactEle
     <Glide index={index} itemId={delegation}>
       <Touchable
         href={`/events/${event.id}/delegations/${encodeURIComponent(delegation)}`}
-        label={[delegation, rank && t('medals.rank', { rank }), countsText].filter(Boolean).join(', ')}
+        label={joinLabelParts([delegation, rank && t('medals.rank', { rank }), countsText])}
         className={`gap-2 overflow-hidden border-x border-b border-border bg-surface py-2.5 pe-2 ps-3 web:-outline-offset-2 web:hover:bg-raised/60 ${isLast ? 'rounded-b-xl' : ''}`}
       >
         {isOwn && <View className="absolute inset-0 border-s-[3px] border-info bg-info-tint" />}

@@ -9,9 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLeadingTotal } from '@/hooks/results/useLeadingTotal';
 import { useLayout } from '@/hooks/useLayout';
-import { getClassLabel } from '@/utils/athleteText';
+import { getClassLabel, getPersonName } from '@/utils/athleteText';
 import { joinDetails } from '@/utils/bidi';
-import { describeCountedRounds, getPersonName } from '@/utils/results/labels';
+import { describeCountedRounds } from '@/utils/results/labels';
 import { getResultsHref } from '@/utils/results/links';
 
 const MAX_LEAD_COUNT = 4;

@@ -9,19 +9,13 @@ import { PendingState } from '@/components/ui/PendingState';
 import { useEventView } from '@/hooks/event/useEventView';
 import { useEvent } from '@/hooks/useEvent';
 import { useLayout } from '@/hooks/useLayout';
+import { splitIntoRows } from '@/utils/arrays';
 import { NoSports } from './NoSports';
 import { SportCard } from './SportCard';
 
 // The overview holds only each sport's next few activities, which time uses up without any change event.
 const OVERVIEW_REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
 const MIN_CARD_WIDTH = 340;
-
-function splitIntoRows(sports: Competition[], columnCount: number): Competition[][] {
-  const rowCount = Math.ceil(sports.length / columnCount);
-  return Array.from({ length: rowCount }, (_, index) =>
-    sports.slice(index * columnCount, (index + 1) * columnCount),
-  );
-}
 
 export function SportsScreen(): ReactElement {
   const { sports, zone } = useEvent();

@@ -12,8 +12,9 @@ import type { CountdownMode } from '@/hooks/manifest/useManifest';
 import { useEntrantRanks } from '@/hooks/useEntrantRanks';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayout } from '@/hooks/useLayout';
+import { getPersonName } from '@/utils/athleteText';
 import { joinDetails } from '@/utils/bidi';
-import { formatJumperName, formatRound } from '@/utils/loadText';
+import { formatRound } from '@/utils/loadText';
 import { CallCountdown } from './CallCountdown';
 import { COUNTDOWN_TONES } from './loadStyles';
 import { PreviousCallTime } from './PreviousCallTime';
@@ -43,7 +44,7 @@ export function CallCard({ competition, call, countdownMode, href, children }: C
         <Text variant="label" tone={tone}>
           {t('manifest.nextCall')}
         </Text>
-        <Chip tone="info" icon="star" label={formatJumperName(t, call.starredName)} />
+        <Chip tone="info" icon="star" label={getPersonName(t, call.starredName)} />
       </View>
       {children}
       <View className={`min-h-[50px] gap-x-4 ${isLargeText ? '' : 'flex-row items-center'}`}>

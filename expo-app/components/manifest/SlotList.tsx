@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/useLayout';
 import { useFollowStore } from '@/store/followStore';
-import { formatJumperName, formatRound } from '@/utils/loadText';
+import { getPersonName } from '@/utils/athleteText';
+import { formatRound } from '@/utils/loadText';
 
 /** A team or one jumper. */
 export interface SlotSelection {
@@ -32,7 +33,7 @@ export function SlotList({ slots, renderAction }: SlotListProps): ReactElement {
     : 'min-h-7 flex-row items-center';
 
   function renderSlot(slot: Slot, index: number): ReactElement {
-    const name = formatJumperName(t, slot.jumperName);
+    const name = getPersonName(t, slot.jumperName);
     const isStarred = starredIds.some((id) => id === slot.athleteId);
     return (
       <View key={index} className={rowClasses}>

@@ -18,7 +18,7 @@ export function RoundScoreLine({
   const jumpOffs = cells.filter((cell) => cell.column.isJumpOff && hasContent(cell));
   return (
     <View className="flex-row flex-wrap gap-x-2.5">
-      {rounds.slice(0, rounds.map(isReached).lastIndexOf(true) + 1).map(({ column, text, tone }) => (
+      {rounds.slice(0, rounds.findLastIndex(isReached) + 1).map(({ column, text, tone }) => (
         <Text
           key={column.key}
           variant="caption"

@@ -8,8 +8,9 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useCorrections } from '@/hooks/results/useResultsQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useCompetition } from '@/hooks/useRecords';
+import { getPersonName } from '@/utils/athleteText';
 import { joinDetails } from '@/utils/bidi';
-import { getPersonName, getRoundLabel } from '@/utils/results/labels';
+import { getRoundLabel } from '@/utils/results/labels';
 import { BLANK_TEXT } from '@/utils/results/scoreFormat';
 
 function describeChange(

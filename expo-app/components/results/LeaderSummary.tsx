@@ -9,8 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { useLeadingTotal } from '@/hooks/results/useLeadingTotal';
 import { useDisciplineSummaries } from '@/hooks/results/useResultsQuery';
 import { useSectionAccess } from '@/hooks/useSectionQuery';
+import { getPersonName } from '@/utils/athleteText';
 import { joinDetails } from '@/utils/bidi';
-import { describeCountedRounds, getPersonName } from '@/utils/results/labels';
+import { describeCountedRounds } from '@/utils/results/labels';
 
 function describeLead(t: TFunction, { leaders, state }: DisciplineSummary): string {
   const [leader] = leaders;

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsStarred } from '@/hooks/results/useIsStarred';
 import { useLayout } from '@/hooks/useLayout';
 import { useColors } from '@/hooks/useTheme';
-import { getPersonName } from '@/utils/results/labels';
+import { getPersonName } from '@/utils/athleteText';
 import type { StandingsView } from '@/utils/results/standingsView';
 import { RankLines, type RankLine } from './RankLines';
 import { RoundAxis } from './RoundAxis';

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useCompetition } from '@/hooks/useRecords';
 import { useEventAthletes, useRosterMutation } from '@/hooks/useRoster';
 import { api } from '@/services/api';
-import { getAthleteName, getClassLabel } from '@/utils/athleteText';
+import { getClassLabel, getPersonName } from '@/utils/athleteText';
 import { athleteFormSchema, buildAthleteValues } from './athleteFormValues';
 import { AthletePickerButton } from './AthletePickerButton';
 import { AthleteRow } from './AthleteRow';
@@ -47,14 +47,14 @@ export function AthleteForm({
     fieldErrorCode: 'bib_taken',
     onFieldError: (message) => setError('bib', { message }, { shouldFocus: true }),
   });
-  const entering = useRosterMutation(competition, {
+  const enterMutation = useRosterMutation(competition, {
     mutationFn: (athleteId: string) => api.post(athletesPath, { athleteId }),
     onSuccess: leaveScreen,
   });
 
   return (
     <Screen
-      title={athlete ? getAthleteName(t, athlete) : t('roster.addAthlete')}
+      title={athlete ? getPersonName(t, athlete.name) : t('roster.addAthlete')}
       subtitle={competition.name}
       backHref={backHref}
       status={athlete?.withdrawn && <Chip tone="warning" label={t('roster.withdrawn')} />}
@@ -65,7 +65,7 @@ export function AthleteForm({
         <AthletePickerButton
           label={t('roster.fromOtherSport')}
           athletes={candidates}
-          onSelect={entering.mutate}
+          onSelect={enterMutation.mutate}
         />
       )}
       {athlete && readOnlyAthleteIds.includes(athlete.id) ? (
@@ -75,7 +75,9 @@ export function AthleteForm({
           </RowGroup>
           <Banner
             tone="info"
-            message={t('entryImport.rowErrors.athlete_in_other_sport', { name: getAthleteName(t, athlete) })}
+            message={t('entryImport.rowErrors.athlete_in_other_sport', {
+              name: getPersonName(t, athlete.name),
+            })}
             isAnnounced={false}
           />
         </>
@@ -122,7 +124,7 @@ export function AthleteForm({
       {athlete && (
         <EntryActions
           path={`${athletesPath}/${athlete.id}`}
-          name={getAthleteName(t, athlete)}
+          name={getPersonName(t, athlete.name)}
           isWithdrawn={athlete.withdrawn}
           canAnonymise={!athlete.anonymised && !readOnlyAthleteIds.includes(athlete.id)}
           onErased={leaveScreen}

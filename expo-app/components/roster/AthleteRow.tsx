@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
-import { describeAthlete, getAthleteName } from '@/utils/athleteText';
+import { describeAthlete, getPersonName } from '@/utils/athleteText';
 import { joinDetails } from '@/utils/bidi';
 import { BibBadge } from './BibBadge';
 
@@ -19,7 +19,7 @@ interface AthleteRowProps {
 export function AthleteRow({ athlete, detail, href, actions }: AthleteRowProps): ReactElement {
   const { t } = useTranslation();
   const { bib, delegation, classes, withdrawn } = athlete;
-  const name = getAthleteName(t, athlete);
+  const name = getPersonName(t, athlete.name);
   return (
     <ListRow
       leading={<BibBadge bib={bib} />}

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/ListRow';
-import { getAthleteName } from '@/utils/athleteText';
+import { moveItem } from '@/utils/arrays';
+import { getPersonName } from '@/utils/athleteText';
 import { AthletePickerButton } from './AthletePickerButton';
 import { AthleteRow } from './AthleteRow';
 
@@ -24,13 +25,8 @@ export function MemberEditor({
   const { t } = useTranslation();
   const members = memberIds.flatMap((memberId) => athletes.find(({ id }) => id === memberId) ?? []);
 
-  function moveMember(memberId: string, index: number): void {
-    const otherIds = memberIds.filter((id) => id !== memberId);
-    onChange([...otherIds.slice(0, index), memberId, ...otherIds.slice(index)]);
-  }
-
   function renderMember(member: Athlete, index: number): ReactElement {
-    const name = getAthleteName(t, member);
+    const name = getPersonName(t, member.name);
     const actions = (
       <>
         {index > 0 && (
@@ -38,7 +34,7 @@ export function MemberEditor({
             icon="arrow-up"
             tone="muted"
             label={t('roster.moveUp', { name })}
-            onPress={() => moveMember(member.id, index - 1)}
+            onPress={() => onChange(moveItem(memberIds, memberIds.indexOf(member.id), index - 1))}
           />
         )}
         <IconButton

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/ListRow';
 import { useCompetition } from '@/hooks/useRecords';
 import { useRosterMutation } from '@/hooks/useRoster';
 import { api } from '@/services/api';
-import { describeMemberRounds, getAthleteName } from '@/utils/athleteText';
+import { describeMemberRounds, getPersonName } from '@/utils/athleteText';
 import { AthleteRow } from './AthleteRow';
 
 /** The members of a team with substitutions, each of which can be undone. */
@@ -30,7 +30,7 @@ export function SubstitutedMembers({ team }: { team: Team }): ReactElement {
               <IconButton
                 icon="arrow-undo"
                 tone="muted"
-                label={t('roster.undoSubstitution', { name: getAthleteName(t, member) })}
+                label={t('roster.undoSubstitution', { name: getPersonName(t, member.name) })}
                 disabled={undoMutation.isPending}
                 onPress={() => undoMutation.mutate(member.id)}
               />

@@ -1,7 +1,8 @@
 import type { Athlete } from '@loadcall/shared/models/roster';
 import type { TFunction } from 'i18next';
 import type { Option } from '@/components/ui/option';
-import { describeAthlete, getAthleteName } from '@/utils/athleteText';
+import { moveToFront } from '@/utils/arrays';
+import { describeAthlete, getPersonName } from '@/utils/athleteText';
 
 /** The athletes of `preferredDelegation` come first. */
 export function buildAthleteOptions(
@@ -9,12 +10,9 @@ export function buildAthleteOptions(
   athletes: Omit<Athlete, 'withdrawn'>[],
   preferredDelegation?: string | null,
 ): Option<string>[] {
-  return [
-    ...athletes.filter(({ delegation }) => delegation === preferredDelegation),
-    ...athletes.filter(({ delegation }) => delegation !== preferredDelegation),
-  ].map((athlete) => ({
+  return moveToFront(athletes, ({ delegation }) => delegation === preferredDelegation).map((athlete) => ({
     value: athlete.id,
-    label: getAthleteName(t, athlete),
+    label: getPersonName(t, athlete.name),
     description: describeAthlete(t, athlete),
   }));
 }

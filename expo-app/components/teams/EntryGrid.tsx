@@ -9,6 +9,7 @@ import { getCountdownMode, useManifest } from '@/hooks/manifest/useManifest';
 import { useEntrantRanks } from '@/hooks/useEntrantRanks';
 import { useLayout } from '@/hooks/useLayout';
 import { useCompetition } from '@/hooks/useRecords';
+import { splitIntoRows } from '@/utils/arrays';
 import type { Entry } from './entry';
 import { EntryCard } from './EntryCard';
 
@@ -30,14 +31,11 @@ export function EntryGrid({ entries, header, onRefresh }: EntryGridProps): React
   const columnCount = Math.max(1, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * textScale)));
 
   // The list's items are whole rows, because FlashList's own columns have no gap between them.
-  function renderRow(rowIndex: number): ReactElement {
-    const rowEntries = Array.from(
-      { length: columnCount },
-      (_, columnIndex) => entries[rowIndex * columnCount + columnIndex],
-    );
+  function renderRow({ item: rowEntries }: { item: Entry[] }): ReactElement {
+    const cells = Array.from({ length: columnCount }, (_, columnIndex) => rowEntries[columnIndex]);
     return (
       <View className="flex-row gap-3">
-        {rowEntries.map((entry, columnIndex) => (
+        {cells.map((entry, columnIndex) => (
           <View key={columnIndex} className="flex-1">
             {entry && (
               <EntryCard
@@ -55,9 +53,9 @@ export function EntryGrid({ entries, header, onRefresh }: EntryGridProps): React
 
   return (
     <List
-      data={entries.filter((_, index) => index % columnCount === 0)}
-      keyExtractor={({ id }) => id}
-      renderItem={({ index }) => renderRow(index)}
+      data={splitIntoRows(entries, columnCount)}
+      keyExtractor={([firstEntry]) => firstEntry?.id ?? ''}
+      renderItem={renderRow}
       header={
         <>
           {loads.length > 0 && <CardWarnings liveManifest={liveManifest} zone={competition.zone} />}

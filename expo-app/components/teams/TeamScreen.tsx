@@ -17,7 +17,7 @@ import { useCompetition } from '@/hooks/useRecords';
 import { useTeams } from '@/hooks/useRoster';
 import { useSectionAccess } from '@/hooks/useSectionQuery';
 import { refreshPath } from '@/services/queryClient';
-import { describeMemberRounds, getAthleteName } from '@/utils/athleteText';
+import { describeMemberRounds, getPersonName } from '@/utils/athleteText';
 import { joinDetails } from '@/utils/bidi';
 import { getEntrantHref } from '@/utils/results/links';
 import { describeTeam } from './entry';
@@ -77,7 +77,7 @@ export function TeamScreen(): ReactElement {
                   <StarButton
                     competitionId={competition.id}
                     id={member.id}
-                    name={getAthleteName(t, member)}
+                    name={getPersonName(t, member.name)}
                   />
                 }
               />

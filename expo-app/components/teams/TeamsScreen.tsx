@@ -13,12 +13,8 @@ import { useCompetition } from '@/hooks/useRecords';
 import { useAthletes, useTeams } from '@/hooks/useRoster';
 import { refreshPath } from '@/services/queryClient';
 import { useFollowStore } from '@/store/followStore';
+import { moveToFront } from '@/utils/arrays';
 import { EntryGrid } from './EntryGrid';
-
-function sortStarredFirst<Entry extends { id: string }>(entries: Entry[], starredIds: string[]): Entry[] {
-  const isStarred = ({ id }: Entry): boolean => starredIds.includes(id);
-  return [...entries.filter(isStarred), ...entries.filter((entry) => !isStarred(entry))];
-}
 
 export function TeamsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +40,10 @@ export function TeamsScreen(): ReactElement {
     return [...matchingTeams, ...searchAthletes(individuals, deferredSearchText)];
   }, [teamsQuery.data, athletesQuery.data, category, deferredSearchText]);
 
-  const sortedEntries = useMemo(() => sortStarredFirst(entries, starredIds), [entries, starredIds]);
+  const sortedEntries = useMemo(
+    () => moveToFront(entries, ({ id }) => starredIds.includes(id)),
+    [entries, starredIds],
+  );
 
   const filters = (
     <View className={hasSidePanel ? 'flex-row items-center gap-4' : 'gap-2'}>

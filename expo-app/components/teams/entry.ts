@@ -1,7 +1,7 @@
 import type { Athlete, Team } from '@loadcall/shared/models/roster';
 import { listCurrentMembers } from '@loadcall/shared/roster/teamMembers';
 import type { TFunction } from 'i18next';
-import { describeAthlete, getAthleteName } from '@/utils/athleteText';
+import { describeAthlete, getPersonName } from '@/utils/athleteText';
 import { joinDetails } from '@/utils/bidi';
 
 /** A team, or an athlete who is in no team. */
@@ -23,7 +23,7 @@ export function describeTeam({ name, category, delegation }: Team): string {
 
 export function describeEntry(t: TFunction, entry: Entry): EntryText {
   if (!isTeam(entry))
-    return { name: getAthleteName(t, entry), details: describeAthlete(t, entry), memberNames: '' };
-  const memberNames = listCurrentMembers(entry).map((member) => getAthleteName(t, member));
+    return { name: getPersonName(t, entry.name), details: describeAthlete(t, entry), memberNames: '' };
+  const memberNames = listCurrentMembers(entry).map((member) => getPersonName(t, member.name));
   return { name: entry.name, details: describeTeam(entry), memberNames: joinDetails(...memberNames) };
 }

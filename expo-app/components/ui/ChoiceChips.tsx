@@ -10,13 +10,7 @@ interface ToggleChipProps extends Pick<Option<unknown>, 'label' | 'icon'> {
   role?: 'checkbox' | 'radio';
 }
 
-export function ToggleChip({
-  label,
-  icon,
-  isSelected,
-  onPress,
-  role = 'checkbox',
-}: ToggleChipProps): ReactElement {
+function ToggleChip({ label, icon, isSelected, onPress, role = 'checkbox' }: ToggleChipProps): ReactElement {
   return (
     <Touchable
       role={role}

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { joinLabelParts } from '@/utils/text/accessibilityLabel';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useScrollToSelected } from './useScrollToSelected';
 
-export interface TabOption<Value> {
+interface TabOption<Value> {
   value: Value;
   label: string;
   isLocked?: boolean;
@@ -34,7 +35,7 @@ export function Tabs<Value extends string>({
 
   function describeTab(tab: TabOption<Value>): string {
     const lockLabel = tab.isLocked && t('errors.reserved');
-    return [tab.label, lockLabel, tab.count && (tab.countLabel ?? tab.count)].filter(Boolean).join(', ');
+    return joinLabelParts([tab.label, lockLabel, tab.count && (tab.countLabel ?? tab.count)]);
   }
 
   return (

@@ -13,9 +13,3 @@ export function drawJumpOrder<Item extends Identity>(entrants: Item[]): Item[] {
     .sort((first, second) => first.groupValue - second.groupValue || first.value - second.value)
     .map(({ entrant }) => entrant);
 }
-
-export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
-  const newItems = [...items];
-  newItems.splice(toIndex, 0, ...newItems.splice(fromIndex, 1));
-  return newItems;
-}

@@ -1,4 +1,3 @@
-import { ANONYMISED_NAME } from '@loadcall/shared/constants/roster';
 import type { Discipline } from '@loadcall/shared/models/discipline';
 import type { Identity, RoundAddress, ScoreSheet } from '@loadcall/shared/models/results';
 import { getScoreUnit } from '@loadcall/shared/scoring/presets';
@@ -6,12 +5,6 @@ import { getRoundCount, getRoundTask } from '@loadcall/shared/scoring/rounds';
 import type { TFunction } from 'i18next';
 import { describeAthlete } from '../athleteText';
 import { joinDetails } from '../bidi';
-import { formatJumperName } from '../loadText';
-
-/** Translates the two names that the server puts in place of a person's own. */
-export function getPersonName(t: TFunction, name: string): string {
-  return name === ANONYMISED_NAME ? t('roster.anonymous') : formatJumperName(t, name);
-}
 
 /** A round's name. In an overall discipline that is its source, and in wingsuit its task. */
 export function getRoundLabel(

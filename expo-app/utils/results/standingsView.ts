@@ -19,10 +19,10 @@ import {
 import { computeStandingsWithHistory } from '@loadcall/shared/scoring/standings';
 import { getStage } from '@loadcall/shared/scoring/totals';
 import type { TFunction } from 'i18next';
-import { getClassLabel } from '../athleteText';
+import { getClassLabel, getPersonName } from '../athleteText';
 import { joinDetails } from '../bidi';
 import type { Formatter } from '../format';
-import { getDistinctDelegation, getPersonName, getRoundLabel } from './labels';
+import { getDistinctDelegation, getRoundLabel } from './labels';
 import { BLANK_TEXT, createScoreFormat, type ScoreFormat } from './scoreFormat';
 
 export interface RoundColumn extends RoundAddress {

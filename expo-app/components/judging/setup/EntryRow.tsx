@@ -5,8 +5,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { EntryCandidate } from '@/hooks/results/useEntryCandidates';
+import { moveItem } from '@/utils/arrays';
 import { describeAthlete } from '@/utils/athleteText';
-import { moveItem } from '@/utils/results/jumpOrder';
 
 interface EntryRowProps {
   candidate: EntryCandidate;

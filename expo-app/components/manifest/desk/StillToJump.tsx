@@ -12,6 +12,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDeskHref } from '@/hooks/manifest/useDeskData';
+import { moveToFront } from '@/utils/arrays';
 import { joinDetails } from '@/utils/bidi';
 import { formatRound } from '@/utils/loadText';
 
@@ -27,9 +28,7 @@ function PendingRoundRow({ pendingRound }: { pendingRound: PendingRound }): Reac
   const { t } = useTranslation();
   const deskHref = useDeskHref();
   const { groups } = pendingRound;
-  const namedGroups = [...groups]
-    .sort((first, second) => Number(second.isRejump) - Number(first.isRejump))
-    .slice(0, MAX_NAMED_GROUP_COUNT);
+  const namedGroups = moveToFront(groups, ({ isRejump }) => isRejump).slice(0, MAX_NAMED_GROUP_COUNT);
   return (
     <Touchable
       href={`${deskHref}/plan?jump=${getJumpKey(pendingRound)}`}

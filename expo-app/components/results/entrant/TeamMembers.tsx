@@ -7,7 +7,8 @@ import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { describeIdentity, getPersonName } from '@/utils/results/labels';
+import { getPersonName } from '@/utils/athleteText';
+import { describeIdentity } from '@/utils/results/labels';
 import { getEntrantHref } from '@/utils/results/links';
 import type { StandingsView } from '@/utils/results/standingsView';
 
@@ -80,7 +81,7 @@ export function TeamMembers({ view, team }: { view: StandingsView; team: Entrant
     view.sheet.discipline.preset === 'team-accuracy' ? createTeamScorer(view.sheet)(team) : [];
   const teamRounds = allRounds.slice(
     0,
-    allRounds.map(({ memberScores }) => memberScores.length > 0).lastIndexOf(true) + 1,
+    allRounds.findLastIndex(({ memberScores }) => memberScores.length > 0) + 1,
   );
   return (
     <>
