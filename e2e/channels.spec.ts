@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createChannelFixture } from '../test/messagingFactories';
-import { seedCredentials, seedStore } from './deviceState';
-import { expect, test, WIDE_VIEWPORT } from './fixtures';
+import { seedCredentials, seedStore } from './support/deviceState';
+import { expect, test } from './support/fixtures';
+import { WIDE_VIEWPORT } from './support/viewports';
 
 async function sendMessage(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);

@@ -4,11 +4,10 @@ import writeExcelFile from 'write-excel-file/node';
 import { createCompetition, createParticipant } from '../test/factories';
 import { createPdf, uploadDocument } from '../test/mediaFactories';
 import type { TestServer } from '../test/testServer';
-import { chooseFiles } from './chooseFiles';
-import { seedCredentials } from './deviceState';
-import { expect, test } from './fixtures';
-import { waitForServiceWorker } from './serviceWorker';
-import { downloadFile, pressAndConfirm } from './support/actions';
+import { chooseFiles, downloadFile, pressAndConfirm } from './support/actions';
+import { seedCredentials } from './support/deviceState';
+import { expect, test } from './support/fixtures';
+import { waitForServiceWorker } from './support/serviceWorker';
 
 const PDF_TEXT = 'Land into the wind.';
 const PDF_HEADER_PIXEL = [15, 23, 41, 255];

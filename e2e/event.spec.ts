@@ -5,9 +5,10 @@ import { createEvent, redeemCode } from '../test/factories';
 import { inviteAthlete } from '../test/invitations';
 import { publishNotice } from '../test/messagingFactories';
 import type { TestServer } from '../test/testServer';
-import { seedCredentials } from './deviceState';
-import { expect, test, WIDE_VIEWPORT } from './fixtures';
 import { downloadFile } from './support/actions';
+import { seedCredentials } from './support/deviceState';
+import { expect, test } from './support/fixtures';
+import { WIDE_VIEWPORT } from './support/viewports';
 
 /** Sets the clock to 08:30 in Madrid on the third of six days. */
 async function createGames(server: TestServer) {

@@ -1,13 +1,14 @@
 import { readdirSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { readCatalogue } from './catalogue';
-import { startDemoMeet, type DemoMeet } from './demoMeet';
-import { seedStore } from './deviceState';
-import { test as baseTest, expect, WIDE_VIEWPORT } from './fixtures';
-import { findLayoutProblems } from './layoutProblems';
-import { SCREEN_GROUPS } from './screenList';
-import { visitScreens } from './screenTour';
+import { readCatalogue } from './support/catalogue';
+import { startDemoMeet, type DemoMeet } from './support/demoMeet';
+import { seedStore } from './support/deviceState';
+import { expect, test as baseTest } from './support/fixtures';
+import { findLayoutProblems } from './support/layoutProblems';
+import { SCREEN_GROUPS } from './support/screenList';
+import { visitScreens } from './support/screenTour';
+import { PHONE_VIEWPORT, WIDE_VIEWPORT } from './support/viewports';
 
 const ROUTES_DIRECTORY = new URL('../expo-app/app', import.meta.url);
 const WCAG_22_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -82,7 +83,7 @@ baseTest('every route file is in the list of screens', () => {
 });
 
 for (const options of [
-  { colorScheme: 'dark', viewport: { width: 390, height: 844 } },
+  { colorScheme: 'dark', viewport: PHONE_VIEWPORT },
   { colorScheme: 'light', viewport: WIDE_VIEWPORT },
 ] as const) {
   test.describe(`in the ${options.colorScheme} theme at ${options.viewport.width} wide`, () => {

@@ -1,8 +1,8 @@
 import { LANGUAGES } from '@loadcall/shared/constants/languages';
 import { createManifestDesk } from '../test/manifestFactories';
-import { MAX_FIRST_VISIT_BYTE_COUNT, recordDownloads, sumByteCounts } from './firstVisit';
-import { expect, test } from './fixtures';
-import { waitForServiceWorker } from './serviceWorker';
+import { MAX_FIRST_VISIT_BYTE_COUNT, recordDownloads, sumByteCounts } from './support/firstVisit';
+import { expect, test } from './support/fixtures';
+import { waitForServiceWorker } from './support/serviceWorker';
 
 const ON_DEMAND_FILE_PATTERN = new RegExp(
   `pdf|zxing|arabic|cyrillic|^(staffScreens|${LANGUAGES.join('|')})-`,

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { createCompetition } from '../test/factories';
 import { inviteAthlete, submitCode } from '../test/invitations';
-import { decodeQrCode } from './decodeQrCode';
-import { seedCredentials, seedStore } from './deviceState';
-import { expect, test, WIDE_VIEWPORT } from './fixtures';
+import { decodeQrCode } from './support/decodeQrCode';
+import { seedCredentials, seedStore } from './support/deviceState';
+import { expect, test } from './support/fixtures';
+import { WIDE_VIEWPORT } from './support/viewports';
 
 test.use({ viewport: WIDE_VIEWPORT });
 

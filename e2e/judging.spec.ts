@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 import { createDiscipline } from '../test/disciplineFactories';
 import { createCompetition } from '../test/factories';
 import type { TestServer } from '../test/testServer';
-import { seedCredentials } from './deviceState';
-import { expect, test, WIDE_VIEWPORT } from './fixtures';
-import { pressButtons } from './pressButtons';
+import { pressButtons } from './support/actions';
+import { seedCredentials } from './support/deviceState';
+import { expect, test } from './support/fixtures';
+import { WIDE_VIEWPORT } from './support/viewports';
 
 const UNSCORED_ENTRANTS = 'name,r1\nAna,\nBen,';
 

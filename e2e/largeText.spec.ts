@@ -2,10 +2,10 @@ import type { Locator } from '@playwright/test';
 import { createCompetition } from '../test/factories';
 import { createManifestDesk } from '../test/manifestFactories';
 import { publishNotice } from '../test/messagingFactories';
-import { readCatalogue } from './catalogue';
-import { seedCredentials, seedStore } from './deviceState';
-import { expect, test } from './fixtures';
-import { findLayoutProblems } from './layoutProblems';
+import { readCatalogue } from './support/catalogue';
+import { seedCredentials, seedStore } from './support/deviceState';
+import { expect, test } from './support/fixtures';
+import { findLayoutProblems } from './support/layoutProblems';
 
 const GERMAN = readCatalogue('de');
 

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { findLayoutProblems } from './layoutProblems';
+import { findLayoutProblems } from './support/layoutProblems';
 
 const CASES = [
   { name: 'nothing in text that wraps', html: '<p style="width: 80px">Confirm read now</p>', expected: [] },

@@ -1,8 +1,8 @@
 import { createActivity } from '../test/activityFactories';
 import { createDiscipline } from '../test/disciplineFactories';
 import { createCompetition } from '../test/factories';
-import { seedCredentials, seedFollows } from './deviceState';
-import { expect, test } from './fixtures';
+import { seedCredentials, seedFollows } from './support/deviceState';
+import { expect, test } from './support/fixtures';
 
 for (const { locale, expectedDate } of [
   { locale: 'en-US', expectedDate: '14 May' },

@@ -4,9 +4,14 @@ import type { Page } from '@playwright/test';
 import { getRoomName } from '../server/src/realtime/socketServer';
 import { buildTeamSlots, createManifestDesk } from '../test/manifestFactories';
 import type { TestServer } from '../test/testServer';
-import { seedCredentials, seedFollows } from './deviceState';
-import { expect, test } from './fixtures';
-import { advanceClocks, controlDevice, STALE_BANNER_PATTERN, watchStaleBanner } from './manifestLink';
+import {
+  advanceClocks,
+  controlDevice,
+  STALE_BANNER_PATTERN,
+  watchStaleBanner,
+} from './support/controlledDevice';
+import { seedCredentials, seedFollows } from './support/deviceState';
+import { expect, test } from './support/fixtures';
 
 function getLoadCard(page: Page, number: number, status = '') {
   return page.getByRole('button', { name: new RegExp(`^Load ${number}, CASA 212, ${status}`) });

@@ -3,10 +3,11 @@ import type { Page } from '@playwright/test';
 import { createDiscipline } from '../test/disciplineFactories';
 import { buildTeamSlots, createManifestDesk } from '../test/manifestFactories';
 import type { TestServer } from '../test/testServer';
-import { seedCredentials } from './deviceState';
-import { expect, test, WIDE_VIEWPORT } from './fixtures';
-import { advanceClocks, controlDevice, STALE_BANNER_PATTERN } from './manifestLink';
-import { pressButtons } from './pressButtons';
+import { pressButtons } from './support/actions';
+import { advanceClocks, controlDevice, STALE_BANNER_PATTERN } from './support/controlledDevice';
+import { seedCredentials } from './support/deviceState';
+import { expect, test } from './support/fixtures';
+import { WIDE_VIEWPORT } from './support/viewports';
 
 test.use({ viewport: WIDE_VIEWPORT });
 

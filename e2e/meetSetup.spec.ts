@@ -1,7 +1,7 @@
 import { createAdministrator, createCompetition, createStaff } from '../test/factories';
-import { seedCredentials } from './deviceState';
-import { expect, test } from './fixtures';
 import { pressAndConfirm } from './support/actions';
+import { seedCredentials } from './support/deviceState';
+import { expect, test } from './support/fixtures';
 
 test('an administrator creates an event and its first sport', async ({ page, server }) => {
   await seedCredentials(page, await createAdministrator(server));

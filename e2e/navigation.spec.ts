@@ -1,8 +1,9 @@
 import { HOUR_MS } from '@loadcall/shared/constants/durations';
 import { createCompetition, createEvent } from '../test/factories';
 import { buildTeamSlots, createManifestDesk } from '../test/manifestFactories';
-import { seedCredentials, seedFollows } from './deviceState';
-import { expect, test, WIDE_VIEWPORT } from './fixtures';
+import { seedCredentials, seedFollows } from './support/deviceState';
+import { expect, test } from './support/fixtures';
+import { WIDE_VIEWPORT } from './support/viewports';
 
 test('acceptance check 1: a fresh install shows "Follow a competition" with Search and Scan code', async ({
   page,

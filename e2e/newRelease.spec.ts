@@ -3,8 +3,8 @@ import os from 'node:os';
 import path from 'node:path';
 import { createWebAppRouter } from '../server/src/http/webApp';
 import { startTestServer } from '../test/testServer';
-import { test as baseTest, expect, WEB_DIRECTORY } from './fixtures';
-import { waitForServiceWorker } from './serviceWorker';
+import { test as baseTest, expect, WEB_DIRECTORY } from './support/fixtures';
+import { waitForServiceWorker } from './support/serviceWorker';
 
 const SCRIPT_HASH_PATTERN = /[0-9a-f]{32}(?=\.js)/g;
 const COMPRESSED_FILE_PATTERN = /\.(br|gz)$/;

@@ -1,6 +1,6 @@
 import { createChannelFixture, insertNotices, publishNotice } from '../test/messagingFactories';
-import { seedCredentials, seedFollows } from './deviceState';
-import { expect, test } from './fixtures';
+import { seedCredentials, seedFollows } from './support/deviceState';
+import { expect, test } from './support/fixtures';
 
 test('acceptance check 7: a confirmation made offline reaches the server after reconnecting', async ({
   page,

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { createManifestDesk } from '../test/manifestFactories';
 import type { TestServer } from '../test/testServer';
-import { seedFollows } from './deviceState';
-import { expect, test } from './fixtures';
-import { waitForServiceWorker } from './serviceWorker';
+import { seedFollows } from './support/deviceState';
+import { expect, test } from './support/fixtures';
+import { waitForServiceWorker } from './support/serviceWorker';
 
 const AIRCRAFT = 'CASA 212';
 

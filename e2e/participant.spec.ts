@@ -4,8 +4,8 @@ import { inviteAthlete } from '../test/invitations';
 import { buildTeamSlots, createManifestDesk } from '../test/manifestFactories';
 import { publishNotice } from '../test/messagingFactories';
 import type { TestServer } from '../test/testServer';
-import { readStorage } from './deviceState';
-import { expect, test } from './fixtures';
+import { readStorage } from './support/deviceState';
+import { expect, test } from './support/fixtures';
 
 const RESERVED_NAME = 'Italy jumper 1';
 

@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 import { createEvent } from '../test/factories';
 import { inviteAthlete } from '../test/invitations';
 import type { TestServer } from '../test/testServer';
-import { decodeQrCode } from './decodeQrCode';
-import { expect, test } from './fixtures';
-import { waitForServiceWorker } from './serviceWorker';
+import { decodeQrCode } from './support/decodeQrCode';
+import { expect, test } from './support/fixtures';
+import { waitForServiceWorker } from './support/serviceWorker';
 
 /** Redeems a personal code through its link, and opens the pass. */
 async function openPass(page: Page, server: TestServer) {

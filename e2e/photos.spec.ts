@@ -4,9 +4,9 @@ import sharp from 'sharp';
 import { createCompetition, createStaff } from '../test/factories';
 import { createImage, createPhonePhoto, insertPhotoRows, uploadPhoto } from '../test/mediaFactories';
 import type { TestServer } from '../test/testServer';
-import { chooseFiles } from './chooseFiles';
-import { seedCredentials } from './deviceState';
-import { expect, test } from './fixtures';
+import { chooseFiles } from './support/actions';
+import { seedCredentials } from './support/deviceState';
+import { expect, test } from './support/fixtures';
 
 function choosePhotos(page: Page, buffers: Buffer[]) {
   const files = buffers.map((buffer, index) => ({

@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './chromium';
+import { findChromium } from './support/chromium';
+import { PHONE_VIEWPORT } from './support/viewports';
 
 export default defineConfig({
   outputDir: '../test-results',
@@ -11,7 +12,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: { executablePath: findChromium() },
-    viewport: { width: 390, height: 844 },
+    viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
     timezoneId: 'UTC',
     colorScheme: 'dark',

@@ -1,8 +1,8 @@
 import { createCompetition } from '../test/factories';
 import { signInFirstAdministrator } from '../test/serverProcess';
-import { expect } from './fixtures';
-import { STALE_BANNER_PATTERN } from './manifestLink';
-import { test } from './productionFixtures';
+import { STALE_BANNER_PATTERN } from './support/controlledDevice';
+import { expect } from './support/fixtures';
+import { test } from './support/productionFixtures';
 
 async function createCompetitionWithLoad(site) {
   const organiser = await signInFirstAdministrator(site.url, site.databaseUrl);

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { createDiscipline } from '../test/disciplineFactories';
 import { createCompetition } from '../test/factories';
-import { expect, test, WIDE_VIEWPORT } from './fixtures';
 import { downloadFile } from './support/actions';
+import { expect, test } from './support/fixtures';
+import { WIDE_VIEWPORT } from './support/viewports';
 
 const SCORES = 'name,nation,class,r1,r2\nAna,Spain,women,2,3\nBen,Austria,men,4,';
 

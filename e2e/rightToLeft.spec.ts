@@ -2,10 +2,11 @@ import type { Locator, Page } from '@playwright/test';
 import { createDiscipline } from '../test/disciplineFactories';
 import { createCompetition } from '../test/factories';
 import { createChannelFixture, publishNotice } from '../test/messagingFactories';
-import { readCatalogue } from './catalogue';
-import { seedCredentials, seedStore } from './deviceState';
-import { expect, test, WIDE_VIEWPORT } from './fixtures';
 import { selectLanguage } from './support/actions';
+import { readCatalogue } from './support/catalogue';
+import { seedCredentials, seedStore } from './support/deviceState';
+import { expect, test } from './support/fixtures';
+import { WIDE_VIEWPORT } from './support/viewports';
 
 const ARABIC = readCatalogue('ar');
 

@@ -1,9 +1,8 @@
 import { buildEntrySheet } from '../test/entrySheets';
 import { createCompetition, createEvent } from '../test/factories';
-import { chooseFiles } from './chooseFiles';
-import { seedCredentials } from './deviceState';
-import { expect, test } from './fixtures';
-import { downloadFile, pressAndConfirm } from './support/actions';
+import { chooseFiles, downloadFile, pressAndConfirm } from './support/actions';
+import { seedCredentials } from './support/deviceState';
+import { expect, test } from './support/fixtures';
 
 async function createRoster(server) {
   const sport = await createCompetition(server);

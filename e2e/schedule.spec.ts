@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import { createActivity } from '../test/activityFactories';
 import { createCompetition, createEvent } from '../test/factories';
 import type { TestServer } from '../test/testServer';
-import { seedCredentials } from './deviceState';
-import { expect, test } from './fixtures';
+import { seedCredentials } from './support/deviceState';
+import { expect, test } from './support/fixtures';
 
 const MAY_DATES = { startsAt: '2027-05-12T00:00:00+02:00', endsAt: '2027-05-18T00:00:00+02:00' };
 

@@ -3,9 +3,9 @@ import { createCompetition } from '../test/factories';
 import { buildTeamSlots, createManifestDesk } from '../test/manifestFactories';
 import { publishNotice } from '../test/messagingFactories';
 import type { TestServer } from '../test/testServer';
-import { seedFollows } from './deviceState';
-import { expect, test } from './fixtures';
-import { advanceClocks, controlDevice, STALE_BANNER_PATTERN } from './manifestLink';
+import { advanceClocks, controlDevice, STALE_BANNER_PATTERN } from './support/controlledDevice';
+import { seedFollows } from './support/deviceState';
+import { expect, test } from './support/fixtures';
 
 function getLiveRegions(page: Page) {
   return page.locator('[role=alert], [role=status], [aria-live]').filter({ hasText: /\S/ });

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createCompetition } from '../test/factories';
-import { readStorage } from './deviceState';
-import { expect, test } from './fixtures';
 import { selectLanguage } from './support/actions';
+import { readStorage } from './support/deviceState';
+import { expect, test } from './support/fixtures';
 
 async function getFirstTabSide(page: Page) {
   const box = await page.getByRole('navigation').getByRole('tab').first().boundingBox();

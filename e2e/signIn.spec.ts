@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createCompetition, createStaff } from '../test/factories';
-import { readStorage, seedCredentials } from './deviceState';
-import { expect, test } from './fixtures';
 import { pressAndConfirm } from './support/actions';
+import { readStorage, seedCredentials } from './support/deviceState';
+import { expect, test } from './support/fixtures';
 
 const EMAIL = 'ana@example.org';
 

@@ -4,9 +4,9 @@ import type { Page } from '@playwright/test';
 import { createCompetition } from '../test/factories';
 import { inviteAthlete, submitCode } from '../test/invitations';
 import type { TestServer } from '../test/testServer';
-import { seedCredentials } from './deviceState';
-import { test } from './fakeCamera';
-import { expect } from './fixtures';
+import { seedCredentials } from './support/deviceState';
+import { test } from './support/fakeCamera';
+import { expect } from './support/fixtures';
 
 const WRONG_CODE_MESSAGE = 'Code not valid for this competition';
 

@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@loadcall/shared/constants/durations';
 import type { Page } from '@playwright/test';
 import { createCompetition } from '../test/factories';
-import { seedCredentials, seedStore } from './deviceState';
-import { expect, test } from './fixtures';
+import { seedCredentials, seedStore } from './support/deviceState';
+import { expect, test } from './support/fixtures';
 
 const forecastSource = {
   credit: { name: 'Test model', url: null },

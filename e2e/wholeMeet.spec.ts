@@ -2,10 +2,10 @@ import { addDaysToDate } from '@loadcall/shared/time/venueTime';
 import type { Page } from '@playwright/test';
 import { buildEntrySheet } from '../test/entrySheets';
 import { runAdminCommand } from '../test/serverProcess';
-import { chooseFiles } from './chooseFiles';
-import { expect, WIDE_VIEWPORT } from './fixtures';
-import { pressButtons } from './pressButtons';
-import { test } from './productionFixtures';
+import { chooseFiles, pressButtons } from './support/actions';
+import { expect } from './support/fixtures';
+import { test } from './support/productionFixtures';
+import { PHONE_VIEWPORT, WIDE_VIEWPORT } from './support/viewports';
 
 const DIRECTOR_EMAIL = 'director@example.org';
 const ATHLETE_COUNT = 400;
@@ -123,7 +123,7 @@ async function enterScore(director: Page, teamName: string, value: string) {
 
 test('a meet goes from an empty server to the medal table', async ({ page: director, site, openDevice }) => {
   test.slow();
-  const phone = { viewport: { width: 390, height: 844 } };
+  const phone = { viewport: PHONE_VIEWPORT };
   const follower = await openDevice(phone);
 
   await test.step('the first administrator creates an event with two sports', async () => {

@@ -22,3 +22,19 @@ export async function selectLanguage(page: Page, languageName: string) {
   await page.locator('[aria-haspopup=dialog]').first().click();
   await page.getByRole('radio', { name: languageName }).click();
 }
+
+/** Presses each button in turn. Where a dialog repeats a name, its button is the last. */
+export async function pressButtons(page: Page, ...names: string[]) {
+  for (const name of names) await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+/** Presses a button that opens the file picker, and picks `files` in it. */
+export async function chooseFiles(
+  page: Page,
+  buttonName: string,
+  files: { name: string; mimeType: string; buffer: Buffer }[],
+) {
+  const opening = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: buttonName }).click();
+  await (await opening).setFiles(files);
+}

@@ -1,6 +1,6 @@
 import { existsSync, statSync } from 'node:fs';
 import path from 'node:path';
-import type { TestServer } from '../test/testServer';
+import type { TestServer } from '../../test/testServer';
 import { WEB_DIRECTORY } from './fixtures';
 
 export const MAX_FIRST_VISIT_BYTE_COUNT = 733_000;

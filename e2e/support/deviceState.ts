@@ -1,6 +1,6 @@
 import type { Viewer } from '@loadcall/shared/access/viewer';
 import type { Page } from '@playwright/test';
-import type { ApiClient } from '../dev/apiClient';
+import type { ApiClient } from '../../dev/apiClient';
 
 /** Gives one of the app's persisted stores its state for the first visit. Call it before `page.goto`. */
 export async function seedStore(page: Page, storeName: string, state: object) {

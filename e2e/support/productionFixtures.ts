@@ -1,10 +1,10 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { dropDatabase } from '../dev/databases';
-import { startDatabaseProxy } from '../test/databaseProxy';
-import { startServerProcess } from '../test/serverProcess';
-import { createTestDatabase } from '../test/testServer';
+import { dropDatabase } from '../../dev/databases';
+import { startDatabaseProxy } from '../../test/databaseProxy';
+import { startServerProcess } from '../../test/serverProcess';
+import { createTestDatabase } from '../../test/testServer';
 import { test as baseTest } from './fixtures';
 
 async function startProductionSite() {

@@ -1,5 +1,5 @@
 import type { Page, WebSocketRoute } from '@playwright/test';
-import type { TestServer } from '../test/testServer';
+import type { TestServer } from '../../test/testServer';
 
 const ENGINE_PING = '2';
 const ENGINE_PONG = '3';

@@ -6,13 +6,11 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { createWebAppRouter } from '../server/src/http/webApp';
-import { startTestServer, type TestServer, type TestServerOptions } from '../test/testServer';
+import { createWebAppRouter } from '../../server/src/http/webApp';
+import { startTestServer, type TestServer, type TestServerOptions } from '../../test/testServer';
 
 export const WEB_DIRECTORY =
-  process.env.WEB_DIRECTORY ?? fileURLToPath(new URL('../expo-app/dist', import.meta.url));
-export const WIDE_VIEWPORT = { width: 1280, height: 800 };
-
+  process.env.WEB_DIRECTORY ?? fileURLToPath(new URL('../../expo-app/dist', import.meta.url));
 interface Fixtures {
   serverOptions: TestServerOptions;
   /** The real server with the built web app, on a database of its own. */

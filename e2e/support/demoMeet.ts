@@ -1,11 +1,11 @@
 import { mock } from 'node:test';
-import type { ApiClient } from '../dev/apiClient';
-import { prepareDemoDatabase } from '../dev/demo/demoDatabase';
-import { seedDemo } from '../dev/demo/seedDemo';
-import { simulatedForecastSource } from '../dev/standIns/simulatedForecast';
-import { createWebAppRouter } from '../server/src/http/webApp';
-import { redeemCode } from '../test/factories';
-import { startTestServer, type TestServer } from '../test/testServer';
+import type { ApiClient } from '../../dev/apiClient';
+import { prepareDemoDatabase } from '../../dev/demo/demoDatabase';
+import { seedDemo } from '../../dev/demo/seedDemo';
+import { simulatedForecastSource } from '../../dev/standIns/simulatedForecast';
+import { createWebAppRouter } from '../../server/src/http/webApp';
+import { redeemCode } from '../../test/factories';
+import { startTestServer, type TestServer } from '../../test/testServer';
 import { WEB_DIRECTORY } from './fixtures';
 
 /** The clocks of the server and the browser stand still here, so every run shows the same screens. */
