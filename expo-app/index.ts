@@ -1,9 +1,9 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
-import { socketPushGateway } from '@/services/push/socketPushGateway';
+import { socketPushGateway } from '@/services/alerts/socketPushGateway';
+import { registerServiceWorker } from '@/services/device/serviceWorker';
 import { createSocketIoSocket } from '@/services/realtime/socketIoSocket';
-import { registerServiceWorker } from '@/services/serviceWorker';
 import { createApp } from './createApp';
 
 function getServerUrl(): string {

@@ -1,5 +1,5 @@
 import type { NativeIntent } from 'expo-router';
-import { resolveLaunchUrl } from '@/services/launch';
+import { resolveLaunchUrl } from '@/services/device/launch';
 
 const SCHEME_PATTERN = /^loadcall:\/\/\/?(?=competitions\/)/;
 

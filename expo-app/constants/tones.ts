@@ -1,3 +1,5 @@
+import type { IconName } from './icons';
+
 export type Tone = 'muted' | 'accent' | 'info' | 'danger' | 'success' | 'warning';
 
 /** Written out in full, because Tailwind generates only the class names that it finds in the source. */
@@ -35,3 +37,12 @@ export const TONE_CLASSES: Record<Tone, { solid: string; tint: string; border: s
       softBorder: 'border-warning/40',
     },
   };
+
+export const TONE_ICONS: Record<Tone, IconName> = {
+  muted: 'information-circle',
+  accent: 'information-circle',
+  info: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+};

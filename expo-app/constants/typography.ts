@@ -26,3 +26,6 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextVariantStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** The header does not scroll, so its text grows less than the body's. */
+export const MAX_HEADER_TEXT_SCALE = 1.5;

@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createApp } from '@/createApp';
-import { socketPushGateway } from '@/services/push/socketPushGateway';
+import { socketPushGateway } from '@/services/alerts/socketPushGateway';
 import { createSocketIoSocket } from '@/services/realtime/socketIoSocket';
 
 /** A phone reaches the development server on the host that serves its bundle. */

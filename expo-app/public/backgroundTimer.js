@@ -1,4 +1,4 @@
-// Answers once the number of milliseconds in the last message has passed. See services/backgroundInterval.web.ts.
+// Answers once the number of milliseconds in the last message has passed. See services/device/backgroundInterval.web.ts.
 let timer;
 self.onmessage = ({ data: delayMs }) => {
   clearTimeout(timer);

@@ -4,16 +4,16 @@ import { addOnlineListener } from '@/store/connectionStore';
 import { getCredentials, useCredentialsStore } from '@/store/credentialsStore';
 import { getDeviceId } from '@/store/deviceStore';
 import { waitForPersistedStores } from '@/store/persistedStore';
-import { configureApi } from './api';
+import { startRightsMonitor } from './access/rights';
+import { configureApi } from './api/httpClient';
+import { queryClient, refetchStaleQueries } from './api/queryClient';
+import { QueryPersistence } from './api/queryPersistence';
+import { startReachabilityMonitor } from './api/reachability';
 import { startFileCache } from './files/fileCache';
-import { startPassSync } from './passes';
-import { queryClient, refetchStaleQueries } from './queryClient';
-import { QueryPersistence } from './queryPersistence';
-import { startReachabilityMonitor } from './reachability';
+import { startScoreSync } from './judging/scoreSync';
+import { startPassSync } from './pass/passSync';
 import { realtimeClient } from './realtime/realtimeClient';
 import type { SocketFactory } from './realtime/socket';
-import { startRightsMonitor } from './rights';
-import { startScoreSync } from './scoreSync';
 
 export interface DataServices {
   /** The server's origin, without a trailing slash. */

@@ -1,6 +1,6 @@
 import type { Credentials } from '@loadcall/shared/protocol/events';
 import { MAX_ACCESS_TOKEN_COUNT } from '@loadcall/shared/protocol/headers';
-import { secureStorage } from '@/services/secureStorage';
+import { secureStorage } from '@/services/device/secureStorage';
 import { createPersistedStore } from './persistedStore';
 
 interface CredentialsState {

@@ -1,6 +1,6 @@
 import type { RoundAddress } from '@loadcall/shared/models/results';
 import { getRoundKey } from '@loadcall/shared/scoring/rounds';
-import type { RequestError } from '@/services/requestError';
+import type { RequestError } from '@/services/api/requestError';
 import { createPersistedStore } from './persistedStore';
 
 export interface CellAddress extends RoundAddress {

@@ -12,21 +12,21 @@ export interface Toast {
 
 const MAX_TOAST_COUNT = 3;
 
-export const useToastQueue = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+export const useToastStore = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
 function getToastKey({ key, message }: Omit<Toast, 'id'>): string {
   return key ?? message;
 }
 
 export function showToast(toast: Omit<Toast, 'id'>): void {
-  const otherToasts = useToastQueue
+  const otherToasts = useToastStore
     .getState()
     .toasts.filter((other) => getToastKey(other) !== getToastKey(toast));
-  useToastQueue.setState({
+  useToastStore.setState({
     toasts: [...otherToasts, { ...toast, id: generateId() }].slice(-MAX_TOAST_COUNT),
   });
 }
 
 export function dismissToast(toastId: string): void {
-  useToastQueue.setState(({ toasts }) => ({ toasts: toasts.filter(({ id }) => id !== toastId) }));
+  useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter(({ id }) => id !== toastId) }));
 }

@@ -5,7 +5,7 @@ import { BackHandler, Keyboard, Modal, Platform, ScrollView, TextInput } from 'r
 import { Dialog } from '@/components/ui/Dialog';
 import { Overlays } from '@/components/ui/Overlays';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from '@/hooks/navigation/useUnsavedChangesGuard';
 import { confirmAction } from '@/store/confirmStore';
 import { showToast } from '@/store/toastStore';
 import { renderRoutes, renderScreen } from './support/renderApp';

@@ -6,7 +6,7 @@ import { MyEventScreen } from '@/components/event/MyEventScreen';
 import { TodayScreen } from '@/components/event/TodayScreen';
 import { ActivityFormScreen } from '@/components/schedule/ActivityFormScreen';
 import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
-import { EventContext } from '@/hooks/useEvent';
+import { EventContext } from '@/hooks/event/useEvent';
 import { shareFile } from '@/services/files/shareFile';
 import { addFollow, removeFollow } from '@/store/followStore';
 import { pressButton } from './support/actions';

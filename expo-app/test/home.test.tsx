@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from '@loadcall/shared/constants/durations';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HomeScreen } from '@/components/home/HomeScreen';
 import { SearchScreen } from '@/components/search/SearchScreen';
-import { cacheCompetition } from '@/services/records';
+import { cacheCompetition } from '@/services/api/records';
 import { addFollow, useFollowStore } from '@/store/followStore';
 import { buildCompetition, getTimestampIn } from './support/records';
 import { advanceTime, renderScreen } from './support/renderApp';

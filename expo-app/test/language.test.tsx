@@ -9,7 +9,7 @@ import { I18nManager } from 'react-native';
 import { LanguageSelect } from '@/components/settings/LanguageSelect';
 import { applyLanguageSetting, matchLanguage } from '@/services/i18n/language';
 import { useSettingsStore } from '@/store/settingsStore';
-import { createFormatter } from '@/utils/format';
+import { createFormatter } from '@/utils/text/format';
 import { buildCompetition } from './support/records';
 import { advanceTime, renderScreen } from './support/renderApp';
 

@@ -9,8 +9,8 @@ import * as nativeIntent from '@/app/+native-intent';
 import { UnlockScreen } from '@/components/access/UnlockScreen';
 import { CompetitionLayout } from '@/components/competition/CompetitionLayout';
 import { RootLayout } from '@/components/navigation/RootLayout';
-import { forgetDevice } from '@/services/deviceData';
-import { secureStorage } from '@/services/secureStorage';
+import { forgetDevice } from '@/services/device/deviceData';
+import { secureStorage } from '@/services/device/secureStorage';
 import { changeAppState } from './support/actions';
 import { ErrorResponse } from './support/fakeApi';
 import { buildCompetition } from './support/records';
@@ -23,7 +23,7 @@ jest.mock('expo-linking', () => ({
   addEventListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 jest.mock('expo-file-system', () => require('./support/fakeFileSystem'));
-jest.mock('@/services/files/imageCache');
+jest.mock('@/services/media/imageCache');
 
 const PATH = '/competitions/sierra-open';
 const ACCESS_ROUTE = `POST ${PATH}/access`;

@@ -11,11 +11,11 @@ import { DeskScreen } from '@/components/manifest/desk/DeskScreen';
 import { ManifestScreen } from '@/components/manifest/ManifestScreen';
 import { NextCallCard } from '@/components/manifest/NextCallCard';
 import { Overlays } from '@/components/ui/Overlays';
-import { CompetitionContext } from '@/hooks/useRecords';
+import { CompetitionContext } from '@/hooks/competition/useCompetition';
 import german from '@/locales/de.json';
 import { addStar } from '@/store/followStore';
 import { useSettingsStore } from '@/store/settingsStore';
-import { describeLoad } from '@/utils/loadText';
+import { describeLoad } from '@/utils/manifest/loadText';
 import { buildGuestSlots, buildLoad, buildManifest } from '../../test/manifestBuilders';
 import { changeAppState, pressButton } from './support/actions';
 import { buildCompetition, getTimestampIn } from './support/records';
@@ -27,8 +27,8 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: async () => {},
 }));
 // Every render of a load's card calls describeLoad once.
-jest.mock('@/utils/loadText', () => {
-  const loadText = jest.requireActual('@/utils/loadText');
+jest.mock('@/utils/manifest/loadText', () => {
+  const loadText = jest.requireActual('@/utils/manifest/loadText');
   return { ...loadText, describeLoad: jest.fn(loadText.describeLoad) };
 });
 

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { ThreadView } from '@/components/channels/ThreadView';
 import { NoticesScreen } from '@/components/notices/NoticesScreen';
-import { useUnreadNoticeCount } from '@/hooks/useNotices';
+import { useUnreadNoticeCount } from '@/hooks/notices/useNotices';
 import { startOutbox } from '@/services/outbox/outbox';
 import { pressButton } from './support/actions';
 import { ErrorResponse } from './support/fakeApi';

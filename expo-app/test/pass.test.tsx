@@ -2,7 +2,7 @@ import { describe, expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
-import { PassScreen } from '@/components/access/PassScreen';
+import { PassScreen } from '@/components/pass/PassScreen';
 import { useFollowStore } from '@/store/followStore';
 import { savePass } from '@/store/passStore';
 import { changeAppState } from './support/actions';

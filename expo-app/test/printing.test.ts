@@ -1,8 +1,8 @@
 import { expect, jest, test } from '@jest/globals';
 import { printAsync } from 'expo-print';
 import '@/services/i18n/language';
-import { printSheet } from '@/services/printing';
-import { html } from '@/utils/html';
+import { printSheet } from '@/services/device/printing';
+import { html } from '@/utils/printing/html';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
 

@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScoreDeskScreen } from '@/components/judging/desk/ScoreDeskScreen';
 import { ResultsScreen } from '@/components/results/ResultsScreen';
-import { CompetitionContext } from '@/hooks/useRecords';
+import { CompetitionContext } from '@/hooks/competition/useCompetition';
 import { buildScoreSheet } from '../../test/scoreSheets';
 import { buildCompetition, buildOrganiser } from './support/records';
 import { advanceTime, renderRoutes, renderScreen } from './support/renderApp';

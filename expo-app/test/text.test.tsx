@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import i18next from 'i18next';
-import { translatePassCategory } from '@/components/access/passCategory';
+import { translatePassCategory } from '@/components/pass/passCategory';
 import { Text } from '@/components/ui/Text';
 import { loadCatalogue } from '@/services/i18n/language';
 import { renderScreen } from './support/renderApp';

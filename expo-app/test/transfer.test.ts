@@ -1,5 +1,5 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { configureApi } from '@/services/api';
+import { configureApi } from '@/services/api/httpClient';
 import { downloadFile } from '@/services/files/transfer';
 
 /** Starts a download that never completes, and returns its request. */

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { signOut } from '@/services/session';
+import { signOut } from '@/services/access/session';
 import { confirmAction } from '@/store/confirmStore';
 import { useViewerStore } from '@/store/viewerStore';
 

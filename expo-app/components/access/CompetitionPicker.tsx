@@ -4,9 +4,9 @@ import { Dialog } from '@/components/ui/Dialog';
 import { OptionDialog } from '@/components/ui/OptionDialog';
 import { Text } from '@/components/ui/Text';
 import { SPORT_STYLES } from '@/constants/sports';
-import { useJoinedCompetitions } from '@/hooks/useJoinedCompetitions';
-import { useSearch } from '@/hooks/useSearch';
-import { getErrorMessage } from '@/utils/errorMessage';
+import { useJoinedCompetitions } from '@/hooks/competition/useJoinedCompetitions';
+import { useSearch } from '@/hooks/search/useSearch';
+import { getErrorMessage } from '@/utils/text/errorMessage';
 
 interface CompetitionPickerProps {
   onSelect: (competitionId: string) => void;

@@ -1,8 +1,8 @@
 import { findParticipation } from '@loadcall/shared/access/viewer';
 import { getStatus } from '@loadcall/shared/time/status';
 import { useEffect } from 'react';
-import { useJoinedCompetitionIds, useJoinedCompetitions } from '@/hooks/useJoinedCompetitions';
-import { prefetchParticipantData } from '@/services/participantPrefetch';
+import { useJoinedCompetitionIds, useJoinedCompetitions } from '@/hooks/competition/useJoinedCompetitions';
+import { prefetchParticipantData } from '@/services/access/participantPrefetch';
 import { getServerNow } from '@/store/clockStore';
 import { useConnectionStore } from '@/store/connectionStore';
 import { useViewerStore } from '@/store/viewerStore';

@@ -7,8 +7,8 @@ import { Linking, StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { useDistinctScans } from '@/hooks/useDistinctScans';
-import { loadCamera } from '@/services/camera';
+import { useDistinctScans } from '@/hooks/access/useDistinctScans';
+import { loadCamera } from '@/services/device/camera';
 import { FormIntro } from './FormIntro';
 import { Viewfinder } from './Viewfinder';
 

@@ -2,7 +2,7 @@ import type { Section } from '@loadcall/shared/constants/competition';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 
 export function ReservedState({ section }: { section: Section }): ReactElement {
   const { t } = useTranslation();

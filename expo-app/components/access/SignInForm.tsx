@@ -6,12 +6,12 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/form/FormFields';
 import { useZodForm } from '@/components/ui/form/useZodForm';
-import { useRemainingTime } from '@/hooks/useRemainingTime';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { requestSignInCode, signIn } from '@/services/session';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useRemainingTime } from '@/hooks/time/useRemainingTime';
+import { requestSignInCode, signIn } from '@/services/access/session';
 import { getServerNow } from '@/store/clockStore';
 import { useLanguageStore } from '@/store/languageStore';
-import { getErrorMessage } from '@/utils/errorMessage';
+import { getErrorMessage } from '@/utils/text/errorMessage';
 import { CODE_INPUT_PROPS, EMAIL_INPUT_PROPS } from './inputProps';
 
 // A new code replaces the previous one, which can still be on its way.

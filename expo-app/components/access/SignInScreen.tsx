@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useSiteQuery } from '@/hooks/useSite';
+import { useSiteQuery } from '@/hooks/api/useSite';
 import { useViewerStore } from '@/store/viewerStore';
 import { FormIntro } from './FormIntro';
 import { SignInForm } from './SignInForm';

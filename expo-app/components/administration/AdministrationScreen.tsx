@@ -11,7 +11,7 @@ import { List } from '@/components/ui/List';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useServerQuery } from '@/hooks/api/useServerQuery';
 import { CatalogCard } from './CatalogCard';
 import { SignInCodeDialog } from './SignInCodeDialog';
 

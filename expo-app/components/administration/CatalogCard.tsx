@@ -3,10 +3,11 @@ import type { MultiSportEvent } from '@loadcall/shared/models/event';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SPORT_STYLES } from '@/constants/sports';
-import { useFormat } from '@/hooks/useFormat';
-import { joinDetails } from '@/utils/bidi';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { joinDetails } from '@/utils/text/bidi';
 
 function CompetitionRow({ competition }: { competition: Competition }): ReactElement {
   const { t } = useTranslation();

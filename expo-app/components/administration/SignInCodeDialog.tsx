@@ -8,9 +8,9 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormTextField } from '@/components/ui/form/FormFields';
 import { useZodForm } from '@/components/ui/form/useZodForm';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { api } from '@/services/api';
-import { getErrorMessage } from '@/utils/errorMessage';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { api } from '@/services/api/httpClient';
+import { getErrorMessage } from '@/utils/text/errorMessage';
 
 export function SignInCodeDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

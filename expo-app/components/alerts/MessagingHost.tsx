@@ -8,13 +8,13 @@ import { useDeviceRegistration } from '@/hooks/alerts/useDeviceRegistration';
 import { useHoldAlerts } from '@/hooks/alerts/useHoldAlerts';
 import { usePermissionPrompt } from '@/hooks/alerts/usePermissionPrompt';
 import { usePushAlerts } from '@/hooks/alerts/usePushAlerts';
+import { useCompetitionQuery } from '@/hooks/api/useRecords';
+import { useJoinedCompetitions } from '@/hooks/competition/useJoinedCompetitions';
 import { useManifest } from '@/hooks/manifest/useManifest';
-import { useClockValue } from '@/hooks/useClock';
-import { useJoinedCompetitions } from '@/hooks/useJoinedCompetitions';
-import { useCompetitionQuery } from '@/hooks/useRecords';
+import { useClockValue } from '@/hooks/time/useClock';
+import { localNotifier } from '@/services/alerts/localNotifier';
+import type { PushGateway } from '@/services/alerts/pushGateway';
 import { startOutbox } from '@/services/outbox/outbox';
-import { localNotifier } from '@/services/push/localNotifier';
-import type { PushGateway } from '@/services/push/pushGateway';
 
 function ManifestAlerts({ competition }: { competition: Competition }): null {
   const { manifest, query, isFresh, isLinkDown } = useManifest(competition);

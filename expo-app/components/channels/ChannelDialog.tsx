@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import { useCompetition } from '@/hooks/useRecords';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { useGuardedClose } from '@/hooks/useUnsavedChangesGuard';
-import { api } from '@/services/api';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useGuardedClose } from '@/hooks/navigation/useUnsavedChangesGuard';
+import { api } from '@/services/api/httpClient';
 import { confirmAction } from '@/store/confirmStore';
-import { getErrorMessage } from '@/utils/errorMessage';
+import { getErrorMessage } from '@/utils/text/errorMessage';
 
 /** Creates a channel, or renames or deletes `channel`. */
 export function ChannelDialog({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { UndeliveredMessages } from './UndeliveredMessages';
 
 export function ChannelsLocked(): ReactElement {

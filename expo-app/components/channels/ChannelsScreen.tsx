@@ -1,6 +1,6 @@
 import { getAudience } from '@loadcall/shared/access/viewer';
 import type { ReactElement } from 'react';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useViewerStore } from '@/store/viewerStore';
 import { ChannelsLocked } from './ChannelsLocked';
 import { OrganiserChannels } from './OrganiserChannels';

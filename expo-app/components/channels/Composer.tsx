@@ -6,8 +6,8 @@ import { FieldError } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { saveMessageDraft, useMessageDraftStore } from '@/store/messageDraftStore';
 
 const INPUT_STYLE = { minHeight: 44, maxHeight: 160 };

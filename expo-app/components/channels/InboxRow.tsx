@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { isUnanswered } from '@/hooks/useChannels';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
+import { isUnanswered } from '@/hooks/channels/useChannels';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { getParticipantName } from './channelLabels';
 
 interface InboxRowProps {

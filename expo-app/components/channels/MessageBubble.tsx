@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { LinkedText } from '@/components/notices/LinkedText';
 import { DeliveryStatus } from '@/components/outbox/DeliveryStatus';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
-import type { ThreadItem } from '@/hooks/useThreadMessages';
-import { joinDetails } from '@/utils/bidi';
+import type { ThreadItem } from '@/hooks/channels/useThreadMessages';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { joinDetails } from '@/utils/text/bidi';
 
 export function MessageBubble({ message, isOwn }: { message: ThreadItem; isOwn: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -1,15 +1,16 @@
 import type { Channel } from '@loadcall/shared/models/channel';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnreadDot } from '@/components/notices/UnreadDot';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { UnreadDot } from '@/components/notices/UnreadDot';
+import { useChannels } from '@/hooks/channels/useChannels';
 import { useOwnThreads, useUnreadThreads } from '@/hooks/channels/useOwnThreads';
-import { useChannels } from '@/hooks/useChannels';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { getChannelName } from './channelLabels';
 import { UndeliveredMessages } from './UndeliveredMessages';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useOutboxStore } from '@/store/outboxStore';
 import { MessageBubble } from './MessageBubble';
 

@@ -1,7 +1,7 @@
 import { DEFAULT_CHANNEL_NAME } from '@loadcall/shared/constants/messaging';
 import type { Channel, ThreadSummary } from '@loadcall/shared/models/channel';
 import type { TFunction } from 'i18next';
-import { joinDetails } from '@/utils/bidi';
+import { joinDetails } from '@/utils/text/bidi';
 
 const REFERENCE_LENGTH = 4;
 

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingRecordScreen } from '@/components/navigation/PendingRecordScreen';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
-import { CompetitionContext, useCompetitionQuery } from '@/hooks/useRecords';
+import { useCompetitionQuery } from '@/hooks/api/useRecords';
+import { CompetitionContext } from '@/hooks/competition/useCompetition';
 
 export function CompetitionLayout(): ReactElement {
   const { t } = useTranslation();

@@ -7,18 +7,19 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FollowButton } from '@/components/ui/FollowButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { MAX_HEADER_TEXT_SCALE, ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Tabs } from '@/components/ui/Tabs';
+import { MAX_HEADER_TEXT_SCALE } from '@/constants/typography';
 import { useUnreadThreadCount } from '@/hooks/channels/useOwnThreads';
-import { useNow } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
-import { useUnreadNoticeCount } from '@/hooks/useNotices';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useUnreadNoticeCount } from '@/hooks/notices/useNotices';
+import { useNow } from '@/hooks/time/useClock';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { useViewerStore } from '@/store/viewerStore';
-import { joinDetails } from '@/utils/bidi';
-import { listSections } from '@/utils/competitionLinks';
+import { listSections } from '@/utils/competition/links';
+import { joinDetails } from '@/utils/text/bidi';
 
 export function HubHeader({ section }: { section: Section | undefined }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReservedState } from '@/components/access/ReservedState';
 import { ErrorBoundary } from '@/components/navigation/ErrorBoundary';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useViewerStore } from '@/store/viewerStore';
 import { HubHeader } from './HubHeader';
 

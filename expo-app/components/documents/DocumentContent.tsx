@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ImageGallery } from '@/components/media/ImageGallery';
 import { Picture } from '@/components/media/Picture';
-import { ProgressBar } from '@/components/media/ProgressBar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { useDocumentFile } from '@/hooks/useDocuments';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useDocumentFile } from '@/hooks/documents/useDocuments';
 import { getDocumentStyle } from './documentDetails';
 import { PdfViewer } from './PdfViewer';
 

@@ -8,10 +8,10 @@ import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { pickFile, type PickedFile } from '@/services/files/pickFile';
-import { joinDetails } from '@/utils/bidi';
+import { joinDetails } from '@/utils/text/bidi';
 import { describeDocument } from './documentDetails';
 
 interface DocumentFileFieldProps {

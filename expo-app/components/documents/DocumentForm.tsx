@@ -4,19 +4,19 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ProgressBar } from '@/components/media/ProgressBar';
 import { Button } from '@/components/ui/Button';
 import { FormSwitch, FormTextField } from '@/components/ui/form/FormFields';
 import { useZodForm } from '@/components/ui/form/useZodForm';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useDocumentChanges } from '@/hooks/useDocumentChanges';
-import { useCompetition } from '@/hooks/useRecords';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useDocumentChanges } from '@/hooks/documents/useDocumentChanges';
+import { useUnsavedChangesGuard } from '@/hooks/navigation/useUnsavedChangesGuard';
 import type { PickedFile } from '@/services/files/pickFile';
 import { findSizeError } from '@/services/files/transfer';
 import { confirmAction } from '@/store/confirmStore';
-import { goBack } from '@/utils/navigation';
+import { goBack } from '@/utils/navigation/goBack';
 import { DocumentFileField } from './DocumentFileField';
 
 /** Edits `document`, or adds one. */

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { UnavailableState } from '@/components/media/UnavailableState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useDocuments } from '@/hooks/useDocuments';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useDocuments } from '@/hooks/documents/useDocuments';
 import { DocumentForm } from './DocumentForm';
 
 function DocumentEditor({ documentId }: { documentId: string }): ReactElement {

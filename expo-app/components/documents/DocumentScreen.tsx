@@ -6,12 +6,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useDocuments } from '@/hooks/useDocuments';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
-import { useSectionAccess } from '@/hooks/useSectionQuery';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { shareDocument } from '@/services/documents';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useSectionAccess } from '@/hooks/competition/useSectionQuery';
+import { useDocuments } from '@/hooks/documents/useDocuments';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { shareDocument } from '@/services/documents/savedDocuments';
 import { DocumentContent } from './DocumentContent';
 import { describeDocument } from './documentDetails';
 

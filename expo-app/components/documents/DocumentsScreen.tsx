@@ -6,8 +6,8 @@ import { List } from '@/components/ui/List';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
 import { useIsOrganiser } from '@/hooks/access/useRole';
-import { useDocuments } from '@/hooks/useDocuments';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useDocuments } from '@/hooks/documents/useDocuments';
 import { DocumentRow } from './DocumentRow';
 
 export function DocumentsScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { PdfView } from '@/pdf-renderer/protocol';
+import { loadPdfRenderer } from '@/services/documents/pdfRendererScript';
 import { readFileBytes } from '@/services/files/fileContent';
-import { loadPdfRenderer } from '@/services/files/pdfRendererScript';
 import type { PdfPagesProps } from './PdfPages';
 
 async function openView(container: HTMLElement, uri: string): Promise<PdfView> {

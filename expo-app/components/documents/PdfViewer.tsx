@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ZoomButtons } from '@/components/media/ZoomButtons';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { MAX_HEADER_TEXT_SCALE } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { isTransientError } from '@/services/requestError';
+import { MAX_HEADER_TEXT_SCALE } from '@/constants/typography';
+import { isTransientError } from '@/services/api/requestError';
 import { PdfPages } from './PdfPages';
 
 interface PdfViewerProps {

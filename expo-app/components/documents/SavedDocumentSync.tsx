@@ -1,7 +1,7 @@
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { ReactNode } from 'react';
-import { useDocuments } from '@/hooks/useDocuments';
-import { useCompetitionQuery } from '@/hooks/useRecords';
+import { useCompetitionQuery } from '@/hooks/api/useRecords';
+import { useDocuments } from '@/hooks/documents/useDocuments';
 import { useSavedDocumentStore } from '@/store/savedDocumentStore';
 
 function DocumentListSync({ competition }: { competition: Competition }): null {

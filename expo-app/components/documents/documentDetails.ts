@@ -3,8 +3,8 @@ import type { CompetitionDocument } from '@loadcall/shared/models/document';
 import type { VenueZone } from '@loadcall/shared/time/venueTime';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/tones';
-import { joinDetails } from '@/utils/bidi';
-import type { Formatter } from '@/utils/format';
+import { joinDetails } from '@/utils/text/bidi';
+import type { Formatter } from '@/utils/text/format';
 
 interface DocumentStyle {
   icon: IconName;

@@ -2,8 +2,8 @@ import type { MultiSportEvent } from '@loadcall/shared/models/event';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { useStatus } from '@/hooks/useClock';
-import { useJoinedCompetitionIds } from '@/hooks/useJoinedCompetitions';
+import { useJoinedCompetitionIds } from '@/hooks/competition/useJoinedCompetitions';
+import { useStatus } from '@/hooks/time/useClock';
 import { useFollowStore } from '@/store/followStore';
 
 interface ChooseSportsButtonProps {

@@ -3,10 +3,10 @@ import type { DelegationEntrant, Medal } from '@loadcall/shared/models/eventView
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
-import { useEvent } from '@/hooks/useEvent';
-import { getClassLabel, getPersonName } from '@/utils/athleteText';
-import { joinDetails } from '@/utils/bidi';
+import { useEvent } from '@/hooks/event/useEvent';
 import { getEntrantHref } from '@/utils/results/links';
+import { getClassLabel, getPersonName } from '@/utils/roster/athleteText';
+import { joinDetails } from '@/utils/text/bidi';
 import { MedalDisc } from './MedalFigures';
 
 export function DelegationMedalRow({ medal }: { medal: Medal }): ReactElement | null {

@@ -5,15 +5,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FollowButton } from '@/components/ui/FollowButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { MAX_HEADER_TEXT_SCALE, ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StatusChip } from '@/components/ui/StatusChip';
+import { MAX_HEADER_TEXT_SCALE } from '@/constants/typography';
 import { useCanEditEvent } from '@/hooks/access/useRole';
-import { useNow } from '@/hooks/useClock';
-import { useEvent } from '@/hooks/useEvent';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
+import { useEvent } from '@/hooks/event/useEvent';
+import { useNow } from '@/hooks/time/useClock';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { useViewerStore } from '@/store/viewerStore';
-import { joinDetails } from '@/utils/bidi';
+import { joinDetails } from '@/utils/text/bidi';
 
 export function EventHeader({ tabs }: { tabs: ReactNode }): ReactElement {
   const { t } = useTranslation();

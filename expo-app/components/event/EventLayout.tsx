@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingRecordScreen } from '@/components/navigation/PendingRecordScreen';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
-import { EventContext } from '@/hooks/useEvent';
-import { useEventQuery } from '@/hooks/useRecords';
+import { useEventQuery } from '@/hooks/api/useRecords';
+import { EventContext } from '@/hooks/event/useEvent';
 
 export function EventLayout(): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NoticeCard } from '@/components/notices/NoticeCard';
 import { findSportTag } from '@/components/schedule/tags';
 import { Chip } from '@/components/ui/Chip';
-import { useEvent } from '@/hooks/useEvent';
+import { useEvent } from '@/hooks/event/useEvent';
 
 export function EventNoticeCard({ notice }: { notice: Notice }): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useEvent } from '@/hooks/event/useEvent';
 import { useJoinedSports } from '@/hooks/event/useJoinedSports';
-import { useEvent } from '@/hooks/useEvent';
 
 export function EventRedirect(): ReactElement {
   const { id } = useEvent();

@@ -4,7 +4,7 @@ import { getVenueDate } from '@loadcall/shared/time/venueTime';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ScheduleContext } from '@/components/schedule/scheduleContext';
-import { useEvent } from '@/hooks/useEvent';
+import { useEvent } from '@/hooks/event/useEvent';
 
 /** Shows activities in the event's zone, tagged with their sport and linked to its schedule. */
 export function EventScheduleProvider({

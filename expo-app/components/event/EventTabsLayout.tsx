@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PriorityAnnouncement } from '@/components/notices/PriorityAnnouncement';
 import { Tabs } from '@/components/ui/Tabs';
+import { useEvent } from '@/hooks/event/useEvent';
 import { useEventFeed } from '@/hooks/event/useEventFeed';
-import { useEvent } from '@/hooks/useEvent';
-import { useUnreadCount } from '@/hooks/useUnreadNotices';
+import { useUnreadCount } from '@/hooks/notices/useUnreadNotices';
 import { ChooseSportsButton } from './ChooseSportsButton';
 import { EventHeader } from './EventHeader';
 

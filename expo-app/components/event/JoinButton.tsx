@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { FollowButton } from '@/components/ui/FollowButton';
-import { useEvent } from '@/hooks/useEvent';
+import { useEvent } from '@/hooks/event/useEvent';
 import { addFollow } from '@/store/followStore';
 import { useViewerStore } from '@/store/viewerStore';
 

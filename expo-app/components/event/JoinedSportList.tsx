@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SPORT_STYLES } from '@/constants/sports';
 import { useJoinedSports } from '@/hooks/event/useJoinedSports';
 import { useViewerStore } from '@/store/viewerStore';
-import { getCompetitionHref } from '@/utils/competitionLinks';
+import { getCompetitionHref } from '@/utils/competition/links';
 
 export function JoinedSportList(): ReactElement {
   const { t } = useTranslation();

@@ -8,8 +8,8 @@ import { Flash } from '@/components/ui/motion/Flash';
 import { Glide } from '@/components/ui/motion/Glide';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useEvent } from '@/hooks/useEvent';
-import { useLayout } from '@/hooks/useLayout';
+import { useEvent } from '@/hooks/event/useEvent';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { joinLabelParts } from '@/utils/text/accessibilityLabel';
 import { describeMedalCounts, MedalDisc, MedalFigures } from './MedalFigures';
 

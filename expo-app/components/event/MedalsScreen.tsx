@@ -8,9 +8,9 @@ import { List } from '@/components/ui/List';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
+import { useEvent } from '@/hooks/event/useEvent';
 import { useEventView } from '@/hooks/event/useEventView';
-import { useEvent } from '@/hooks/useEvent';
-import { usePasses } from '@/hooks/usePasses';
+import { usePasses } from '@/hooks/pass/usePasses';
 import { MedalRow, MedalTableHeader } from './MedalRow';
 import { ReservedSports } from './ReservedSports';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useEvent } from '@/hooks/useEvent';
+import { useEvent } from '@/hooks/event/useEvent';
 import { useViewerStore } from '@/store/viewerStore';
 
 export function NoSports(): ReactElement {

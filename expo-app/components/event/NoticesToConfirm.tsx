@@ -1,6 +1,6 @@
 import type { Notice } from '@loadcall/shared/models/notice';
 import { useState, type ReactElement } from 'react';
-import { useUnconfirmedNotices } from '@/hooks/useNoticeConfirmations';
+import { useUnconfirmedNotices } from '@/hooks/notices/useNoticeConfirmations';
 import { EventNoticeCard } from './EventNoticeCard';
 
 /** A confirmed notice stays until the screen closes. Otherwise the next one would move under the finger. */

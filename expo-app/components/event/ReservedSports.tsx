@@ -3,10 +3,11 @@ import type { Section } from '@loadcall/shared/constants/competition';
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useViewerStore } from '@/store/viewerStore';
-import { joinDetails } from '@/utils/bidi';
+import { joinDetails } from '@/utils/text/bidi';
 
 interface ReservedSportsProps {
   sports: Competition[];

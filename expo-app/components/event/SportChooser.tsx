@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { SPORT_STYLES } from '@/constants/sports';
+import { useEvent } from '@/hooks/event/useEvent';
 import { useJoinedSports } from '@/hooks/event/useJoinedSports';
-import { useEvent } from '@/hooks/useEvent';
 import { JoinButton } from './JoinButton';
 import { NoSports } from './NoSports';
 

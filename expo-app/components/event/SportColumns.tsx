@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { SPORT_STYLES } from '@/constants/sports';
 import { TONE_CLASSES } from '@/constants/tones';
 import type { ColumnPage } from '@/hooks/event/useColumnPage';
-import { useEvent } from '@/hooks/useEvent';
+import { useEvent } from '@/hooks/event/useEvent';
 
 export function ColumnPager({ pageIndex, pageCount, setPageIndex }: ColumnPage): ReactElement {
   const { t } = useTranslation();

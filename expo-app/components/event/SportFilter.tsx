@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Select } from '@/components/ui/Select';
 import { SPORT_STYLES } from '@/constants/sports';
+import { useEvent } from '@/hooks/event/useEvent';
 import { ALL_SPORTS_FILTER, JOINED_SPORTS_FILTER } from '@/hooks/event/useEventSchedule';
 import { useJoinedSports } from '@/hooks/event/useJoinedSports';
-import { useEvent } from '@/hooks/useEvent';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 // More chips than this take over two rows on a phone.
 const MAX_CHIP_COUNT = 6;

@@ -8,11 +8,11 @@ import { Flash } from '@/components/ui/motion/Flash';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLeadingTotal } from '@/hooks/results/useLeadingTotal';
-import { useLayout } from '@/hooks/useLayout';
-import { getClassLabel, getPersonName } from '@/utils/athleteText';
-import { joinDetails } from '@/utils/bidi';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { describeCountedRounds } from '@/utils/results/labels';
 import { getResultsHref } from '@/utils/results/links';
+import { getClassLabel, getPersonName } from '@/utils/roster/athleteText';
+import { joinDetails } from '@/utils/text/bidi';
 
 const MAX_LEAD_COUNT = 4;
 const MAX_NAMED_LEADER_COUNT = 2;

@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, type TextTone } from '@/components/ui/Text';
-import { useNow } from '@/hooks/useClock';
-import { useEvent } from '@/hooks/useEvent';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
-import { joinDetails } from '@/utils/bidi';
+import { useEvent } from '@/hooks/event/useEvent';
+import { useNow } from '@/hooks/time/useClock';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { joinDetails } from '@/utils/text/bidi';
 
 interface ActivitySummaryProps {
   label: string;

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { PassTile } from '@/components/access/PassTile';
 import { NextCallCard } from '@/components/manifest/NextCallCard';
+import { PassTile } from '@/components/pass/PassTile';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PendingState } from '@/components/ui/PendingState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useEvent } from '@/hooks/event/useEvent';
 import { useEventFeed } from '@/hooks/event/useEventFeed';
 import { useJoinedSports } from '@/hooks/event/useJoinedSports';
-import { useEvent } from '@/hooks/useEvent';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { JoinedSportList } from './JoinedSportList';
 import { NoticesToConfirm } from './NoticesToConfirm';
 import { SportChooser } from './SportChooser';

@@ -10,10 +10,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { useEvent } from '@/hooks/event/useEvent';
 import { useClashes, useJoinedSports } from '@/hooks/event/useJoinedSports';
-import { useNow } from '@/hooks/useClock';
-import { useEvent } from '@/hooks/useEvent';
-import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/time/useClock';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { EventScheduleProvider } from './EventScheduleProvider';
 import { ReservedSports } from './ReservedSports';
 

@@ -1,7 +1,7 @@
 import { Children, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 /** Labelled cards, in two columns where there is room. Renders nothing without cards. */
 export function CardSection({

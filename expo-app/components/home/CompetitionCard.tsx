@@ -6,9 +6,9 @@ import { LeaderSummary } from '@/components/results/LeaderSummary';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
-import { useStatus } from '@/hooks/useClock';
+import { useStatus } from '@/hooks/time/useClock';
 import { useViewerStore } from '@/store/viewerStore';
-import { getCompetitionHref } from '@/utils/competitionLinks';
+import { getCompetitionHref } from '@/utils/competition/links';
 import { RecordSummary } from './RecordSummary';
 import { ToConfirmChip } from './ToConfirmChip';
 

@@ -6,9 +6,9 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPORT_STYLES } from '@/constants/sports';
-import { useJoinedCompetitions } from '@/hooks/useJoinedCompetitions';
+import { useJoinedCompetitions } from '@/hooks/competition/useJoinedCompetitions';
 import { useViewerStore } from '@/store/viewerStore';
-import { getCompetitionHref } from '@/utils/competitionLinks';
+import { getCompetitionHref } from '@/utils/competition/links';
 import { RecordSummary } from './RecordSummary';
 import { ToConfirmChip } from './ToConfirmChip';
 

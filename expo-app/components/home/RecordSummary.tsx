@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 function Detail({ icon, text }: { icon: IconName; text: string | null | undefined }): ReactElement | null {
   if (!text) return null;

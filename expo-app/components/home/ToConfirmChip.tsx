@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Touchable } from '@/components/ui/Touchable';
-import { useToConfirmCount } from '@/hooks/useNotices';
+import { useToConfirmCount } from '@/hooks/notices/useNotices';
 
 interface ToConfirmChipProps {
   competitions: Competition[];

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Tabs } from '@/components/ui/Tabs';
-import { useInvitationsQuery } from '@/hooks/useInvitations';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useInvitationsQuery } from '@/hooks/invitations/useInvitations';
 import { PersonalCodes } from './PersonalCodes';
 import { SharedCodes } from './SharedCodes';
 

@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CodeText } from '@/components/access/CodeText';
-import { QrCode } from '@/components/access/QrCode';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { QrCode } from '@/components/ui/QrCode';
 import { Text } from '@/components/ui/Text';
-import { useCodeActions } from '@/hooks/useInvitations';
-import { useCompetition } from '@/hooks/useRecords';
-import { usePublicOrigin } from '@/hooks/useSite';
+import { usePublicOrigin } from '@/hooks/api/useSite';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useCodeActions } from '@/hooks/invitations/useInvitations';
 import { InvitationStatusChip } from './InvitationStatusChip';
 
 interface PersonalCodeDialogProps {

@@ -8,8 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
 import { useInvitationPrinter } from '@/hooks/invitations/useInvitationPrinter';
-import { useCodeActions } from '@/hooks/useInvitations';
-import { buildSlips } from '@/utils/invitationSheets';
+import { useCodeActions } from '@/hooks/invitations/useInvitations';
+import { buildSlips } from '@/utils/invitations/invitationSheets';
 
 export function PersonalCodesSummary({ invitations }: { invitations: PersonalInvitation[] }): ReactElement {
   const { t } = useTranslation();

@@ -5,19 +5,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CodeText } from '@/components/access/CodeText';
-import { QrCode } from '@/components/access/QrCode';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
+import { QrCode } from '@/components/ui/QrCode';
 import { Text } from '@/components/ui/Text';
+import { usePublicOrigin } from '@/hooks/api/useSite';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useInvitationPrinter } from '@/hooks/invitations/useInvitationPrinter';
-import { useCodeActions } from '@/hooks/useInvitations';
-import { useLayout } from '@/hooks/useLayout';
-import { useCompetition } from '@/hooks/useRecords';
-import { usePublicOrigin } from '@/hooks/useSite';
+import { useCodeActions } from '@/hooks/invitations/useInvitations';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { showToast } from '@/store/toastStore';
-import { buildPoster } from '@/utils/invitationSheets';
+import { buildPoster } from '@/utils/invitations/invitationSheets';
 
 function SharedCodeCard({ id, code, deviceCount }: SharedCode): ReactElement {
   const { t } = useTranslation();

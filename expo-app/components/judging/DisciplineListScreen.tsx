@@ -11,12 +11,12 @@ import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useScoreDrafts } from '@/hooks/judging/useScoreDrafts';
 import { useDisciplineSummaries } from '@/hooks/results/useResultsQuery';
-import { useScoreDrafts } from '@/hooks/results/useScoreDrafts';
-import { useCompetition } from '@/hooks/useRecords';
-import { joinDetails } from '@/utils/bidi';
 import { describeCountedRounds } from '@/utils/results/labels';
 import { getJudgingHref } from '@/utils/results/links';
+import { joinDetails } from '@/utils/text/bidi';
 
 function DisciplineCard({ summary }: { summary: DisciplineSummary }): ReactElement {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingState } from '@/components/ui/PendingState';
 import { Screen } from '@/components/ui/Screen';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useScoreSheet } from '@/hooks/results/useScoreSheet';
-import { useCompetition } from '@/hooks/useRecords';
 import { getJudgingHref, getJudgingListHref } from '@/utils/results/links';
 
 interface DisciplinePageProps {

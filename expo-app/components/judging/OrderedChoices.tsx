@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { MultiChoiceChips } from '@/components/ui/ChoiceChips';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import type { Option } from '@/components/ui/option';
-import { joinDetails } from '@/utils/bidi';
+import { joinDetails } from '@/utils/text/bidi';
 
 export interface OrderedChoicesProps<Value> extends FieldProps {
   options: Option<Value>[];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import { useGuardedClose } from '@/hooks/useUnsavedChangesGuard';
+import { useGuardedClose } from '@/hooks/navigation/useUnsavedChangesGuard';
 
 interface ReasonDialogProps {
   title: string;

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { useDisciplineMutation } from '@/hooks/results/useDisciplineMutation';
-import { api } from '@/services/api';
-import { getDisciplinePath } from '@/services/scoreSheetCache';
+import { useDisciplineMutation } from '@/hooks/judging/useDisciplineMutation';
+import { api } from '@/services/api/httpClient';
+import { getDisciplinePath } from '@/services/results/scoreSheetCache';
 import { confirmAction } from '@/store/confirmStore';
 import { ReasonDialog } from './ReasonDialog';
 

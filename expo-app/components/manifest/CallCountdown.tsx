@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { CountdownMode } from '@/hooks/manifest/useManifest';
-import { useClockValue } from '@/hooks/useClock';
+import { useClockValue } from '@/hooks/time/useClock';
 import { Countdown } from './Countdown';
 
 const MAX_COUNTED_MINUTES = 119;

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, type TextProps } from '@/components/ui/Text';
 import type { CountdownMode } from '@/hooks/manifest/useManifest';
-import { useNow } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/time/useClock';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { COUNTDOWN_TONES } from './loadStyles';
 
 interface CountdownProps extends TextProps {

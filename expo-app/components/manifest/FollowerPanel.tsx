@@ -4,10 +4,11 @@ import type { Load } from '@loadcall/shared/models/manifest';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import type { CountdownMode } from '@/hooks/manifest/useManifest';
-import { useLayout } from '@/hooks/useLayout';
-import { useCompetition } from '@/hooks/useRecords';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { useFollowStore } from '@/store/followStore';
 import { CallCard } from './CallCard';
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { getCountdownMode, useManifest } from '@/hooks/manifest/useManifest';
-import { useFormat } from '@/hooks/useFormat';
-import { formatTeams } from '@/utils/loadText';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { formatTeams } from '@/utils/manifest/loadText';
 import { CardWarnings } from './CardWarnings';
 import { LoadHeading } from './LoadHeading';
 

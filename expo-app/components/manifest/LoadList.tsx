@@ -8,12 +8,12 @@ import { List } from '@/components/ui/List';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import type { CountdownMode } from '@/hooks/manifest/useManifest';
-import { useClockValue } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
-import { useCompetition } from '@/hooks/useRecords';
-import { refreshManifest } from '@/services/manifestCache';
+import { useClockValue } from '@/hooks/time/useClock';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { refreshManifest } from '@/services/manifest/manifestCache';
 import type { LoadCardProps } from './LoadCard';
 import { DoneHeading, PhaseHeading } from './PhaseHeading';
 

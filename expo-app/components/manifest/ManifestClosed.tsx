@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 
 export function ManifestClosed(): ReactElement {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { Icon } from '@/components/ui/Icon';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useClockValue } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
-import { joinDetails } from '@/utils/bidi';
+import { useClockValue } from '@/hooks/time/useClock';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { joinDetails } from '@/utils/text/bidi';
 
 function UpdateAge({ updatedAt }: { updatedAt: string }): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import type { VenueZone } from '@loadcall/shared/time/venueTime';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, type TextProps } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 
 interface PreviousCallTimeProps extends TextProps {
   load: Load;

@@ -4,10 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { useFollowStore } from '@/store/followStore';
-import { getPersonName } from '@/utils/athleteText';
-import { formatRound } from '@/utils/loadText';
+import { formatRound } from '@/utils/manifest/loadText';
+import { getPersonName } from '@/utils/roster/athleteText';
 
 /** A team or one jumper. */
 export interface SlotSelection {

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ImageSource } from '@/hooks/useImageSource';
+import type { ImageSource } from '@/hooks/media/useImageSource';
 
 export interface PictureProps {
   source: ImageSource;

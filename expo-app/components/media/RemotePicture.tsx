@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { useImageSource } from '@/hooks/useImageSource';
+import { useImageSource } from '@/hooks/media/useImageSource';
 import { Picture, type PictureProps } from './Picture';
 
 const FIRST_RETRY_DELAY_MS = 2000;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReservedState } from '@/components/access/ReservedState';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useCompetition } from '@/hooks/useRecords';
-import { useSectionAccess } from '@/hooks/useSectionQuery';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useSectionAccess } from '@/hooks/competition/useSectionQuery';
 
 /** For a link to a document or photo that is reserved or gone. */
 export function UnavailableState({ section }: { section: 'documents' | 'photos' }): ReactElement {

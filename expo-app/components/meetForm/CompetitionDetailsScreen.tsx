@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Section } from '@/components/organise/Section';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
-import { MAX_HEADER_TEXT_SCALE } from '@/components/ui/ScreenHeader';
+import { Section } from '@/components/ui/Section';
 import { StatusChip } from '@/components/ui/StatusChip';
-import { useCompetition } from '@/hooks/useRecords';
+import { MAX_HEADER_TEXT_SCALE } from '@/constants/typography';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { AboutFields, AccessFields, VenueFields } from './CompetitionFields';
 import { buildCompetitionValues, competitionFormSchema } from './competitionForm';
 import { DatesFields } from './DatesFields';

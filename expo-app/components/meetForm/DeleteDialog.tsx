@@ -7,8 +7,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { deleteMeet } from '@/services/meetChanges';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { deleteMeet } from '@/services/meetForm/meetChanges';
 
 interface DeleteDialogProps {
   path: string;

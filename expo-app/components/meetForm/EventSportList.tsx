@@ -2,14 +2,15 @@ import { findRole } from '@loadcall/shared/access/viewer';
 import type { MultiSportEvent } from '@loadcall/shared/models/event';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section } from '@/components/organise/Section';
 import { Button } from '@/components/ui/Button';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SPORT_STYLES } from '@/constants/sports';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { useViewerStore } from '@/store/viewerStore';
-import { joinDetails } from '@/utils/bidi';
+import { joinDetails } from '@/utils/text/bidi';
 
 export function EventSportList({ event }: { event: MultiSportEvent }): ReactElement {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Dialog } from '@/components/ui/Dialog';
-import { useClockValue } from '@/hooks/useClock';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { sendMeetChange } from '@/services/meetChanges';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useClockValue } from '@/hooks/time/useClock';
+import { sendMeetChange } from '@/services/meetForm/meetChanges';
 import { showToast } from '@/store/toastStore';
 
 interface ExtendDialogProps {

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PendingScreen } from '@/components/organise/PendingScreen';
-import { useEventQuery } from '@/hooks/useRecords';
+import { PendingScreen } from '@/components/ui/PendingScreen';
+import { useEventQuery } from '@/hooks/api/useRecords';
 import { NewCompetitionSteps } from './NewCompetitionSteps';
 
 function NewSportSteps({ eventId }: { eventId: string }): ReactElement {

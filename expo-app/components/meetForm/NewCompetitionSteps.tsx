@@ -5,15 +5,15 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StepButtons } from '@/components/organise/StepButtons';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { Screen } from '@/components/ui/Screen';
+import { StepButtons } from '@/components/ui/StepButtons';
 import { Steps } from '@/components/ui/Steps';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useUnsavedChangesGuard } from '@/hooks/navigation/useUnsavedChangesGuard';
 import { refreshViewer } from '@/services/access/viewer';
-import { api } from '@/services/api';
-import { cacheCompetition } from '@/services/records';
+import { api } from '@/services/api/httpClient';
+import { cacheCompetition } from '@/services/api/records';
 import { AboutFields, AccessFields, VenueFields } from './CompetitionFields';
 import {
   buildNewCompetitionValues,

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Select } from '@/components/ui/Select';
-import { useCurrentTimeText, useTimeZoneChoices } from '@/hooks/useTimeZones';
-import { joinDetails } from '@/utils/bidi';
-import { getErrorMessage } from '@/utils/errorMessage';
+import { useCurrentTimeText, useTimeZoneChoices } from '@/hooks/meetForm/useTimeZones';
+import { joinDetails } from '@/utils/text/bidi';
+import { getErrorMessage } from '@/utils/text/errorMessage';
 import type { DatesFormValues } from './datesForm';
 
 export function TimeZoneField(): ReactElement {

@@ -5,7 +5,7 @@ import { getCalendars } from 'expo-localization';
 import i18next from 'i18next';
 import type { UseFormSetError } from 'react-hook-form';
 import { z } from 'zod';
-import { api } from '@/services/api';
+import { api } from '@/services/api/httpClient';
 
 type ZonedRange = Omit<EventInput, 'name'>;
 

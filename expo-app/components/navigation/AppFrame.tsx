@@ -8,7 +8,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { BottomTabs } from './BottomTabs';
 import { getSelectedTab, type MainTabName } from './mainTabs';
 import { Rail } from './Rail';

@@ -1,12 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useApplyTheme } from '@/hooks/useApplyTheme';
-import { ServicesContext, type AppServices } from '@/hooks/useServices';
+import { ServicesContext, type AppServices } from '@/hooks/api/useServices';
+import { useApplyTheme } from '@/hooks/ui/useApplyTheme';
+import { queryClient } from '@/services/api/queryClient';
 import { startDataLayer } from '@/services/dataLayer';
+import { loadLaunchPath } from '@/services/device/launch';
 import { applyLanguageSetting, resolveLanguage } from '@/services/i18n/language';
-import { loadLaunchPath } from '@/services/launch';
-import { queryClient } from '@/services/queryClient';
 import { useConnectionStore } from '@/store/connectionStore';
 import { useLanguageStore } from '@/store/languageStore';
 import { useSettingsStore } from '@/store/settingsStore';

@@ -2,8 +2,8 @@ import { reloadAppAsync } from 'expo';
 import { Component, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { queryClient } from '@/services/queryClient';
-import { updateServiceWorker } from '@/services/serviceWorker';
+import { queryClient } from '@/services/api/queryClient';
+import { updateServiceWorker } from '@/services/device/serviceWorker';
 import { useConnectionStore } from '@/store/connectionStore';
 
 /** On the web, a script that is not cached fails to load offline, and after a release has replaced it. */

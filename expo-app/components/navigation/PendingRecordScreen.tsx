@@ -2,11 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PassTile } from '@/components/access/PassTile';
+import { PassTile } from '@/components/pass/PassTile';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PendingState } from '@/components/ui/PendingState';
 import { Screen } from '@/components/ui/Screen';
-import { hasErrorCode } from '@/services/requestError';
+import { hasErrorCode } from '@/services/api/requestError';
 
 interface PendingRecordScreenProps {
   title: string;

@@ -8,11 +8,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/icons';
-import { useClockValue } from '@/hooks/useClock';
-import { useJoinedCompetitions } from '@/hooks/useJoinedCompetitions';
-import { useLayout } from '@/hooks/useLayout';
+import { useJoinedCompetitions } from '@/hooks/competition/useJoinedCompetitions';
+import { useClockValue } from '@/hooks/time/useClock';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { useViewerStore } from '@/store/viewerStore';
-import { getCompetitionHref } from '@/utils/competitionLinks';
+import { getCompetitionHref } from '@/utils/competition/links';
 import { MAIN_TABS, type MainTabsProps } from './mainTabs';
 import { Wordmark } from './Wordmark';
 

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
-import { useColors } from '@/hooks/useTheme';
+import { useColors } from '@/hooks/ui/useTheme';
 import { ErrorBoundary } from './ErrorBoundary';
 
 /** A stack whose screens draw their own header and fail one at a time. */

@@ -1,21 +1,21 @@
 // One module, so that the web build makes one script of these. With a script for each route, Expo moves
 // whatever two of them share, such as zod, into a common script that every visitor downloads.
-export { PassCheckScreen } from '@/components/access/PassCheckScreen';
+export { PassCheckScreen } from '@/components/pass/PassCheckScreen';
 export { SignInScreen } from '@/components/access/SignInScreen';
 export { AdministrationLayout } from '@/components/administration/AdministrationLayout';
 export { AdministrationScreen } from '@/components/administration/AdministrationScreen';
 export { InboxScreen } from '@/components/channels/InboxScreen';
 export { DocumentFormScreen } from '@/components/documents/DocumentFormScreen';
-export { EntryImportScreen } from '@/components/entryImport/EntryImportScreen';
+export { EntryImportScreen } from '@/components/roster/import/EntryImportScreen';
 export { InvitationsScreen } from '@/components/invitations/InvitationsScreen';
 export { DisciplineListScreen } from '@/components/judging/DisciplineListScreen';
 export { DisciplineScreen } from '@/components/judging/DisciplineScreen';
-export { ImportScreen } from '@/components/judging/ImportScreen';
+export { ScoreImportScreen } from '@/components/judging/import/ScoreImportScreen';
 export { TiesScreen } from '@/components/judging/TiesScreen';
 export { ScoreDeskScreen } from '@/components/judging/desk/ScoreDeskScreen';
 export { EntrantsScreen } from '@/components/judging/setup/EntrantsScreen';
 export { NewDisciplineScreen } from '@/components/judging/setup/NewDisciplineScreen';
-export { SettingsScreen as DisciplineSettingsScreen } from '@/components/judging/setup/SettingsScreen';
+export { DisciplineSettingsScreen } from '@/components/judging/setup/DisciplineSettingsScreen';
 export { AircraftScreen } from '@/components/manifest/desk/AircraftScreen';
 export { DeskLayout } from '@/components/manifest/desk/DeskLayout';
 export { DeskScreen } from '@/components/manifest/desk/DeskScreen';
@@ -35,6 +35,5 @@ export { AthleteFormScreen } from '@/components/roster/AthleteFormScreen';
 export { RosterScreen } from '@/components/roster/RosterScreen';
 export { TeamFormScreen } from '@/components/roster/TeamFormScreen';
 export { ActivityFormScreen } from '@/components/schedule/ActivityFormScreen';
-export { StaffScreen } from '@/components/staff/StaffScreen';
-export { AdministratorStaffScreen } from '@/components/staff/StaffScreen';
+export { AdministratorStaffScreen, StaffScreen } from '@/components/staff/StaffScreen';
 export { WindDeskScreen } from '@/components/weather/WindDeskScreen';

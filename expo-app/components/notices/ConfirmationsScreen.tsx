@@ -6,8 +6,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useOrganiserQuery } from '@/hooks/useOrganiserQuery';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useOrganiserQuery } from '@/hooks/competition/useOrganiserQuery';
 import { ConfirmationCard } from './ConfirmationCard';
 
 export function ConfirmationsScreen(): ReactElement {

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { DeliveryStatus } from '@/components/outbox/DeliveryStatus';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { useFormat } from '@/hooks/useFormat';
-import { useConfirmationLookup } from '@/hooks/useNoticeConfirmations';
+import { useConfirmationLookup } from '@/hooks/notices/useNoticeConfirmations';
+import { useFormat } from '@/hooks/ui/useFormat';
 
 export function NoticeConfirmation({
   notice,

@@ -10,16 +10,16 @@ import { useZodForm } from '@/components/ui/form/useZodForm';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useIsEventOrganiser } from '@/hooks/access/useRole';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { api } from '@/services/api';
-import { hasErrorCode } from '@/services/requestError';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useUnsavedChangesGuard } from '@/hooks/navigation/useUnsavedChangesGuard';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { api } from '@/services/api/httpClient';
+import { hasErrorCode } from '@/services/api/requestError';
 import { showToast } from '@/store/toastStore';
-import { getErrorMessage } from '@/utils/errorMessage';
 import { generateId } from '@/utils/generateId';
-import { goBack } from '@/utils/navigation';
+import { goBack } from '@/utils/navigation/goBack';
+import { getErrorMessage } from '@/utils/text/errorMessage';
 import { buildNoticesPath } from './noticePaths';
 
 // A null competitionId publishes to the whole event.

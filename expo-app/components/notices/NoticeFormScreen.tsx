@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useCompetition } from '@/hooks/useRecords';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useServerQuery } from '@/hooks/api/useServerQuery';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { NoticeForm } from './NoticeForm';
 
 function AmendmentForm({ noticePath }: { noticePath: string }): ReactElement {

@@ -3,10 +3,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/ui/Dialog';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
-import { useCompetition } from '@/hooks/useRecords';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { api } from '@/services/api';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { api } from '@/services/api/httpClient';
 import { confirmAction } from '@/store/confirmStore';
 import { buildNoticesPath } from './noticePaths';
 

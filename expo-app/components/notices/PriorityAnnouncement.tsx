@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { getServerNow } from '@/store/clockStore';
 
 /** Tells a screen reader of a priority notice that arrives while the list is open. */

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/useFormat';
-import { useOrganiserQuery } from '@/hooks/useOrganiserQuery';
-import { useCompetition } from '@/hooks/useRecords';
-import { joinDetails } from '@/utils/bidi';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useOrganiserQuery } from '@/hooks/competition/useOrganiserQuery';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { joinDetails } from '@/utils/text/bidi';
 
 function formatNameWithBib({ name, bib }: AthleteIdentity): string {
   return bib ? `${name} (${bib})` : name;

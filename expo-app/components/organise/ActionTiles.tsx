@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/tones';
-import { useLayout } from '@/hooks/useLayout';
-import { Section } from './Section';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 interface TileProps {
   icon: IconName;

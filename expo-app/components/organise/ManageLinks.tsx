@@ -1,9 +1,10 @@
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
 import { useCanEditEvent, useOrganisedEvent } from '@/hooks/access/useRole';
-import { Section } from './Section';
 
 const LINKS = [
   { name: 'roster', icon: 'people', subpath: 'roster' },

@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
 import { useRole } from '@/hooks/access/useRole';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { OrganiserRequired } from './OrganiserRequired';
 
 export function OrganiseLayout(): ReactElement {

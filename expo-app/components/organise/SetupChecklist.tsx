@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useStatus } from '@/hooks/useClock';
+import { useStatus } from '@/hooks/time/useClock';
 
 const STEPS = [
   { name: 'athletes', icon: 'people', subpath: 'roster/import', countNames: ['athleteCount', 'teamCount'] },

@@ -1,8 +1,9 @@
 import type { OrganiseSummary } from '@loadcall/shared/models/organise';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
-import { Section } from './Section';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
 
 export function WaitingList({
   competitionId,

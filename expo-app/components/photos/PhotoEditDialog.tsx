@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import { usePhotoDeletion, usePhotoUpdate } from '@/hooks/usePhotos';
-import { useGuardedClose } from '@/hooks/useUnsavedChangesGuard';
+import { useGuardedClose } from '@/hooks/navigation/useUnsavedChangesGuard';
+import { usePhotoDeletion, usePhotoUpdate } from '@/hooks/photos/usePhotoReview';
 import { confirmAction } from '@/store/confirmStore';
 import { showToast } from '@/store/toastStore';
-import { goBack } from '@/utils/navigation';
+import { goBack } from '@/utils/navigation/goBack';
 
 export function PhotoEditDialog({ photo, onClose }: { photo: Photo; onClose: () => void }): ReactElement {
   const { t } = useTranslation();

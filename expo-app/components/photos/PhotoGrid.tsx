@@ -4,9 +4,9 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { List } from '@/components/ui/List';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { PhotoTile } from './PhotoTile';
 
 const MIN_COLUMN_COUNT = 3;

@@ -7,7 +7,7 @@ import { ImageGallery } from '@/components/media/ImageGallery';
 import { IconButton } from '@/components/ui/IconButton';
 import { SCROLL_REGION_TAB_INDEX } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { PhotoImage } from './PhotoImage';
 
 interface PhotoPagerProps {

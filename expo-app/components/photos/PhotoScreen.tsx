@@ -8,13 +8,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useIsOrganiser } from '@/hooks/access/useRole';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useSectionAccess, useSectionQuery } from '@/hooks/competition/useSectionQuery';
 import { usePhotoPages } from '@/hooks/photos/usePhotoPages';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
-import { useSectionAccess, useSectionQuery } from '@/hooks/useSectionQuery';
-import { useServerMutation } from '@/hooks/useServerMutation';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { hasErrorCode } from '@/services/api/requestError';
 import { sharePhoto } from '@/services/photos/sharePhoto';
-import { hasErrorCode } from '@/services/requestError';
 import { PhotoEditDialog } from './PhotoEditDialog';
 import { PhotoPager } from './PhotoPager';
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RemotePicture } from '@/components/media/RemotePicture';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
-import { joinDetails } from '@/utils/bidi';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { joinDetails } from '@/utils/text/bidi';
 
 export function PhotoTile({ photo }: { photo: Photo }): ReactElement {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { useRole } from '@/hooks/access/useRole';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { usePhotoPages } from '@/hooks/photos/usePhotoPages';
-import { useReviewQueue } from '@/hooks/usePhotos';
-import { useCompetition } from '@/hooks/useRecords';
+import { useReviewQueue } from '@/hooks/photos/usePhotoReview';
 import { PhotoGrid } from './PhotoGrid';
 
 function ReviewButton(): ReactElement | null {

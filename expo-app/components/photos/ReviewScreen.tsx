@@ -10,9 +10,9 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/useFormat';
-import { usePhotoUpdate, useReviewQueue } from '@/hooks/usePhotos';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { usePhotoUpdate, useReviewQueue } from '@/hooks/photos/usePhotoReview';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { PhotoImage } from './PhotoImage';
 
 function ReviewCard({ photo }: { photo: Photo }): ReactElement {

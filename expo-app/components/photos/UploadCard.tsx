@@ -3,18 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Picture } from '@/components/media/Picture';
-import { ProgressBar } from '@/components/media/ProgressBar';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { canRetryUpload, enqueueUploads } from '@/services/photos/uploadQueue';
 import { removeUpload, updateUpload, type PhotoUpload } from '@/store/photoUploadStore';
-import { joinDetails } from '@/utils/bidi';
-import { getErrorMessage } from '@/utils/errorMessage';
+import { joinDetails } from '@/utils/text/bidi';
+import { getErrorMessage } from '@/utils/text/errorMessage';
 
 function UploadStatus({ upload, name }: { upload: PhotoUpload; name: string }): ReactElement {
   const { t } = useTranslation();

@@ -7,10 +7,10 @@ import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/tones';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
-import { useCompetition } from '@/hooks/useRecords';
-import { joinDetails } from '@/utils/bidi';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { joinDetails } from '@/utils/text/bidi';
 import { PhotoThumbnail } from './PhotoImage';
 
 const STATE_STYLES: Record<PhotoState, { icon: IconName; tone: Tone }> = {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text, type TextTone } from '@/components/ui/Text';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { hasContent, type CellView } from '@/utils/results/standingsView';
 
 /** Shows the rounds up to the last that has a result or is in progress, then the jump-offs that were jumped. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { getClassLabel } from '@/utils/athleteText';
+import { getClassLabel } from '@/utils/roster/athleteText';
 
 interface ClassChipsProps {
   classNames: string[];

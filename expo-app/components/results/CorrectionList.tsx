@@ -3,15 +3,16 @@ import type { Correction, ScoreSheet } from '@loadcall/shared/models/results';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useCorrections } from '@/hooks/results/useResultsQuery';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
-import { getPersonName } from '@/utils/athleteText';
-import { joinDetails } from '@/utils/bidi';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { getRoundLabel } from '@/utils/results/labels';
 import { BLANK_TEXT } from '@/utils/results/scoreFormat';
+import { getPersonName } from '@/utils/roster/athleteText';
+import { joinDetails } from '@/utils/text/bidi';
 
 function describeChange(
   t: TFunction,

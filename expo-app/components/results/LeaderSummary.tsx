@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
+import { useSectionAccess } from '@/hooks/competition/useSectionQuery';
 import { useLeadingTotal } from '@/hooks/results/useLeadingTotal';
 import { useDisciplineSummaries } from '@/hooks/results/useResultsQuery';
-import { useSectionAccess } from '@/hooks/useSectionQuery';
-import { getPersonName } from '@/utils/athleteText';
-import { joinDetails } from '@/utils/bidi';
 import { describeCountedRounds } from '@/utils/results/labels';
+import { getPersonName } from '@/utils/roster/athleteText';
+import { joinDetails } from '@/utils/text/bidi';
 
 function describeLead(t: TFunction, { leaders, state }: DisciplineSummary): string {
   const [leader] = leaders;

@@ -6,10 +6,10 @@ import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useIsStarred } from '@/hooks/results/useIsStarred';
-import { useLayout } from '@/hooks/useLayout';
-import { useColors } from '@/hooks/useTheme';
-import { getPersonName } from '@/utils/athleteText';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { useColors } from '@/hooks/ui/useTheme';
 import type { StandingsView } from '@/utils/results/standingsView';
+import { getPersonName } from '@/utils/roster/athleteText';
 import { RankLines, type RankLine } from './RankLines';
 import { RoundAxis } from './RoundAxis';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useIsOrganiser } from '@/hooks/access/useRole';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { getJudgingListHref } from '@/utils/results/links';
 
 export function NoResults(): ReactElement {

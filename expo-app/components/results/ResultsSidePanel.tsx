@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { CurrentLoadCard } from '@/components/manifest/CurrentLoadCard';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import type { StandingsView } from '@/utils/results/standingsView';
 import { ExportButtons } from './ExportButtons';
 import { LeadersChart } from './LeadersChart';

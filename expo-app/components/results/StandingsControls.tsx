@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { StandingsSelection } from '@/hooks/results/useStandingsSelection';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { ClassChips } from './ClassChips';
 
 interface StandingsControlsProps {

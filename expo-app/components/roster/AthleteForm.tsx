@@ -6,19 +6,19 @@ import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
 import { FormMultiChoiceChips, FormTextField } from '@/components/ui/form/FormFields';
 import { useZodForm } from '@/components/ui/form/useZodForm';
-import { RowGroup } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
-import { useCompetition } from '@/hooks/useRecords';
-import { useEventAthletes, useRosterMutation } from '@/hooks/useRoster';
-import { api } from '@/services/api';
-import { getClassLabel, getPersonName } from '@/utils/athleteText';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useEntrySaving } from '@/hooks/roster/useEntrySaving';
+import { useEventAthletes, useRosterMutation } from '@/hooks/roster/useRoster';
+import { api } from '@/services/api/httpClient';
+import { getClassLabel, getPersonName } from '@/utils/roster/athleteText';
 import { athleteFormSchema, buildAthleteValues } from './athleteFormValues';
 import { AthletePickerButton } from './AthletePickerButton';
 import { AthleteRow } from './AthleteRow';
 import { EntryActions } from './EntryActions';
 import { SuggestionField } from './SuggestionField';
-import { useEntrySaving } from './useEntrySaving';
 
 /** Adds an athlete, or edits `athlete`. */
 export function AthleteForm({

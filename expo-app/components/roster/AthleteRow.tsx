@@ -4,8 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
-import { describeAthlete, getPersonName } from '@/utils/athleteText';
-import { joinDetails } from '@/utils/bidi';
+import { describeAthlete, getPersonName } from '@/utils/roster/athleteText';
+import { joinDetails } from '@/utils/text/bidi';
 import { BibBadge } from './BibBadge';
 
 interface AthleteRowProps {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
-import { useCompetition } from '@/hooks/useRecords';
-import { useRosterMutation } from '@/hooks/useRoster';
-import { api } from '@/services/api';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useRosterMutation } from '@/hooks/roster/useRoster';
+import { api } from '@/services/api/httpClient';
 import { confirmAction } from '@/store/confirmStore';
 
 interface EntryActionsProps {

@@ -3,9 +3,9 @@ import type { Athlete } from '@loadcall/shared/models/roster';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
-import { RowGroup } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { moveItem } from '@/utils/arrays';
-import { getPersonName } from '@/utils/athleteText';
+import { getPersonName } from '@/utils/roster/athleteText';
 import { AthletePickerButton } from './AthletePickerButton';
 import { AthleteRow } from './AthleteRow';
 

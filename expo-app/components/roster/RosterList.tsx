@@ -7,10 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { QueryView } from '@/components/ui/QueryView';
+import { GroupedRow } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useCompetition } from '@/hooks/useRecords';
-import { GroupedRow } from './GroupedRow';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 
 interface RosterListProps<Item> {
   query: UseQueryResult<Item[]>;

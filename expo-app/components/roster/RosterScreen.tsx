@@ -6,9 +6,9 @@ import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Tabs } from '@/components/ui/Tabs';
-import { useCompetition } from '@/hooks/useRecords';
-import { useAthletes, useTeams } from '@/hooks/useRoster';
-import { joinDetails } from '@/utils/bidi';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useAthletes, useTeams } from '@/hooks/roster/useRoster';
+import { joinDetails } from '@/utils/text/bidi';
 import { AthleteRow } from './AthleteRow';
 import { RosterList } from './RosterList';
 

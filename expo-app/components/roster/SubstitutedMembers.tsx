@@ -2,11 +2,11 @@ import type { Team } from '@loadcall/shared/models/roster';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
-import { RowGroup } from '@/components/ui/ListRow';
-import { useCompetition } from '@/hooks/useRecords';
-import { useRosterMutation } from '@/hooks/useRoster';
-import { api } from '@/services/api';
-import { describeMemberRounds, getPersonName } from '@/utils/athleteText';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useRosterMutation } from '@/hooks/roster/useRoster';
+import { api } from '@/services/api/httpClient';
+import { describeMemberRounds, getPersonName } from '@/utils/roster/athleteText';
 import { AthleteRow } from './AthleteRow';
 
 /** The members of a team with substitutions, each of which can be undone. */

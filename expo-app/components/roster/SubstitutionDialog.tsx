@@ -11,9 +11,9 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormNumberField, FormSelect } from '@/components/ui/form/FormFields';
 import { useZodForm } from '@/components/ui/form/useZodForm';
-import { useCompetition } from '@/hooks/useRecords';
-import { useRosterMutation } from '@/hooks/useRoster';
-import { api } from '@/services/api';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useRosterMutation } from '@/hooks/roster/useRoster';
+import { api } from '@/services/api/httpClient';
 import { buildAthleteOptions } from './athleteOptions';
 
 interface SubstitutionDialogProps {

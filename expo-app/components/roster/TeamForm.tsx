@@ -4,20 +4,20 @@ import { hasSubstitutions } from '@loadcall/shared/roster/teamMembers';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Section } from '@/components/organise/Section';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { FormTextField } from '@/components/ui/form/FormFields';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
-import { useCompetition } from '@/hooks/useRecords';
+import { Section } from '@/components/ui/Section';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useEntrySaving } from '@/hooks/roster/useEntrySaving';
 import { EntryActions } from './EntryActions';
 import { MemberEditor } from './MemberEditor';
 import { SubstitutedMembers } from './SubstitutedMembers';
 import { SubstitutionDialog } from './SubstitutionDialog';
 import { SuggestionField } from './SuggestionField';
-import { useEntrySaving } from './useEntrySaving';
 
 interface TeamFormProps {
   /** Undefined for a new team. */

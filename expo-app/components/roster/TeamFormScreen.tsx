@@ -2,9 +2,9 @@ import { listDistinctValues } from '@loadcall/shared/roster/rosterSearch';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PendingScreen } from '@/components/organise/PendingScreen';
-import { useCompetition } from '@/hooks/useRecords';
-import { useAthletes, useTeams } from '@/hooks/useRoster';
+import { PendingScreen } from '@/components/ui/PendingScreen';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useAthletes, useTeams } from '@/hooks/roster/useRoster';
 import { TeamForm } from './TeamForm';
 
 export function TeamFormScreen(): ReactElement {

@@ -2,7 +2,7 @@ import type { Athlete } from '@loadcall/shared/models/roster';
 import type { TFunction } from 'i18next';
 import type { Option } from '@/components/ui/option';
 import { moveToFront } from '@/utils/arrays';
-import { describeAthlete, getPersonName } from '@/utils/athleteText';
+import { describeAthlete, getPersonName } from '@/utils/roster/athleteText';
 
 /** The athletes of `preferredDelegation` come first. */
 export function buildAthleteOptions(

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useActivityEditing } from '@/hooks/schedule/useActivityEditing';
-import { useCompetition } from '@/hooks/useRecords';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { api } from '@/services/api';
+import { api } from '@/services/api/httpClient';
 import { confirmAction } from '@/store/confirmStore';
 
 interface ActivityActionsDialogProps {

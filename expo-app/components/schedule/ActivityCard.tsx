@@ -10,11 +10,11 @@ import { Flash } from '@/components/ui/motion/Flash';
 import { LiveDot } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { ACTIVITY_STYLES } from '@/constants/activityTypes';
-import { useStatus } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
-import { joinDetails } from '@/utils/bidi';
+import { useStatus } from '@/hooks/time/useClock';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { joinLabelParts } from '@/utils/text/accessibilityLabel';
+import { joinDetails } from '@/utils/text/bidi';
 import { useSchedulePresentation } from './scheduleContext';
 import { useActivityDetails } from './useActivityDetails';
 

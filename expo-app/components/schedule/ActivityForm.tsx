@@ -15,12 +15,12 @@ import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { VenueDateTimeField } from '@/components/ui/VenueDateTimeField';
 import { ACTIVITY_STYLES } from '@/constants/activityTypes';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useUnsavedChangesGuard } from '@/hooks/navigation/useUnsavedChangesGuard';
 import { useActivityEditing } from '@/hooks/schedule/useActivityEditing';
 import { useSaveActivity, type ActivityDraft } from '@/hooks/schedule/useSaveActivity';
-import { useCompetition } from '@/hooks/useRecords';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { showToast } from '@/store/toastStore';
-import { joinDetails } from '@/utils/bidi';
+import { joinDetails } from '@/utils/text/bidi';
 
 const draftSchema = activityFieldsSchema.extend({ sportId: z.string().nullable() });
 

@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useActivities } from '@/hooks/schedule/useActivities';
 import type { ActivityDraft } from '@/hooks/schedule/useSaveActivity';
-import { useCompetition } from '@/hooks/useRecords';
 import { getServerNow } from '@/store/clockStore';
 import { ActivityForm } from './ActivityForm';
 

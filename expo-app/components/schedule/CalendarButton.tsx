@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { api, type QueryParams } from '@/services/api';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { api, type QueryParams } from '@/services/api/httpClient';
 import { shareFile } from '@/services/files/shareFile';
 
 interface CalendarButtonProps {

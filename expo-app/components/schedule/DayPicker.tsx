@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useScrollToSelected } from '@/components/ui/useScrollToSelected';
 import type { ScheduleDay } from '@/hooks/schedule/useScheduleDay';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 
 export function DayPicker({ dates, date: selectedDate, today, selectDate }: ScheduleDay): ReactElement {
   const { t } = useTranslation();

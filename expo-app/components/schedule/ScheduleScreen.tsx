@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useIsOrganiser } from '@/hooks/access/useRole';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useActivities } from '@/hooks/schedule/useActivities';
 import { useScheduleDay } from '@/hooks/schedule/useScheduleDay';
-import { useCompetition } from '@/hooks/useRecords';
 import { CompetitionTimeline } from './CompetitionTimeline';
 import { OrganiserSchedule } from './OrganiserSchedule';
 

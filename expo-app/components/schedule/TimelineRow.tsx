@@ -5,9 +5,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useNow, useStatus } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
+import { useNow, useStatus } from '@/hooks/time/useClock';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { ActivityCard } from './ActivityCard';
 import { useSchedulePresentation } from './scheduleContext';
 

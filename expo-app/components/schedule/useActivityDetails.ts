@@ -2,7 +2,7 @@ import { DAY_MS } from '@loadcall/shared/constants/durations';
 import type { Activity } from '@loadcall/shared/models/activity';
 import { getVenueDate, getVenueTime } from '@loadcall/shared/time/venueTime';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { useSchedulePresentation } from './scheduleContext';
 import { buildClashTag, findSportTag, type Tag } from './tags';
 

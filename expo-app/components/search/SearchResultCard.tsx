@@ -8,10 +8,10 @@ import { Card } from '@/components/ui/Card';
 import { FollowButton } from '@/components/ui/FollowButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { useViewerStore } from '@/store/viewerStore';
-import { joinDetails } from '@/utils/bidi';
-import { getCompetitionHref } from '@/utils/competitionLinks';
+import { getCompetitionHref } from '@/utils/competition/links';
+import { joinDetails } from '@/utils/text/bidi';
 
 export function SearchResultCard({ record }: { record: Competition | MultiSportEvent }): ReactElement {
   const { isLargeText, hasSidePanel } = useLayout();

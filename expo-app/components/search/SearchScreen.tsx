@@ -9,7 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useSearch } from '@/hooks/useSearch';
+import { useSearch } from '@/hooks/search/useSearch';
 import { useConnectionStore } from '@/store/connectionStore';
 import { SearchResultCard } from './SearchResultCard';
 

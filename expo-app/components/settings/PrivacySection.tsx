@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { forgetDevice } from '@/services/deviceData';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { forgetDevice } from '@/services/device/deviceData';
 import { confirmAction } from '@/store/confirmStore';
 
 export function PrivacySection(): ReactElement {

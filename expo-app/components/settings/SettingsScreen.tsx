@@ -12,7 +12,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { UnitControls } from '@/components/weather/UnitControls';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { THEMES, useSettingsStore } from '@/store/settingsStore';
 import { LanguageSelect } from './LanguageSelect';
 import { PrivacySection } from './PrivacySection';

@@ -5,8 +5,8 @@ import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { MAX_TEXT_SCALE, useSettingsStore } from '@/store/settingsStore';
 
 const TEXT_SCALES = [1, 1.15, 1.3, 1.6, 2, 2.5, MAX_TEXT_SCALE];

@@ -2,12 +2,13 @@ import type { StaffMember } from '@loadcall/shared/models/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { useServerQuery } from '@/hooks/useServerQuery';
-import { api } from '@/services/api';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useServerQuery } from '@/hooks/api/useServerQuery';
+import { api } from '@/services/api/httpClient';
 import { confirmAction } from '@/store/confirmStore';
 import { StaffForm } from './StaffForm';
 

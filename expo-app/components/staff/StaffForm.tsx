@@ -8,11 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormChoiceChips, FormTextField } from '@/components/ui/form/FormFields';
 import { useZodForm } from '@/components/ui/form/useZodForm';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { api } from '@/services/api';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useUnsavedChangesGuard } from '@/hooks/navigation/useUnsavedChangesGuard';
+import { api } from '@/services/api/httpClient';
 import { showToast } from '@/store/toastStore';
-import { getErrorMessage } from '@/utils/errorMessage';
+import { getErrorMessage } from '@/utils/text/errorMessage';
 
 export function StaffForm({ staffPath }: { staffPath: string }): ReactElement {
   const { t } = useTranslation();

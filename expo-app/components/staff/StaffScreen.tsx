@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useCompetition, useCompetitionQuery } from '@/hooks/useRecords';
+import { useCompetitionQuery } from '@/hooks/api/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { StaffEditor } from './StaffEditor';
 
 export function StaffScreen(): ReactElement {

@@ -9,11 +9,11 @@ import { IconTile } from '@/components/ui/IconTile';
 import { StarButton } from '@/components/ui/StarButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import type { CountdownMode } from '@/hooks/manifest/useManifest';
-import type { EntrantRank } from '@/hooks/useEntrantRanks';
-import { useLayout } from '@/hooks/useLayout';
-import { useCompetition } from '@/hooks/useRecords';
-import { joinDetails } from '@/utils/bidi';
+import type { EntrantRank } from '@/hooks/results/useEntrantRanks';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { joinDetails } from '@/utils/text/bidi';
 import { describeEntry, isTeam, type Entry } from './entry';
 import { NextLoadChip } from './NextLoadChip';
 

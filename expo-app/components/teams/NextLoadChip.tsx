@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COUNTDOWN_TONES, STATUS_STYLES } from '@/components/manifest/loadStyles';
 import { Chip } from '@/components/ui/Chip';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import type { CountdownMode } from '@/hooks/manifest/useManifest';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
-import { joinDetails } from '@/utils/bidi';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { joinDetails } from '@/utils/text/bidi';
 
 export function NextLoadChip({
   load,

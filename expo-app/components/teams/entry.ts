@@ -1,8 +1,8 @@
 import type { Athlete, Team } from '@loadcall/shared/models/roster';
 import { listCurrentMembers } from '@loadcall/shared/roster/teamMembers';
 import type { TFunction } from 'i18next';
-import { describeAthlete, getPersonName } from '@/utils/athleteText';
-import { joinDetails } from '@/utils/bidi';
+import { describeAthlete, getPersonName } from '@/utils/roster/athleteText';
+import { joinDetails } from '@/utils/text/bidi';
 
 /** A team, or an athlete who is in no team. */
 export type Entry = Team | Athlete;

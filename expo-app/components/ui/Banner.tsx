@@ -1,21 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/constants/icons';
-import { TONE_CLASSES, type Tone } from '@/constants/tones';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLayout } from '@/hooks/useLayout';
+import { TONE_CLASSES, TONE_ICONS, type Tone } from '@/constants/tones';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-export const TONE_ICONS: Record<Tone, IconName> = {
-  muted: 'information-circle',
-  accent: 'information-circle',
-  info: 'information-circle',
-  success: 'checkmark-circle',
-  warning: 'warning',
-  danger: 'alert-circle',
-};
 
 interface BannerProps {
   message: string;

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { TONE_CLASSES, type Tone } from '@/constants/tones';
-import { useColors } from '@/hooks/useTheme';
+import { useColors } from '@/hooks/ui/useTheme';
 import { getAccessibilityProps } from './accessibilityProps';
 import { Touchable } from './Touchable';
 

@@ -2,8 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useFormat } from '@/hooks/useFormat';
-import { useThemeName } from '@/hooks/useTheme';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useThemeName } from '@/hooks/ui/useTheme';
 import { getServerNow } from '@/store/clockStore';
 import { Button } from './Button';
 import type { DateTimeFieldProps } from './dateTimeFieldProps';

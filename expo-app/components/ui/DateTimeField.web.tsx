@@ -1,7 +1,7 @@
 import { parseTypedTime } from '@loadcall/shared/time/parseTypedTime';
 import { useId, useState, type ChangeEvent, type ComponentProps, type ReactElement } from 'react';
-import { useTextStyle } from '@/hooks/useTextStyle';
-import { useThemeName } from '@/hooks/useTheme';
+import { useTextStyle } from '@/hooks/ui/useTextStyle';
+import { useThemeName } from '@/hooks/ui/useTheme';
 import type { DateTimeFieldProps } from './dateTimeFieldProps';
 import { Field, getInputClasses } from './Field';
 import { MIN_INPUT_FONT_SIZE } from './TextField';

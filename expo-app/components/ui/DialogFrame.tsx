@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayout } from '@/hooks/useLayout';
+import { MAX_HEADER_TEXT_SCALE } from '@/constants/typography';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { IsInsideBodyContext } from './bodyLayout';
 import { DirectionView } from './DirectionView';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
-import { MAX_HEADER_TEXT_SCALE } from './ScreenHeader';
 import { SCROLL_REGION_TAB_INDEX } from './ScrollBody';
 import { Text } from './Text';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '@/services/requestError';
-import { getErrorMessage } from '@/utils/errorMessage';
+import { hasErrorCode } from '@/services/api/requestError';
+import { getErrorMessage } from '@/utils/text/errorMessage';
 import { EmptyState } from './EmptyState';
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {

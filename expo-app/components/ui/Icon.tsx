@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import glyphs from '@/assets/fonts/ionicons.json';
 import iconFont from '@/assets/fonts/ionicons.ttf';
 import type { IconName } from '@/constants/icons';
-import { useLayout } from '@/hooks/useLayout';
-import { useColors, type ColorName } from '@/hooks/useTheme';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { useColors, type ColorName } from '@/hooks/ui/useTheme';
 import { getAccessibilityProps } from './accessibilityProps';
 
 const Ionicons = createIconSet(glyphs, 'IoniconsSubset', iconFont);

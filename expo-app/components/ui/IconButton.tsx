@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { IconName } from '@/constants/icons';
-import type { ColorName } from '@/hooks/useTheme';
+import type { ColorName } from '@/hooks/ui/useTheme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

@@ -1,10 +1,9 @@
 import type { Href } from 'expo-router';
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/tones';
-import { useLayout } from '@/hooks/useLayout';
-import { Card } from './Card';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -73,16 +72,5 @@ export function ListRow({
       )}
       {actions ? <View className="flex-row flex-wrap items-center gap-1 px-2 py-1">{actions}</View> : null}
     </View>
-  );
-}
-
-/** A card of rows with hairlines between them. */
-export function RowGroup({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Card isPadded={false}>
-      {Children.map(Children.toArray(children), (row, index) => (
-        <View className={`border-border ${index > 0 ? 'border-t' : ''}`}>{row}</View>
-      ))}
-    </Card>
   );
 }

@@ -2,13 +2,13 @@ import type { VenueZone } from '@loadcall/shared/time/venueTime';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFormat } from '@/hooks/useFormat';
-import { CompetitionContext } from '@/hooks/useRecords';
+import { MAX_HEADER_TEXT_SCALE } from '@/constants/typography';
+import { CompetitionContext } from '@/hooks/competition/useCompetition';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { useClockStore } from '@/store/clockStore';
 import { useConnectionStore } from '@/store/connectionStore';
 import { Banner } from './Banner';
 import { IsInsideBodyContext } from './bodyLayout';
-import { MAX_HEADER_TEXT_SCALE } from './ScreenHeader';
 
 interface OfflineBannerProps {
   /** A query's `dataUpdatedAt`, which is on the device's clock. */

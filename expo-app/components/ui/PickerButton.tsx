@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/constants/icons';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { Field, getInputClasses, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';

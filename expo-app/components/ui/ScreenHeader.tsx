@@ -3,14 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDocumentTitle } from '@/hooks/useDocumentTitle';
-import { useLayout } from '@/hooks/useLayout';
-import { goBack } from '@/utils/navigation';
+import { MAX_HEADER_TEXT_SCALE } from '@/constants/typography';
+import { usePageTitle } from '@/hooks/navigation/usePageTitle';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { goBack } from '@/utils/navigation/goBack';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-/** The header does not scroll, so its text grows less than the body's. */
-export const MAX_HEADER_TEXT_SCALE = 1.5;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -37,7 +35,7 @@ export function ScreenHeader({
   const { isWide, isLargeText } = useLayout();
   const insets = useSafeAreaInsets();
   const isStatusBelowTitle = isLargeText && !isWide;
-  useDocumentTitle(title);
+  usePageTitle(title);
   return (
     <View className="border-b border-border bg-surface" style={{ paddingTop: insets.top }}>
       <View

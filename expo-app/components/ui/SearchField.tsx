@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';

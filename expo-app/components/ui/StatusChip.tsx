@@ -2,7 +2,7 @@ import type { TimeRange } from '@loadcall/shared/time/status';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStatus } from '@/hooks/useClock';
+import { useStatus } from '@/hooks/time/useClock';
 import { Chip } from './Chip';
 import { Pulse } from './motion/Pulse';
 

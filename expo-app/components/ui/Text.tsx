@@ -11,8 +11,8 @@ import {
   type TextVariant,
   type TextVariantStyle,
 } from '@/constants/typography';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useTextStyle } from '@/hooks/useTextStyle';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { useTextStyle } from '@/hooks/ui/useTextStyle';
 import { useLanguageStore } from '@/store/languageStore';
 import { getWordFitScale } from './textFit';
 

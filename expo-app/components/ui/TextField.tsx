@@ -1,8 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
-import { useTextStyle } from '@/hooks/useTextStyle';
-import { useColors, useThemeName } from '@/hooks/useTheme';
+import { useTextStyle } from '@/hooks/ui/useTextStyle';
+import { useColors, useThemeName } from '@/hooks/ui/useTheme';
 import { useLanguageStore } from '@/store/languageStore';
 import { Field, getInputClasses, type FieldProps } from './Field';
 

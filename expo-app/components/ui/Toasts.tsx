@@ -2,11 +2,10 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TONE_CLASSES } from '@/constants/tones';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLayout } from '@/hooks/useLayout';
-import { dismissToast, useToastQueue, type Toast } from '@/store/toastStore';
-import { TONE_ICONS } from './Banner';
+import { TONE_CLASSES, TONE_ICONS } from '@/constants/tones';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { dismissToast, useToastStore, type Toast } from '@/store/toastStore';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -60,7 +59,7 @@ function ToastCard({ toast: { id, tone, message, action } }: { toast: Toast }): 
 }
 
 export function Toasts(): ReactElement | null {
-  const toasts = useToastQueue((state) => state.toasts);
+  const toasts = useToastStore((state) => state.toasts);
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
   if (toasts.length === 0) return null;

@@ -8,8 +8,8 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
-import { joinDetails } from '@/utils/bidi';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { joinDetails } from '@/utils/text/bidi';
 import { DateTimeField } from './DateTimeField';
 import { Field, type FieldProps } from './Field';
 

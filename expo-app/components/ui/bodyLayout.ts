@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 import type { ViewStyle } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 const MAX_WIDTHS = { narrow: 640, regular: 880, full: Infinity };
 

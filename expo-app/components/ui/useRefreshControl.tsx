@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, RefreshControl, type RefreshControlProps } from 'react-native';
-import { useColors } from '@/hooks/useTheme';
+import { useColors } from '@/hooks/ui/useTheme';
 
 /** Pull to refresh on phones. The indicator shows until the promise of `onRefresh` settles. */
 export function useRefreshControl(onRefresh?: () => unknown): ReactElement<RefreshControlProps> | undefined {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import { Platform, type ScrollView, type View } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 interface SelectionScroller {
   scrollViewRef: RefObject<ScrollView | null>;

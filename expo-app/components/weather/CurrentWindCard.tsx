@@ -7,11 +7,11 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useClockValue } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
-import { useWeatherFormat } from '@/hooks/useWeatherFormat';
-import { joinDetails } from '@/utils/bidi';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useClockValue } from '@/hooks/time/useClock';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useWeatherFormat } from '@/hooks/weather/useWeatherFormat';
+import { joinDetails } from '@/utils/text/bidi';
 import { WindCompass } from './WindCompass';
 
 interface CurrentWindCardProps {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useClockValue } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
-import { joinDetails } from '@/utils/bidi';
+import { useClockValue } from '@/hooks/time/useClock';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { joinDetails } from '@/utils/text/bidi';
 
 /** The forecast's source and age. */
 export function ForecastCredit({ forecast }: { forecast: Forecast | null }): ReactElement {

@@ -8,10 +8,10 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
-import { useCompetition } from '@/hooks/useRecords';
-import { useWeatherFormat } from '@/hooks/useWeatherFormat';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { useWeatherFormat } from '@/hooks/weather/useWeatherFormat';
 import { HourlyColumns, HourlyRow } from './HourlyRow';
 
 const MIN_TABLE_WIDTH = 350;

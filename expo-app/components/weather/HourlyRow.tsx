@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
-import { useWeatherFormat } from '@/hooks/useWeatherFormat';
-import { joinDetails } from '@/utils/bidi';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useWeatherFormat } from '@/hooks/weather/useWeatherFormat';
+import { joinDetails } from '@/utils/text/bidi';
 import { SYMBOL_STYLES } from './symbolStyles';
 import { WindArrow } from './WindArrow';
 

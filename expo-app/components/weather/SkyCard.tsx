@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/tones';
-import { useWeatherFormat } from '@/hooks/useWeatherFormat';
+import { useWeatherFormat } from '@/hooks/weather/useWeatherFormat';
 
 function Quantity({
   icon,

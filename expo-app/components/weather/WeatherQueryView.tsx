@@ -5,9 +5,9 @@ import type { BodyWidth } from '@/components/ui/bodyLayout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useCompetition } from '@/hooks/useRecords';
-import { useSectionAccess } from '@/hooks/useSectionQuery';
-import { useWeatherReport } from '@/hooks/useWeather';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useSectionAccess } from '@/hooks/competition/useSectionQuery';
+import { useWeatherReport } from '@/hooks/weather/useWeather';
 
 interface WeatherQueryViewProps {
   width: BodyWidth;

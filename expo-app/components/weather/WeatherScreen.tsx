@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useRole } from '@/hooks/access/useRole';
-import { useCompetition } from '@/hooks/useRecords';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { WeatherQueryView } from './WeatherQueryView';
 import { WeatherReportView } from './WeatherReportView';
 

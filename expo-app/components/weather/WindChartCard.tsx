@@ -8,10 +8,10 @@ import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/tones';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
-import { useColors } from '@/hooks/useTheme';
-import { useWeatherFormat } from '@/hooks/useWeatherFormat';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useColors } from '@/hooks/ui/useTheme';
+import { useWeatherFormat } from '@/hooks/weather/useWeatherFormat';
 import { GUST_DASHES, LIMIT_DASHES, PLOT_HEIGHT, WindPlot } from './WindPlot';
 
 function LegendItem({ label, tone, dashes }: { label: string; tone: Tone; dashes?: string }): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
-import { useColors } from '@/hooks/useTheme';
+import { useColors } from '@/hooks/ui/useTheme';
 
 const SIZE = 120;
 const TICK_DEGREES = Array.from({ length: 35 }, (_, index) => (index + 1) * 10).filter(

@@ -14,11 +14,11 @@ import { Card } from '@/components/ui/Card';
 import { FormNumberField } from '@/components/ui/form/FormFields';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useLayout } from '@/hooks/useLayout';
-import { useCompetition } from '@/hooks/useRecords';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { useReadingCreation, useWindLimitUpdate } from '@/hooks/useWeather';
-import { useWeatherFormat } from '@/hooks/useWeatherFormat';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useUnsavedChangesGuard } from '@/hooks/navigation/useUnsavedChangesGuard';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { useReadingCreation, useWindLimitUpdate } from '@/hooks/weather/useWeather';
+import { useWeatherFormat } from '@/hooks/weather/useWeatherFormat';
 import { showToast } from '@/store/toastStore';
 
 /** Both forms hold speeds in the user's unit, and convert them to m/s when they are sent. */

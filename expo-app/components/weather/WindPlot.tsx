@@ -7,9 +7,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Line, Polygon, Polyline, Rect } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/hooks/useLayout';
-import { useCompetition } from '@/hooks/useRecords';
-import { useColors } from '@/hooks/useTheme';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { useColors } from '@/hooks/ui/useTheme';
 import { useSettingsStore } from '@/store/settingsStore';
 
 export const GUST_DASHES = '0.1 5';

@@ -3,7 +3,7 @@ import type { Role } from '@loadcall/shared/constants/competition';
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { MultiSportEvent } from '@loadcall/shared/models/event';
 import { useQueries } from '@tanstack/react-query';
-import { buildEventQuery } from '@/services/records';
+import { buildEventQuery } from '@/services/api/records';
 import { useViewerStore } from '@/store/viewerStore';
 
 export function useRole(competitionId: string): Role | null {

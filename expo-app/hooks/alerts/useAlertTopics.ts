@@ -2,11 +2,11 @@ import { listOwnThreadTopics } from '@loadcall/shared/messaging/threads';
 import type { Competition } from '@loadcall/shared/models/competition';
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import { useState } from 'react';
-import { useTopics } from '@/hooks/useRealtime';
+import { useTopics } from '@/hooks/api/useRealtime';
+import { useStatus } from '@/hooks/time/useClock';
 import { realtimeClient } from '@/services/realtime/realtimeClient';
 import { getServerNow } from '@/store/clockStore';
 import { useViewerStore } from '@/store/viewerStore';
-import { useStatus } from '../useClock';
 
 /** Holds the topics that carry a competition's alerts, and recovers those sent while the link was down. */
 export function useAlertTopics(competition: Competition): void {

@@ -5,12 +5,12 @@ import type { Manifest } from '@loadcall/shared/models/manifest';
 import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/hooks/useFormat';
-import { showAlert } from '@/services/push/alerts';
+import { useIsInBackground } from '@/hooks/device/useIsInBackground';
+import { useNow } from '@/hooks/time/useClock';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { showAlert } from '@/services/alerts/alerts';
 import { useFollowStore } from '@/store/followStore';
-import { joinDetails } from '@/utils/bidi';
-import { useNow } from '../useClock';
-import { useIsInBackground } from '../useIsInBackground';
+import { joinDetails } from '@/utils/text/bidi';
 
 function getCallTitle(t: TFunction, { load: { number, status }, minutesUntilCall }: CallAlert): string {
   if (status === 'boarding') return t('alerts.callBoarding', { number });

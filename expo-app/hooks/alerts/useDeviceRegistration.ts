@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PushGateway } from '@/services/push/pushGateway';
+import type { PushGateway } from '@/services/alerts/pushGateway';
 import { useConnectionStore } from '@/store/connectionStore';
 import { getDeviceId } from '@/store/deviceStore';
 

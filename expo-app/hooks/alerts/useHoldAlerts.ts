@@ -3,7 +3,7 @@ import type { Manifest } from '@loadcall/shared/models/manifest';
 import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showAlert } from '@/services/push/alerts';
+import { showAlert } from '@/services/alerts/alerts';
 
 const SCREENS_WITH_HOLD_BANNER = ['manifest', 'board', 'organise/manifest'];
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { localNotifier } from '@/services/push/localNotifier';
+import { localNotifier } from '@/services/alerts/localNotifier';
 
 interface NotificationPermission {
   isPermissionMissing: boolean;

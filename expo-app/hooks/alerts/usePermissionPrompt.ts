@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { requestAlertPermissionOnce } from '@/services/push/alerts';
+import { requestAlertPermissionOnce } from '@/services/alerts/alerts';
 import { useFollowStore } from '@/store/followStore';
 
 /** Asks for the notification permission on the first follow or star, within that user gesture. */

@@ -5,12 +5,12 @@ import type { TFunction } from 'i18next';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { showAlert, type Alert } from '@/services/push/alerts';
-import type { PushGateway } from '@/services/push/pushGateway';
+import { showAlert, type Alert } from '@/services/alerts/alerts';
+import type { PushGateway } from '@/services/alerts/pushGateway';
 import { markAlertHandled } from '@/store/alertStore';
 import { useOpenThreadStore } from '@/store/openThreadStore';
 import { useViewerStore } from '@/store/viewerStore';
-import { getThreadHref } from '@/utils/threadPath';
+import { getThreadHref } from '@/utils/channels/links';
 
 function buildAlert(t: TFunction, message: PushMessage, { name }: Competition): Alert {
   const { id, kind } = message;

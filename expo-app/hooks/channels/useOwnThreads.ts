@@ -1,10 +1,10 @@
 import { listOwnThreadTopics } from '@loadcall/shared/messaging/threads';
 import type { ThreadSummary } from '@loadcall/shared/models/channel';
 import type { Competition } from '@loadcall/shared/models/competition';
-import { useStatus } from '@/hooks/useClock';
-import { useTopics } from '@/hooks/useRealtime';
-import { useSectionQuery } from '@/hooks/useSectionQuery';
-import { refreshPath } from '@/services/queryClient';
+import { useTopics } from '@/hooks/api/useRealtime';
+import { useSectionQuery } from '@/hooks/competition/useSectionQuery';
+import { useStatus } from '@/hooks/time/useClock';
+import { refreshPath } from '@/services/api/queryClient';
 import { useReadStore } from '@/store/readStore';
 import { useViewerStore } from '@/store/viewerStore';
 

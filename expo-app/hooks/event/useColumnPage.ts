@@ -1,6 +1,6 @@
 import type { Competition } from '@loadcall/shared/models/competition';
 import { useState } from 'react';
-import { useLayout } from '../useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 // Includes a share of the page's padding and of the time column.
 const MIN_COLUMN_WIDTH = 260;

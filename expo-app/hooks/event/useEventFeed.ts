@@ -2,10 +2,10 @@ import type { EventFeed } from '@loadcall/shared/models/eventViews';
 import { filterBySports } from '@loadcall/shared/schedule/sportFilter';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
-import { api } from '@/services/api';
-import { refreshPath } from '@/services/queryClient';
-import { useEvent } from '../useEvent';
-import type { ServerQueryOptions } from '../useServerQuery';
+import type { ServerQueryOptions } from '@/hooks/api/useServerQuery';
+import { api } from '@/services/api/httpClient';
+import { refreshPath } from '@/services/api/queryClient';
+import { useEvent } from './useEvent';
 import { useEventView } from './useEventView';
 import { useJoinedSports } from './useJoinedSports';
 

@@ -5,7 +5,7 @@ import { filterBySports } from '@loadcall/shared/schedule/sportFilter';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { useEvent } from '../useEvent';
+import { useEvent } from './useEvent';
 import { useEventFeed } from './useEventFeed';
 import { useEventView } from './useEventView';
 import { useClashes, useJoinedSports } from './useJoinedSports';

@@ -1,9 +1,9 @@
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import { getStatus } from '@loadcall/shared/time/status';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useClockValue } from '../useClock';
-import { useEvent } from '../useEvent';
-import { useServerQuery, type ServerQueryOptions } from '../useServerQuery';
+import { useServerQuery, type ServerQueryOptions } from '@/hooks/api/useServerQuery';
+import { useClockValue } from '@/hooks/time/useClock';
+import { useEvent } from './useEvent';
 
 /** Reads `subpath` of the current event, and keeps it live until the event and all its sports have ended. */
 export function useEventView<Data>(

@@ -1,9 +1,9 @@
 import type { MultiSportEvent } from '@loadcall/shared/models/event';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { buildCompetitionQuery, buildEventQuery } from '@/services/records';
-import { hasErrorCode } from '@/services/requestError';
+import { useJoinedCompetitionIds } from '@/hooks/competition/useJoinedCompetitions';
+import { buildCompetitionQuery, buildEventQuery } from '@/services/api/records';
+import { hasErrorCode } from '@/services/api/requestError';
 import { useFollowStore } from '@/store/followStore';
-import { useJoinedCompetitionIds } from '../useJoinedCompetitions';
 
 interface JoinedEvents {
   /** The most recent start first. */

@@ -5,7 +5,7 @@ import { findClashes, type Clashes } from '@loadcall/shared/schedule/clashes';
 import { useMemo } from 'react';
 import { useFollowStore } from '@/store/followStore';
 import { useViewerStore } from '@/store/viewerStore';
-import { useEvent } from '../useEvent';
+import { useEvent } from './useEvent';
 
 interface JoinedSports {
   joinedSports: Competition[];

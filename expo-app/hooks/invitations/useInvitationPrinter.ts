@@ -1,11 +1,11 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useCompetition } from '@/hooks/useRecords';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { usePublicOrigin } from '@/hooks/useSite';
-import { printSheet } from '@/services/printing';
-import type { InvitationSheetContext } from '@/utils/invitationSheets';
-import type { PrintSheet } from '@/utils/printDocument';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { usePublicOrigin } from '@/hooks/api/useSite';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { printSheet } from '@/services/device/printing';
+import type { InvitationSheetContext } from '@/utils/invitations/invitationSheets';
+import type { PrintSheet } from '@/utils/printing/printDocument';
 
 type SheetBuilder<Input> = (context: InvitationSheetContext, input: Input) => Promise<PrintSheet>;
 

@@ -1,9 +1,9 @@
 import { CHECK_IN_INTERVAL_MS } from '@loadcall/shared/constants/manifest';
 import type { CheckInEvent } from '@loadcall/shared/protocol/manifestEvents';
 import { useEffect, useState } from 'react';
-import { api } from '@/services/api';
-import { startBackgroundInterval } from '@/services/backgroundInterval';
-import { receiveManifestEvent } from '@/services/manifestCache';
+import { api } from '@/services/api/httpClient';
+import { startBackgroundInterval } from '@/services/device/backgroundInterval';
+import { receiveManifestEvent } from '@/services/manifest/manifestCache';
 import { useConnectionStore } from '@/store/connectionStore';
 
 /** Vouches for the manifest while `isActive`, and again as soon as a lost connection is back. */

@@ -2,11 +2,11 @@ import type { Aircraft, Manifest, PendingRound } from '@loadcall/shared/models/m
 import { buildTopic } from '@loadcall/shared/protocol/topics';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { createContext, use, useEffect } from 'react';
-import { useOrganiserQuery } from '@/hooks/useOrganiserQuery';
-import { refreshPath } from '@/services/queryClient';
-import { useServerEvent } from '../useRealtime';
-import { useCompetition } from '../useRecords';
-import { useServerQuery } from '../useServerQuery';
+import { useServerEvent } from '@/hooks/api/useRealtime';
+import { useServerQuery } from '@/hooks/api/useServerQuery';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useOrganiserQuery } from '@/hooks/competition/useOrganiserQuery';
+import { refreshPath } from '@/services/api/queryClient';
 import type { CountdownMode } from './useManifest';
 
 interface DeskState {

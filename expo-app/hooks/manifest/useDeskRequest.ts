@@ -1,7 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { sendRequest } from '@/services/api';
-import { useCompetition } from '../useRecords';
-import { useServerMutation } from '../useServerMutation';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { sendRequest } from '@/services/api/httpClient';
 
 interface DeskRequest {
   method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';

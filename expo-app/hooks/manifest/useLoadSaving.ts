@@ -1,10 +1,10 @@
 import type { Load } from '@loadcall/shared/models/manifest';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { api } from '@/services/api';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { api } from '@/services/api/httpClient';
 import { generateId } from '@/utils/generateId';
-import { useCompetition } from '../useRecords';
-import { useServerMutation } from '../useServerMutation';
 import type { LoadFields } from './useLoadDraft';
 
 interface LoadSave {

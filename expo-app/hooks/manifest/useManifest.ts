@@ -4,12 +4,12 @@ import type { ManifestEvent } from '@loadcall/shared/manifest/revisions';
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { Manifest } from '@loadcall/shared/models/manifest';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { buildManifestQuery, receiveManifestEvent, refreshManifest } from '@/services/manifestCache';
+import { useServerEvent, useTopic } from '@/hooks/api/useRealtime';
+import { useSectionAccess } from '@/hooks/competition/useSectionQuery';
+import { useClockValue } from '@/hooks/time/useClock';
+import { useSustainedCondition } from '@/hooks/time/useSustainedCondition';
+import { buildManifestQuery, receiveManifestEvent, refreshManifest } from '@/services/manifest/manifestCache';
 import { useConnectionStore } from '@/store/connectionStore';
-import { useClockValue } from '../useClock';
-import { useServerEvent, useTopic } from '../useRealtime';
-import { useSectionAccess } from '../useSectionQuery';
-import { useSustainedCondition } from './useSustainedCondition';
 
 // Covers the socket's first reconnection attempt on a slow network.
 const CONNECTION_GRACE_MS = 7000;

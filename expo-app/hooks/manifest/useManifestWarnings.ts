@@ -2,7 +2,7 @@ import type { VenueZone } from '@loadcall/shared/time/venueTime';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/tones';
-import { useFormat } from '../useFormat';
+import { useFormat } from '@/hooks/ui/useFormat';
 import type { LiveManifest } from './useManifest';
 
 interface ManifestWarning {

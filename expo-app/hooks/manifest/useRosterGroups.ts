@@ -1,9 +1,9 @@
 import { toAthleteSlot } from '@loadcall/shared/manifest/jumpGroups';
 import type { JumpGroup } from '@loadcall/shared/models/manifest';
 import { listCurrentMembers } from '@loadcall/shared/roster/teamMembers';
-import { joinDetails } from '@/utils/bidi';
-import { useCompetition } from '../useRecords';
-import { useAthletes, useTeams } from '../useRoster';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useAthletes, useTeams } from '@/hooks/roster/useRoster';
+import { joinDetails } from '@/utils/text/bidi';
 
 function isActive({ withdrawn }: { withdrawn: boolean }): boolean {
   return !withdrawn;

@@ -1,7 +1,7 @@
 import type { Load, LoadChanges } from '@loadcall/shared/models/manifest';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/store/toastStore';
-import { joinDetails } from '@/utils/bidi';
+import { joinDetails } from '@/utils/text/bidi';
 import { useDeskRequest } from './useDeskRequest';
 
 type StatusChange = Pick<LoadChanges, 'status' | 'cancelReason'>;

@@ -8,10 +8,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTopic } from '@/hooks/useRealtime';
-import { useSectionAccess } from '@/hooks/useSectionQuery';
-import { api } from '@/services/api';
-import { buildQueryKey, queryClient, refreshQueries } from '@/services/queryClient';
+import { useTopic } from '@/hooks/api/useRealtime';
+import { useSectionAccess } from '@/hooks/competition/useSectionQuery';
+import { api } from '@/services/api/httpClient';
+import { buildQueryKey, queryClient, refreshQueries } from '@/services/api/queryClient';
 
 interface PhotoPages {
   query: UseQueryResult<Photo[]>;

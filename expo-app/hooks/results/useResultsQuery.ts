@@ -2,10 +2,10 @@ import type { Competition } from '@loadcall/shared/models/competition';
 import type { Correction, DisciplineRanks, DisciplineSummary } from '@loadcall/shared/models/results';
 import type { ScoresDelta } from '@loadcall/shared/protocol/resultsEvents';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { QueryParams } from '@/services/api';
-import { buildQueryKey, refreshQueries } from '@/services/queryClient';
-import { useServerEvent } from '../useRealtime';
-import { useSectionQuery } from '../useSectionQuery';
+import { useServerEvent } from '@/hooks/api/useRealtime';
+import { useSectionQuery } from '@/hooks/competition/useSectionQuery';
+import type { QueryParams } from '@/services/api/httpClient';
+import { buildQueryKey, refreshQueries } from '@/services/api/queryClient';
 
 /** Reads a view that the server derives from the scores, and again after each delta that `isAffectedBy`. */
 function useResultsQuery<Data>(

@@ -2,9 +2,9 @@ import type { Competition } from '@loadcall/shared/models/competition';
 import type { Discipline } from '@loadcall/shared/models/discipline';
 import type { ScoreSheet } from '@loadcall/shared/models/results';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { fetchScoreSheet, getDisciplinePath, storeScoresDelta } from '@/services/scoreSheetCache';
-import { useServerEvent } from '../useRealtime';
-import { useSectionQuery } from '../useSectionQuery';
+import { useServerEvent } from '@/hooks/api/useRealtime';
+import { useSectionQuery } from '@/hooks/competition/useSectionQuery';
+import { fetchScoreSheet, getDisciplinePath, storeScoresDelta } from '@/services/results/scoreSheetCache';
 
 export function useDisciplines(competition: Competition): UseQueryResult<Discipline[]> {
   return useSectionQuery(competition, 'results', { subpath: 'disciplines' });

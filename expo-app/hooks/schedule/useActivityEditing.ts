@@ -2,8 +2,8 @@ import { findRole, isEventOrganiser } from '@loadcall/shared/access/viewer';
 import type { Activity } from '@loadcall/shared/models/activity';
 import type { Competition } from '@loadcall/shared/models/competition';
 import { useOrganisedEvent } from '@/hooks/access/useRole';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useViewerStore } from '@/store/viewerStore';
-import { useCompetition } from '../useRecords';
 
 interface ActivityEditing {
   /** The sports of the competition's event that the user organises. Empty outside an event. */

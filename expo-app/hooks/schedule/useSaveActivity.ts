@@ -1,11 +1,11 @@
 import type { Activity, ActivityFields } from '@loadcall/shared/models/activity';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { api } from '@/services/api';
-import { hasErrorCode } from '@/services/requestError';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { api } from '@/services/api/httpClient';
+import { hasErrorCode } from '@/services/api/requestError';
 import { selectChangedFields } from '@/utils/changedFields';
 import { generateId } from '@/utils/generateId';
-import { useServerMutation } from '../useServerMutation';
 import { useActivityEditing } from './useActivityEditing';
 
 export type ActivityDraft = ActivityFields & Pick<Activity, 'sportId'>;

@@ -4,7 +4,7 @@ import type { TimeRange } from '@loadcall/shared/time/status';
 import { getVenueDate, type VenueZone } from '@loadcall/shared/time/venueTime';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { useClockValue } from '../useClock';
+import { useClockValue } from '@/hooks/time/useClock';
 
 export interface ScheduleDay {
   dates: string[];

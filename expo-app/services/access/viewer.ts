@@ -1,6 +1,6 @@
 import type { Participation, Viewer } from '@loadcall/shared/access/viewer';
 import type { SignInResult } from '@loadcall/shared/models/account';
-import { api } from '@/services/api';
+import { api } from '@/services/api/httpClient';
 import { getCredentials, useCredentialsStore } from '@/store/credentialsStore';
 import { useViewerStore } from '@/store/viewerStore';
 

@@ -1,11 +1,11 @@
 import { getAudience } from '@loadcall/shared/access/viewer';
 import type { Competition } from '@loadcall/shared/models/competition';
+import { addRightsReductionListener } from '@/services/access/rights';
+import { buildQueryKey, queryClient } from '@/services/api/queryClient';
+import { deleteStoredDocument } from '@/services/documents/documentStorage';
+import { clearImageCache } from '@/services/media/imageCache';
 import { removeSavedDocuments, useSavedDocumentStore, type SavedDocument } from '@/store/savedDocumentStore';
 import { useViewerStore } from '@/store/viewerStore';
-import { buildQueryKey, queryClient } from '../queryClient';
-import { addRightsReductionListener } from '../rights';
-import { deleteStoredDocument } from './documentStorage';
-import { clearImageCache } from './imageCache';
 import { deleteSharedCopy } from './shareFile';
 
 async function deleteFiles(shouldDelete: (document: SavedDocument) => boolean): Promise<void> {

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
 import { MEGABYTE } from '@loadcall/shared/media/limits';
 import type { AxiosProgressEvent, AxiosRequestConfig } from 'axios';
-import { sendRequest } from '../api';
-import { isTransientError, RequestError } from '../requestError';
+import { sendRequest } from '@/services/api/httpClient';
+import { isTransientError, RequestError } from '@/services/api/requestError';
 
 // 25 MB at 50 kB/s.
 const TRANSFER_TIMEOUT_MS = 9 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { I18nManager } from 'react-native';
-import { restartApp } from '../launch';
+import { restartApp } from '@/services/device/launch';
 
 const PENDING_DIRECTION_KEY = 'loadcall.pendingDirection';
 

@@ -6,7 +6,7 @@ import { initReactI18next } from 'react-i18next';
 import english from '@/locales/en.json';
 import { useLanguageStore } from '@/store/languageStore';
 import { useSettingsStore } from '@/store/settingsStore';
-import { isolateText, markDirection } from '@/utils/bidi';
+import { isolateText, markDirection } from '@/utils/text/bidi';
 import { CATALOGUE_LOADERS } from './catalogues';
 import { applyDirection } from './direction';
 

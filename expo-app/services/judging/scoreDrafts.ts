@@ -2,8 +2,8 @@ import type { ScoreSheet } from '@loadcall/shared/models/results';
 import { getCell, isCellChange, requiresReason } from '@loadcall/shared/scoring/cells';
 import { formatCell } from '@loadcall/shared/scoring/formatScore';
 import { parseCell } from '@loadcall/shared/scoring/parseScore';
-import { sendQueuedDrafts } from '@/services/scoreSync';
 import { findDraft, removeDraft, storeDraft, type CellAddress } from '@/store/scoreDraftStore';
+import { sendQueuedDrafts } from './scoreSync';
 
 export function typeDraft({ discipline, entrants }: ScoreSheet, address: CellAddress, value: string): void {
   const entrant = entrants.find(({ id }) => id === address.entrantId);

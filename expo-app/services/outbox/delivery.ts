@@ -1,14 +1,14 @@
 import type { DeliveryOutcome } from '@loadcall/shared/messaging/outbox';
 import { getI18n } from 'react-i18next';
+import { api } from '@/services/api/httpClient';
+import { refreshPath } from '@/services/api/queryClient';
+import { hasErrorCode, isTransientError } from '@/services/api/requestError';
+import { buildMessagesPath, cacheSentMessage } from '@/services/channels/threadCache';
 import { getServerNow } from '@/store/clockStore';
 import type { QueuedConfirmation, QueuedEntry, QueuedMessage } from '@/store/outboxStore';
 import { recordConfirmation } from '@/store/readStore';
 import { showToast } from '@/store/toastStore';
-import { api } from '../api';
-import { refreshPath } from '../queryClient';
 import { realtimeClient } from '../realtime/realtimeClient';
-import { hasErrorCode, isTransientError } from '../requestError';
-import { buildMessagesPath, cacheSentMessage } from '../threadCache';
 
 async function deliverConfirmation(confirmation: QueuedConfirmation): Promise<void> {
   const noticesPath = `/competitions/${confirmation.competitionId}/notices`;

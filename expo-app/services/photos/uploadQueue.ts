@@ -2,14 +2,14 @@ import { findRole } from '@loadcall/shared/access/viewer';
 import { MINUTE_MS } from '@loadcall/shared/constants/durations';
 import { MutationObserver } from '@tanstack/react-query';
 import { Platform } from 'react-native';
+import { addRightsReductionListener } from '@/services/access/rights';
+import { queryClient, refreshPath } from '@/services/api/queryClient';
+import { hasErrorCode, isTransientError, RequestError } from '@/services/api/requestError';
 import { addOnlineListener } from '@/store/connectionStore';
 import { removeUpload, updateUpload, usePhotoUploadStore, type PhotoUpload } from '@/store/photoUploadStore';
 import { useViewerStore } from '@/store/viewerStore';
 import { appendFile, deleteTemporaryFile } from '../files/fileContent';
 import { shouldRetryTransfer, uploadForm } from '../files/transfer';
-import { queryClient, refreshPath } from '../queryClient';
-import { hasErrorCode, isTransientError, RequestError } from '../requestError';
-import { addRightsReductionListener } from '../rights';
 import { resizePhoto } from './resizePhoto';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;

@@ -1,13 +1,13 @@
 import type { ErrorBody } from '@loadcall/shared/errors/errorCode';
 import type { ClientEvents, ServerEvents } from '@loadcall/shared/protocol/events';
 import type { Topic } from '@loadcall/shared/protocol/topics';
+import { refreshRights } from '@/services/access/rights';
 import { refreshViewer } from '@/services/access/viewer';
+import { getServerUrl } from '@/services/api/httpClient';
+import { probeServer } from '@/services/api/reachability';
+import { isTransientError, RequestError } from '@/services/api/requestError';
 import { useConnectionStore } from '@/store/connectionStore';
 import { getCredentials } from '@/store/credentialsStore';
-import { getServerUrl } from '../api';
-import { probeServer } from '../reachability';
-import { isTransientError, RequestError } from '../requestError';
-import { refreshRights } from '../rights';
 import type { RealtimeSocket, SocketFactory } from './socket';
 
 const SUBSCRIBE_RETRY_DELAY_MS = 5000;

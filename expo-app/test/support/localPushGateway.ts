@@ -1,6 +1,6 @@
 import type { NoticePushMessage, PushMessage } from '@loadcall/shared/models/push';
 import { act } from '@testing-library/react-native';
-import type { PushGateway } from '@/services/push/pushGateway';
+import type { PushGateway } from '@/services/alerts/pushGateway';
 
 /** A gateway that emits test notices. */
 export class LocalPushGateway implements PushGateway {

@@ -2,7 +2,7 @@ import type { ScoreSheet, StandingsRow } from '@loadcall/shared/models/results';
 import { toSmallestUnit } from '@loadcall/shared/scoring/cells';
 import { getStage } from '@loadcall/shared/scoring/totals';
 import type { TFunction } from 'i18next';
-import { joinDetails } from '../bidi';
+import { joinDetails } from '@/utils/text/bidi';
 import type { StandingsView } from './standingsView';
 
 function describeTotal(t: TFunction, { discipline, sources }: ScoreSheet): string {

@@ -3,8 +3,8 @@ import type { Identity, RoundAddress, ScoreSheet } from '@loadcall/shared/models
 import { getScoreUnit } from '@loadcall/shared/scoring/presets';
 import { getRoundCount, getRoundTask } from '@loadcall/shared/scoring/rounds';
 import type { TFunction } from 'i18next';
-import { describeAthlete } from '../athleteText';
-import { joinDetails } from '../bidi';
+import { describeAthlete } from '@/utils/roster/athleteText';
+import { joinDetails } from '@/utils/text/bidi';
 
 /** A round's name. In an overall discipline that is its source, and in wingsuit its task. */
 export function getRoundLabel(

@@ -1,9 +1,9 @@
 import type { Competition } from '@loadcall/shared/models/competition';
 import type { StandingsRow } from '@loadcall/shared/models/results';
 import type { TFunction } from 'i18next';
-import { joinDetails } from '../bidi';
-import { html, type Html } from '../html';
-import type { PrintSheet } from '../printDocument';
+import { html, type Html } from '@/utils/printing/html';
+import type { PrintSheet } from '@/utils/printing/printDocument';
+import { joinDetails } from '@/utils/text/bidi';
 import { describeRules } from './explanations';
 import { describeIdentity, describeProgress } from './labels';
 import { buildRowView, getStandingsTitle, type StandingsView } from './standingsView';

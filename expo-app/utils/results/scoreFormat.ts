@@ -2,8 +2,8 @@ import type { ScoringRules } from '@loadcall/shared/models/discipline';
 import type { Cell } from '@loadcall/shared/models/results';
 import { toShownUnit } from '@loadcall/shared/scoring/cells';
 import { formatCell, formatTotal } from '@loadcall/shared/scoring/formatScore';
-import { isolateText } from '../bidi';
-import type { Formatter } from '../format';
+import { isolateText } from '@/utils/text/bidi';
+import type { Formatter } from '@/utils/text/format';
 
 export const BLANK_TEXT = '–';
 

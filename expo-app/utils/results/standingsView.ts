@@ -19,9 +19,9 @@ import {
 import { computeStandingsWithHistory } from '@loadcall/shared/scoring/standings';
 import { getStage } from '@loadcall/shared/scoring/totals';
 import type { TFunction } from 'i18next';
-import { getClassLabel, getPersonName } from '../athleteText';
-import { joinDetails } from '../bidi';
-import type { Formatter } from '../format';
+import { getClassLabel, getPersonName } from '@/utils/roster/athleteText';
+import { joinDetails } from '@/utils/text/bidi';
+import type { Formatter } from '@/utils/text/format';
 import { getDistinctDelegation, getRoundLabel } from './labels';
 import { BLANK_TEXT, createScoreFormat, type ScoreFormat } from './scoreFormat';
 

@@ -1,1 +1,1 @@
-export { PassScreen as default } from '@/components/access/PassScreen';
+export { PassScreen as default } from '@/components/pass/PassScreen';

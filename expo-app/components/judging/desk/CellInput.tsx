@@ -3,10 +3,10 @@ import { getRoundKey } from '@loadcall/shared/scoring/rounds';
 import type { ReactElement } from 'react';
 import { TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { MIN_INPUT_FONT_SIZE } from '@/components/ui/TextField';
-import type { ScoreDesk } from '@/hooks/results/useScoreDesk';
-import { useLayout } from '@/hooks/useLayout';
-import { useTextStyle } from '@/hooks/useTextStyle';
-import { useColors } from '@/hooks/useTheme';
+import type { ScoreDesk } from '@/hooks/judging/useScoreDesk';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { useTextStyle } from '@/hooks/ui/useTextStyle';
+import { useColors } from '@/hooks/ui/useTheme';
 
 const ARROW_STEPS: Record<string, { rowStep: number; columnStep: number }> = {
   ArrowUp: { rowStep: -1, columnStep: 0 },

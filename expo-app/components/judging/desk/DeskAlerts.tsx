@@ -5,18 +5,18 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
-import { MAX_HEADER_TEXT_SCALE } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { ScoreDesk } from '@/hooks/results/useScoreDesk';
-import { refreshPath } from '@/services/queryClient';
-import { RequestError } from '@/services/requestError';
-import { getDisciplinePath } from '@/services/scoreSheetCache';
+import { MAX_HEADER_TEXT_SCALE } from '@/constants/typography';
+import type { ScoreDesk } from '@/hooks/judging/useScoreDesk';
+import { refreshPath } from '@/services/api/queryClient';
+import { RequestError } from '@/services/api/requestError';
+import { getDisciplinePath } from '@/services/results/scoreSheetCache';
 import { useConnectionStore } from '@/store/connectionStore';
 import { removeDraft, storeDraft, type ScoreDraft } from '@/store/scoreDraftStore';
-import { joinDetails } from '@/utils/bidi';
-import { getErrorMessage } from '@/utils/errorMessage';
 import { getRoundLabel } from '@/utils/results/labels';
+import { joinDetails } from '@/utils/text/bidi';
+import { getErrorMessage } from '@/utils/text/errorMessage';
 
 function ConflictDialog({
   desk,

@@ -5,10 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useDisciplineMutation } from '@/hooks/results/useDisciplineMutation';
-import type { ScoreDesk } from '@/hooks/results/useScoreDesk';
-import { api } from '@/services/api';
-import { getDisciplinePath } from '@/services/scoreSheetCache';
+import { useDisciplineMutation } from '@/hooks/judging/useDisciplineMutation';
+import type { ScoreDesk } from '@/hooks/judging/useScoreDesk';
+import { api } from '@/services/api/httpClient';
+import { getDisciplinePath } from '@/services/results/scoreSheetCache';
 import { ReasonDialog } from '../ReasonDialog';
 
 /** The rarer actions on the selected entrant: cut, clear and disqualify. */

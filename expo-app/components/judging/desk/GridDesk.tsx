@@ -7,7 +7,7 @@ import useLatestCallback from 'use-latest-callback';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
-import type { ScoreDesk } from '@/hooks/results/useScoreDesk';
+import type { ScoreDesk } from '@/hooks/judging/useScoreDesk';
 import { getRoundLabel } from '@/utils/results/labels';
 import { DeskAlerts } from './DeskAlerts';
 import { EntrantMenu } from './EntrantMenu';

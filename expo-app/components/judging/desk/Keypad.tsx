@@ -7,11 +7,11 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
-import type { ScoreDesk } from '@/hooks/results/useScoreDesk';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLayout } from '@/hooks/useLayout';
-import { joinDetails } from '@/utils/bidi';
+import type { ScoreDesk } from '@/hooks/judging/useScoreDesk';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { describeIdentity, getRoundLabel } from '@/utils/results/labels';
+import { joinDetails } from '@/utils/text/bidi';
 import { getDeskCell } from './deskCell';
 import { EntrantMenu } from './EntrantMenu';
 

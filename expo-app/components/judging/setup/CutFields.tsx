@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Section } from '@/components/organise/Section';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { FormNumberField } from '@/components/ui/form/FormFields';
 import { IconButton } from '@/components/ui/IconButton';
+import { Section } from '@/components/ui/Section';
 import type { DisciplineControl } from './disciplineForm';
 
 const DEFAULT_KEPT_COUNT = 8;

@@ -4,9 +4,9 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import type { EntryCandidate } from '@/hooks/results/useEntryCandidates';
+import type { EntryCandidate } from '@/hooks/judging/useEntryCandidates';
 import { moveItem } from '@/utils/arrays';
-import { describeAthlete } from '@/utils/athleteText';
+import { describeAthlete } from '@/utils/roster/athleteText';
 
 interface EntryRowProps {
   candidate: EntryCandidate;

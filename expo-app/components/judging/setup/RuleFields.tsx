@@ -10,8 +10,8 @@ import {
   FormNumberField,
   FormSwitch,
 } from '@/components/ui/form/FormFields';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useDisciplines } from '@/hooks/results/useScoreSheet';
-import { useCompetition } from '@/hooks/useRecords';
 import { OrderedChoices, type OrderedChoicesProps } from '../OrderedChoices';
 import { CutFields } from './CutFields';
 import type { DisciplineControl } from './disciplineForm';

@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { useNow } from '@/hooks/useClock';
-import { useDocumentTitle } from '@/hooks/useDocumentTitle';
-import { useCompetition } from '@/hooks/useRecords';
-import { joinDetails } from '@/utils/bidi';
-import { goBack } from '@/utils/navigation';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { usePageTitle } from '@/hooks/navigation/usePageTitle';
+import { useNow } from '@/hooks/time/useClock';
+import { goBack } from '@/utils/navigation/goBack';
+import { joinDetails } from '@/utils/text/bidi';
 import { BoardText } from './BoardText';
 
 export function BoardHeader(): ReactElement {
   const { t } = useTranslation();
   const { id, name, eventName, venueName, zone } = useCompetition();
   const nowMs = useNow(MINUTE_MS);
-  useDocumentTitle(t('hangarBoard.title'));
+  usePageTitle(t('hangarBoard.title'));
   return (
     <View className="flex-row items-center gap-3">
       <IconButton

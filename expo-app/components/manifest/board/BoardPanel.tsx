@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { QrCode } from '@/components/access/QrCode';
 import { BoardStandings } from '@/components/results/BoardStandings';
 import { Card } from '@/components/ui/Card';
-import { useLayout } from '@/hooks/useLayout';
-import { useCompetition } from '@/hooks/useRecords';
-import { usePublicOrigin } from '@/hooks/useSite';
+import { QrCode } from '@/components/ui/QrCode';
+import { usePublicOrigin } from '@/hooks/api/useSite';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { BoardText, useBoardScale } from './BoardText';
 
 const PANEL_WIDTH = 340;

@@ -16,8 +16,8 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Select } from '@/components/ui/Select';
 import { usePendingRounds } from '@/hooks/manifest/useDeskData';
 import { useRosterGroups } from '@/hooks/manifest/useRosterGroups';
-import { joinDetails } from '@/utils/bidi';
-import { formatRound } from '@/utils/loadText';
+import { formatRound } from '@/utils/manifest/loadText';
+import { joinDetails } from '@/utils/text/bidi';
 
 const NO_ROUND_KEY = 'none';
 

@@ -6,7 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { FormNumberField, FormTextField } from '@/components/ui/form/FormFields';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { useDeskRequest } from '@/hooks/manifest/useDeskRequest';
-import { useGuardedClose } from '@/hooks/useUnsavedChangesGuard';
+import { useGuardedClose } from '@/hooks/navigation/useUnsavedChangesGuard';
 
 const formSchema = aircraftInputSchema.extend({ capacity: capacitySchema });
 

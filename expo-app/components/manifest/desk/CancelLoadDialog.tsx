@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useDesk } from '@/hooks/manifest/useDeskData';
 import { useStatusChange } from '@/hooks/manifest/useStatusChange';
-import { useCompetition } from '@/hooks/useRecords';
-import { useGuardedClose } from '@/hooks/useUnsavedChangesGuard';
+import { useGuardedClose } from '@/hooks/navigation/useUnsavedChangesGuard';
 import { LoadHeading } from '../LoadHeading';
 
 export function CancelLoadDialog({ load, onClose }: { load: Load; onClose: () => void }): ReactElement {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useDesk } from '@/hooks/manifest/useDeskData';
-import { useCompetition } from '@/hooks/useRecords';
 import { LoadHeading } from '../LoadHeading';
 import { SlotList } from '../SlotList';
 

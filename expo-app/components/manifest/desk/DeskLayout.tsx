@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
 import { PendingState } from '@/components/ui/PendingState';
 import { Screen } from '@/components/ui/Screen';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useScreenAwake } from '@/hooks/device/useScreenAwake';
 import { useCheckIn } from '@/hooks/manifest/useCheckIn';
 import { DeskContext } from '@/hooks/manifest/useDeskData';
 import { getCountdownMode, useManifest } from '@/hooks/manifest/useManifest';
-import { useScreenAwake } from '@/hooks/manifest/useScreenAwake';
-import { useCompetition } from '@/hooks/useRecords';
 import { ManifestClosed } from '../ManifestClosed';
 import { OfflineAlarm } from './OfflineAlarm';
 

@@ -11,12 +11,12 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useDesk } from '@/hooks/manifest/useDeskData';
 import { useDeskRequest } from '@/hooks/manifest/useDeskRequest';
-import { useNow } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
-import { useLayout } from '@/hooks/useLayout';
-import { useCompetition } from '@/hooks/useRecords';
+import { useNow } from '@/hooks/time/useClock';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { ResumeDialog } from './ResumeDialog';
 
 const REVIEW_TIME_STEP_MS = 5 * MINUTE_MS;

@@ -9,13 +9,13 @@ import { Field } from '@/components/ui/Field';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { VenueDateTimeField } from '@/components/ui/VenueDateTimeField';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useDesk, useDeskHref } from '@/hooks/manifest/useDeskData';
 import { useLoadDraft } from '@/hooks/manifest/useLoadDraft';
 import { useLoadSaving } from '@/hooks/manifest/useLoadSaving';
-import { useCompetition } from '@/hooks/useRecords';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from '@/hooks/navigation/useUnsavedChangesGuard';
 import { getServerNow } from '@/store/clockStore';
-import { goBack } from '@/utils/navigation';
+import { goBack } from '@/utils/navigation/goBack';
 import { ConflictDialog } from './ConflictDialog';
 import { SlotEditor } from './SlotEditor';
 

@@ -3,11 +3,11 @@ import type { Load, SlotMove } from '@loadcall/shared/models/manifest';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionDialog } from '@/components/ui/OptionDialog';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useDesk } from '@/hooks/manifest/useDeskData';
 import { useDeskRequest } from '@/hooks/manifest/useDeskRequest';
-import { useCompetition } from '@/hooks/useRecords';
-import { joinDetails } from '@/utils/bidi';
-import { formatCall } from '@/utils/loadText';
+import { formatCall } from '@/utils/manifest/loadText';
+import { joinDetails } from '@/utils/text/bidi';
 import type { SlotSelection } from '../SlotList';
 
 interface MoveSlotsDialogProps {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { MAX_HEADER_TEXT_SCALE } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLayout } from '@/hooks/useLayout';
+import { MAX_HEADER_TEXT_SCALE } from '@/constants/typography';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 export function OfflineAlarm(): ReactElement {
   const { t } = useTranslation();

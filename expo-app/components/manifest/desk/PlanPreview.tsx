@@ -2,13 +2,14 @@ import type { PlannedRound } from '@loadcall/shared/manifest/planRound';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
-import { joinDetails } from '@/utils/bidi';
-import { formatTeams } from '@/utils/loadText';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { formatTeams } from '@/utils/manifest/loadText';
+import { joinDetails } from '@/utils/text/bidi';
 
 export function PlanPreview({ loads, oversizedGroups: [oversizedGroup] }: PlannedRound): ReactElement {
   const { t } = useTranslation();

@@ -13,12 +13,12 @@ import { FormVenueDateTime } from '@/components/ui/form/FormVenueDateTime';
 import { useZodForm } from '@/components/ui/form/useZodForm';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useDesk, useDeskHref } from '@/hooks/manifest/useDeskData';
 import { useDeskRequest } from '@/hooks/manifest/useDeskRequest';
-import { useCompetition } from '@/hooks/useRecords';
 import { getServerNow } from '@/store/clockStore';
-import { formatRound } from '@/utils/loadText';
-import { goBack } from '@/utils/navigation';
+import { formatRound } from '@/utils/manifest/loadText';
+import { goBack } from '@/utils/navigation/goBack';
 import { PlanPreview } from './PlanPreview';
 
 const timingSchema = roundPlanSchema.omit({ disciplineId: true, round: true, isJumpOff: true });

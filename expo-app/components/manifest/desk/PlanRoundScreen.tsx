@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useDeskHref, usePendingRounds } from '@/hooks/manifest/useDeskData';
-import { useCompetition } from '@/hooks/useRecords';
 import { FleetView } from './FleetView';
 import { PlanRoundForm } from './PlanRoundForm';
 

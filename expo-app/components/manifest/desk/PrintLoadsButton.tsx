@@ -2,11 +2,11 @@ import type { Load } from '@loadcall/shared/models/manifest';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { printSheet } from '@/services/printing';
-import { buildLoadSheet } from '@/utils/loadSheet';
+import { useServerMutation } from '@/hooks/api/useServerMutation';
+import { useCompetition } from '@/hooks/competition/useCompetition';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { printSheet } from '@/services/device/printing';
+import { buildLoadSheet } from '@/utils/manifest/loadSheet';
 
 export function PrintLoadsButton({ loads }: { loads: Load[] }): ReactElement {
   const { t } = useTranslation();

@@ -7,12 +7,13 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormNumberField } from '@/components/ui/form/FormFields';
 import { useZodForm } from '@/components/ui/form/useZodForm';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
+import { useCompetition } from '@/hooks/competition/useCompetition';
 import { useDesk } from '@/hooks/manifest/useDeskData';
 import { useDeskRequest } from '@/hooks/manifest/useDeskRequest';
-import { useFormat } from '@/hooks/useFormat';
-import { useCompetition } from '@/hooks/useRecords';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { getServerNow } from '@/store/clockStore';
 
 export function ResumeDialog({ hold, onClose }: { hold: Hold; onClose: () => void }): ReactElement {

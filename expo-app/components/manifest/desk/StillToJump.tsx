@@ -13,8 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDeskHref } from '@/hooks/manifest/useDeskData';
 import { moveToFront } from '@/utils/arrays';
-import { joinDetails } from '@/utils/bidi';
-import { formatRound } from '@/utils/loadText';
+import { formatRound } from '@/utils/manifest/loadText';
+import { joinDetails } from '@/utils/text/bidi';
 
 const MAX_NAMED_GROUP_COUNT = 16;
 

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/hooks/useLayout';
-import { useColors } from '@/hooks/useTheme';
-import { joinDetails } from '@/utils/bidi';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { useColors } from '@/hooks/ui/useTheme';
+import { joinDetails } from '@/utils/text/bidi';
 import { RankLines } from '../RankLines';
 import { RoundAxis } from '../RoundAxis';
 

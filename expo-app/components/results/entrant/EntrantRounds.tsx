@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Flash } from '@/components/ui/motion/Flash';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { describeCell } from '@/utils/results/rowDescription';
 import { buildRowView, type StandingsView } from '@/utils/results/standingsView';
 

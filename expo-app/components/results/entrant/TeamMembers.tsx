@@ -3,14 +3,15 @@ import { createTeamScorer, type TeamRound } from '@loadcall/shared/scoring/teamA
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { getPersonName } from '@/utils/athleteText';
 import { describeIdentity } from '@/utils/results/labels';
 import { getEntrantHref } from '@/utils/results/links';
 import type { StandingsView } from '@/utils/results/standingsView';
+import { getPersonName } from '@/utils/roster/athleteText';
 
 interface MemberScoresProps {
   view: StandingsView;

@@ -1,3 +1,3 @@
 import { createStaffRoute } from '@/components/navigation/createStaffRoute';
 
-export default createStaffRoute('ImportScreen');
+export default createStaffRoute('ScoreImportScreen');
