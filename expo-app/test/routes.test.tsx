@@ -56,8 +56,8 @@ afterAll(() => server.stop());
 async function openRoute(route) {
   const url = route.replace(/\[(\w+)\]/g, (_, name) => routeParams[name]);
   await renderApp(url, { viewer, responses: { '*': server.answerRequest } });
-  while (server.pendingReads.size > 0) {
-    await act(() => Promise.all(server.pendingReads));
+  while (server.startedReads.length > 0) {
+    await act(() => Promise.all(server.startedReads.splice(0)));
     await advanceTime(10);
     await advanceTime(10);
   }

@@ -11,7 +11,8 @@ const SCRIPT_PATH = path.join(__dirname, '../../../test/demoServerProcess.ts');
 export async function startDemoServer() {
   const child = fork(SCRIPT_PATH, { cwd: path.join(SCRIPT_PATH, '../..'), execArgv: ['--import', 'tsx'] });
   const [{ url, token, competitionId }] = await once(child, 'message');
-  const pendingReads = new Set<Promise<unknown>>();
+  // A read stays here until the test takes it, because one that has finished may not be on screen yet.
+  const startedReads: Promise<unknown>[] = [];
 
   async function readPath(apiPath: string, params = {}) {
     const query = Object.entries(params)
@@ -30,8 +31,8 @@ export async function startDemoServer() {
   async function answerRequest({ route, params }: FakeRequest) {
     const [method, apiPath] = route.split(' ');
     if (method !== 'GET') return {};
-    const read = readPath(apiPath!, params).finally(() => pendingReads.delete(read));
-    pendingReads.add(read);
+    const read = readPath(apiPath!, params);
+    startedReads.push(read);
     return read;
   }
 
@@ -40,5 +41,5 @@ export async function startDemoServer() {
     await once(child, 'exit');
   }
 
-  return { competitionId, pendingReads, readPath, answerRequest, stop };
+  return { competitionId, startedReads, readPath, answerRequest, stop };
 }
