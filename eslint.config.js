@@ -76,6 +76,18 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['expo-app/{components,hooks}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportSpecifier[imported.name=/^(useDeferredValue|useTransition|startTransition)$/]',
+          message: 'FlashList throws when a row is measured during a deferred render that shortens its data.',
+        },
+      ],
+    },
+  },
   restrictImports(['shared/src/**'], ['server', 'expo-app']),
   restrictImports(['server/src/**'], ['expo-app']),
   restrictImports(['server/src/managers/**'], ['routes', 'realtime']),

@@ -1,7 +1,7 @@
 import { filterLoads, listManifestRows, type ManifestRow } from '@loadcall/shared/manifest/listRows';
 import type { Load, Manifest } from '@loadcall/shared/models/manifest';
 import { getVenueDate } from '@loadcall/shared/time/venueTime';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { List } from '@/components/ui/List';
@@ -44,7 +44,6 @@ export function LoadList({
   const { id: competitionId, zone } = useCompetition();
   const today = useClockValue((nowMs) => getVenueDate(nowMs, zone));
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);
   const [expansionByLoadId, setExpansionByLoadId] = useState<Record<string, boolean>>({});
   const onExpandedChange = useCallback(
@@ -54,15 +53,14 @@ export function LoadList({
   );
   const { loads, updatedAt } = manifest;
   const rows = useMemo(
-    () => listManifestRows(filterLoads(loads, deferredSearchText), { zone, today, isDoneExpanded }),
-    [loads, deferredSearchText, zone, today, isDoneExpanded],
+    () => listManifestRows(filterLoads(loads, searchText), { zone, today, isDoneExpanded }),
+    [loads, searchText, zone, today, isDoneExpanded],
   );
 
   function renderRow(row: ManifestRow, index: number): ReactElement {
     if (row.kind === 'load') {
       const isExpanded =
-        expansionByLoadId[row.load.id] ??
-        (deferredSearchText !== '' || isInitiallyExpanded?.(row.load) === true);
+        expansionByLoadId[row.load.id] ?? (searchText !== '' || isInitiallyExpanded?.(row.load) === true);
       return renderCard({ load: row.load, countdownMode, isExpanded, onExpandedChange });
     }
     if (row.kind === 'day')

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Href } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -34,10 +34,9 @@ export function RosterList<Item extends { id: string }>({
   const { t } = useTranslation();
   const { id, zone } = useCompetition();
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
   const matches = useMemo(
-    () => searchItems(query.data ?? [], deferredSearchText),
-    [searchItems, query.data, deferredSearchText],
+    () => searchItems(query.data ?? [], searchText),
+    [searchItems, query.data, searchText],
   );
   const importAction = {
     label: t('entryImport.title'),

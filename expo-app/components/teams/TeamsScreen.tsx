@@ -1,6 +1,6 @@
 import { listDistinctValues, searchAthletes, searchTeams } from '@loadcall/shared/roster/rosterSearch';
 import { listAthletesWithoutTeam } from '@loadcall/shared/roster/teamMembers';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -26,7 +26,6 @@ export function TeamsScreen(): ReactElement {
   const athletesQuery = useAthletes(competition);
   const [category, setCategory] = useState<string | null>(null);
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
   // Read once, so that a card does not move away while it is being starred.
   const [starredIds] = useState(() => useFollowStore.getState().starredIds);
 
@@ -34,11 +33,11 @@ export function TeamsScreen(): ReactElement {
   const categoryOptions = [null, ...categories].map((value) => ({ value, label: value ?? t('common.all') }));
   const entries = useMemo(() => {
     const teams = teamsQuery.data ?? [];
-    const matchingTeams = searchTeams(teams, deferredSearchText);
+    const matchingTeams = searchTeams(teams, searchText);
     if (category !== null) return matchingTeams.filter((team) => team.category === category);
     const individuals = listAthletesWithoutTeam(athletesQuery.data ?? [], teams);
-    return [...matchingTeams, ...searchAthletes(individuals, deferredSearchText)];
-  }, [teamsQuery.data, athletesQuery.data, category, deferredSearchText]);
+    return [...matchingTeams, ...searchAthletes(individuals, searchText)];
+  }, [teamsQuery.data, athletesQuery.data, category, searchText]);
 
   const sortedEntries = useMemo(
     () => moveToFront(entries, ({ id }) => starredIds.includes(id)),
