@@ -47,14 +47,12 @@ export function resolveRounds(
   for (let index = 0; index < roundCount; index += 1) {
     for (const row of findCutRows(rowsByClass, index, rules)) markAsCut(row, index);
     const remainingRows = eligibleRows.filter((row) => row.cutAfterRound === null);
+    const openRows = remainingRows.filter(({ entrant }) => isOpenCell(entrant.cells[index] ?? null));
+    const scoredCount = remainingRows.length - openRows.length;
     // A withdrawn entrant's implied DNS neither starts a round nor keeps it open.
-    const expectedCells = remainingRows.flatMap(({ entrant }) => {
-      const cell = entrant.cells[index] ?? null;
-      return entrant.withdrawn && isOpenCell(cell) ? [] : [cell];
-    });
-    const scoredCount = expectedCells.filter((cell) => !isOpenCell(cell)).length;
-    if (scoredCount === 0 || scoredCount < expectedCells.length) {
-      const openRound = { round: index + 1, scoredCount, entrantCount: expectedCells.length };
+    const pendingCount = openRows.filter(({ entrant }) => !entrant.withdrawn).length;
+    if (scoredCount === 0 || pendingCount > 0) {
+      const openRound = { round: index + 1, scoredCount, entrantCount: scoredCount + pendingCount };
       return { countedRounds: index, openRound, rows };
     }
   }

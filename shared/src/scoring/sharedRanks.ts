@@ -1,11 +1,11 @@
 import type { Standings, StandingsRow } from '../models/results';
-import { groupBySortKey } from './sortKeys';
+import { groupBySortKey, groupBySortValue } from './sortKeys';
 import { getStage } from './totals';
 
 /** The groups of rows that still share a rank, best first. */
 export function listSharedRanks({ rows }: Standings): StandingsRow[][] {
   const rankedRows = rows.filter(({ rank }) => rank !== null);
-  return groupBySortKey(rankedRows, ({ rank }) => [rank ?? 0]).filter((group) => group.length > 1);
+  return groupBySortValue(rankedRows, ({ rank }) => rank ?? 0).filter((group) => group.length > 1);
 }
 
 /** The groups of rows that are level on stage and total, whether or not a tie-break has parted them. */

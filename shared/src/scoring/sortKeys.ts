@@ -1,24 +1,24 @@
 /** Compared item by item, lowest first. Keys of one comparison have the same length. */
 export type SortKey = number[];
 
-function compareSortKeys(first: SortKey, second: SortKey): number {
-  for (let index = 0; index < first.length; index += 1) {
-    const difference = (first[index] ?? 0) - (second[index] ?? 0);
-    if (difference !== 0) return difference;
+/** Groups the `items` with equal values, lowest value first. A group keeps the order of `items`. */
+export function groupBySortValue<Item>(items: Item[], getSortValue: (item: Item) => number): Item[][] {
+  const groupsByValue = new Map<number, Item[]>();
+  for (const item of items) {
+    const value = getSortValue(item);
+    const group = groupsByValue.get(value);
+    if (group) group.push(item);
+    else groupsByValue.set(value, [item]);
   }
-  return 0;
+  return [...groupsByValue].sort(([first], [second]) => first - second).map(([, group]) => group);
 }
 
-/** Sorts `items` and groups those with equal keys. A group keeps the order of `items`. */
 export function groupBySortKey<Item>(items: Item[], getSortKey: (item: Item) => SortKey): Item[][] {
   const entries = items.map((item) => ({ item, key: getSortKey(item) }));
-  entries.sort((first, second) => compareSortKeys(first.key, second.key));
-
-  const groups: { key: SortKey; items: Item[] }[] = [];
-  for (const { item, key } of entries) {
-    const lastGroup = groups.at(-1);
-    if (lastGroup && compareSortKeys(lastGroup.key, key) === 0) lastGroup.items.push(item);
-    else groups.push({ key, items: [item] });
+  const keyLength = entries[0]?.key.length ?? 0;
+  let groups = [entries];
+  for (let index = 0; index < keyLength; index += 1) {
+    groups = groups.flatMap((group) => groupBySortValue(group, ({ key }) => key[index] ?? 0));
   }
-  return groups.map((group) => group.items);
+  return groups.filter((group) => group.length > 0).map((group) => group.map(({ item }) => item));
 }

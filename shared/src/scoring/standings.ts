@@ -4,7 +4,7 @@ import { filterByClass, listClasses, listDivisions } from './classes';
 import { resolveRounds } from './completeness';
 import { deriveOverallEntrants } from './overall';
 import { countJumpOffs } from './rounds';
-import { groupBySortKey } from './sortKeys';
+import { groupBySortValue } from './sortKeys';
 import { deriveTeamEntrants } from './teamAccuracy';
 import { listTieBreakSteps, rankGroups, type Placement } from './tieBreaks';
 import { createTotalFunction, getStage, hasTotal } from './totals';
@@ -45,9 +45,9 @@ function rankAfterRound(
 ): Placement[] {
   const rules = sheet.discipline;
   const computeTotal = createTotalFunction(rows, round, rules);
-  const groups = groupBySortKey(
-    rows.filter((row) => hasTotal(row, round)),
-    (row) => [-getStage(row, round), toSortValue(computeTotal(row.scores), rules)],
+  const rankedRows = rows.filter((row) => hasTotal(row, round));
+  const groups = groupBySortValue(rankedRows, (row) => -getStage(row, round)).flatMap((stageRows) =>
+    groupBySortValue(stageRows, (row) => toSortValue(computeTotal(row.scores), rules)),
   );
   return rankGroups(groups, {
     steps: listTieBreakSteps(rules, round, isLatest ? countJumpOffs(sheet.entrants) : 0),
@@ -56,9 +56,12 @@ function rankAfterRound(
   });
 }
 
+function compareText(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
 /** Rows of equal rank are ordered by name, bib and id, so that the input order never shows. */
 function compareRows(first: StandingsRow, second: StandingsRow): number {
-  const compareText = (left: string, right: string): number => Number(left > right) - Number(left < right);
   return (
     (first.rank ?? Number.MAX_VALUE) - (second.rank ?? Number.MAX_VALUE) ||
     Number(first.entrant.disqualified) - Number(second.entrant.disqualified) ||
@@ -102,12 +105,11 @@ export function computeStandingsWithHistory(sheet: ScoreSheet, className: string
   if (countedRounds === 0 || sheet.discipline.preset === 'overall') return standings;
 
   const eligibleRows = rows.filter(({ entrant }) => !entrant.disqualified);
-  const earlierRanks = Array.from(
-    { length: countedRounds - 1 },
-    (_, index) =>
-      new Map(rankAfterRound(sheet, eligibleRows, index + 1, false).map(({ row, rank }) => [row, rank])),
-  );
-  for (const row of rows)
-    row.rankHistory = [...earlierRanks.map((ranks) => ranks.get(row) ?? null), row.rank];
+  for (const row of rows) row.rankHistory = [...Array<null>(countedRounds - 1).fill(null), row.rank];
+  for (let round = 1; round < countedRounds; round += 1) {
+    for (const { row, rank } of rankAfterRound(sheet, eligibleRows, round, false)) {
+      row.rankHistory[round - 1] = rank;
+    }
+  }
   return standings;
 }

@@ -2,7 +2,7 @@ import { MEDAL_RANK_COUNT, type TieBreak } from '../constants/scoring';
 import type { JuryDecision, ScoringRules } from '../models/discipline';
 import type { Cell, StandingsRow, TieOutcome } from '../models/results';
 import { applyWithdrawal, getCellScore, isOpenCell, toSortValue } from './cells';
-import { groupBySortKey, type SortKey } from './sortKeys';
+import { groupBySortKey, groupBySortValue, type SortKey } from './sortKeys';
 import { getStage } from './totals';
 
 export interface Placement {
@@ -70,7 +70,7 @@ function applyJuryDecision(
     rows.every((row) => entrantIds.includes(row.entrant.id)),
   );
   if (!decision) return rows.map((row) => ({ row, rank, tieOutcome }));
-  return groupBySortKey(rows, (row) => [decision.entrantIds.indexOf(row.entrant.id)])
+  return groupBySortValue(rows, (row) => decision.entrantIds.indexOf(row.entrant.id))
     .flat()
     .map((row, index) => ({ row, rank: rank + index, tieOutcome: 'jury' }));
 }
