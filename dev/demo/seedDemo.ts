@@ -13,15 +13,7 @@ import { seedResults } from './results';
 import { seedRoster } from './roster';
 import { seedSchedule } from './schedule';
 
-export const SEEDERS = [
-  seedRoster,
-  seedResults,
-  seedManifest,
-  seedSchedule,
-  seedAccess,
-  seedMessaging,
-  seedMedia,
-];
+const SEEDERS = [seedRoster, seedResults, seedManifest, seedSchedule, seedAccess, seedMessaging, seedMedia];
 
 interface Demo {
   organiser: ApiClient;

@@ -1,10 +1,9 @@
 import { ERROR_STATUSES } from '@loadcall/shared/errors/errorCode';
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
-import helmet from 'helmet';
 import type { ServerContext } from '../context';
 import { describeError } from '../errorResponses';
 import { routes } from '../routes';
-import { createApiRouter } from './apiRouter';
+import { registerApiRoutes } from './apiRoutes';
 
 export function createHttpApp(context: ServerContext, webApp: RequestHandler | null): Express {
   const handleError: ErrorRequestHandler = (thrown, _request, response, next) => {
@@ -17,13 +16,8 @@ export function createHttpApp(context: ServerContext, webApp: RequestHandler | n
 
   const app = express();
   app.set('trust proxy', context.settings.trustedProxyCount);
-  app.use(helmet({ contentSecurityPolicy: false }));
-  app.use(
-    '/api',
-    // Nothing under /api, uploaded files included, may run as a page.
-    helmet.contentSecurityPolicy({ useDefaults: false, directives: { defaultSrc: ["'none'"], sandbox: [] } }),
-    createApiRouter(context, routes),
-  );
+  app.disable('x-powered-by');
+  registerApiRoutes(app, context, routes);
   if (webApp) app.use(webApp);
   app.use(handleError);
   return app;

@@ -9,20 +9,22 @@ const HASHED_FILE_PATTERN = /[.-][0-9a-f]{32}[.@]/;
 export function createWebAppRouter(webDirectory: string): Router {
   const router = express.Router();
   router.use(
-    helmet.contentSecurityPolicy({
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // The QR reader and the PDF renderer compile WebAssembly.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        // React Native for Web injects its style sheet at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'blob:', 'data:'],
-        connectSrc: ["'self'", 'blob:', 'data:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'self'"],
+    helmet({
+      contentSecurityPolicy: {
+        useDefaults: false,
+        directives: {
+          defaultSrc: ["'self'"],
+          // The QR reader and the PDF renderer compile WebAssembly.
+          scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+          // React Native for Web injects its style sheet at run time.
+          styleSrc: ["'self'", "'unsafe-inline'"],
+          imgSrc: ["'self'", 'blob:', 'data:'],
+          connectSrc: ["'self'", 'blob:', 'data:'],
+          objectSrc: ["'none'"],
+          baseUri: ["'none'"],
+          formAction: ["'self'"],
+          frameAncestors: ["'self'"],
+        },
       },
     }),
   );

@@ -4,7 +4,7 @@ import type { DisciplineWrite } from './scoringTransaction';
 
 const MAX_LISTED_CORRECTION_COUNT = 200;
 
-export type NewCorrection = Pick<Correction, 'kind' | 'oldValue' | 'newValue'> &
+type NewCorrection = Pick<Correction, 'kind' | 'oldValue' | 'newValue'> &
   Partial<Pick<Correction, 'entrantId' | 'round' | 'isJumpOff' | 'reason'>>;
 
 export async function recordCorrections(write: DisciplineWrite, corrections: NewCorrection[]): Promise<void> {
@@ -19,7 +19,7 @@ export async function recordCorrections(write: DisciplineWrite, corrections: New
   );
 }
 
-export interface CorrectionFilter {
+interface CorrectionFilter {
   disciplineId: string;
   entrantId: string | null;
   includesReasons: boolean;

@@ -29,7 +29,7 @@ export interface ImportRow {
   totalText: string;
 }
 
-export interface ScoreTable {
+interface ScoreTable {
   rows: ImportRow[];
   errors: ImportRowError[];
   ignoredColumns: string[];
