@@ -3,7 +3,7 @@ import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import type { ServerContext, ServerServices } from './context';
-import { createAdapterPool } from './database/adapterPool';
+import { createAdapterPool, endAdapterPool } from './database/adapterPool';
 import { ChangeFeed } from './database/changeFeed';
 import { createDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
@@ -39,7 +39,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   await migrateDatabase(settings.databaseUrl);
   const pool = createPool(settings.databaseUrl, QUERY_CONNECTION_COUNT, services.logger);
-  const adapterPool = createAdapterPool(settings.databaseUrl, services.logger);
+  const adapterPool = await createAdapterPool(settings.databaseUrl, services.logger);
   const changeFeed = new ChangeFeed(settings.databaseUrl);
   const io = createSocketServer(adapterPool, services.logger);
   const context: ServerContext = {
@@ -66,7 +66,7 @@ export async function startServer(
     await io.close();
     clearInterval(idleSweep);
     clearTimeout(deadline);
-    await Promise.all([changeFeed.stop(), pool.end(), adapterPool.end()]);
+    await Promise.all([changeFeed.stop(), pool.end(), endAdapterPool(adapterPool)]);
   }
 
   return { port: (httpServer.address() as AddressInfo).port, context, httpServer, io, stop };
